@@ -1,0 +1,1 @@
+"""Fields, dictionaries and their entries."""
