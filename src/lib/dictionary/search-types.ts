@@ -1,0 +1,78 @@
+import type { EntrySummary } from "./entry-types";
+import type { PackMetadata } from "./pack";
+
+export interface SearchOptions {
+  /** Field ids in the user's order. Fields that it lacks come last. */
+  fieldOrder: readonly string[];
+  /** An empty selection means all fields. */
+  selectedFieldIds: readonly string[];
+}
+
+/** "alias" is another name of the entry ("Bohr"); "lemma" is the base form of the query. */
+export type MatchKind = "exact" | "alias" | "lemma" | "prefix" | "wildcard";
+
+export interface ResultRow extends EntrySummary {
+  matchKind: MatchKind;
+}
+
+export interface ResultGroup {
+  dictionary: PackMetadata;
+  rows: ResultRow[];
+  /** The dictionary's matches in all. Above `rows.length`, `listDictionaryMatches` has more. */
+  totalCount: number;
+}
+
+/** `text` is the word to show. It differs from `headword` for an inflected form or an alias. */
+export interface Suggestion extends EntrySummary {
+  text: string;
+}
+
+/** How a gloss matches a Chinese query. A "near" gloss only shares characters with it. */
+export type GlossMatchKind = "whole" | "prefix" | "substring" | "near";
+
+/** `pos` and `shortGloss` are those of the matching sense. */
+export interface ReverseCandidate extends EntrySummary {
+  dictionary: PackMetadata;
+  matchKind: GlossMatchKind;
+}
+
+interface CompletedSearch {
+  /** Fields outside `selectedFieldIds` that have a match, in the user's order. */
+  otherFieldIds: string[];
+  /** Dictionaries whose packs could not be read and need a new download. */
+  failedDictionaryIds: string[];
+}
+
+export interface HeadwordResult extends CompletedSearch {
+  /** "exact" if the query is a headword, alias or inflection; "plain" calls for suggestions. */
+  queryType: "exact" | "plain";
+  groups: ResultGroup[];
+  /** Headwords equal to the query that are probably misspelt in their source. */
+  suspectedMisspellings: EntrySummary[];
+  /** The entries of the words of an unmatched phrase or hyphenated word. */
+  parts: EntrySummary[];
+}
+
+export interface WildcardResult extends CompletedSearch {
+  queryType: "wildcard";
+  groups: ResultGroup[];
+  isCapped: boolean;
+}
+
+export interface ReverseResult extends CompletedSearch {
+  queryType: "reverse";
+  candidates: ReverseCandidate[];
+}
+
+export type SearchResult =
+  | { queryType: "empty" }
+  | { queryType: "tooLong" }
+  | { queryType: "rejectedWildcard" }
+  | HeadwordResult
+  | WildcardResult
+  | ReverseResult;
+
+export interface SuggestionResult {
+  suggestions: Suggestion[];
+  failedDictionaryIds: string[];
+}
