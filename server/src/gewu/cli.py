@@ -1,0 +1,17 @@
+"""The `gewu` command.
+
+Each command imports what it needs in its body, so that the others start quickly.
+"""
+
+import typer
+
+from gewu.commands import app as server_commands
+
+# Typer's own tracebacks are long and can print local variables, such as DATABASE_URL.
+app = typer.Typer(
+    help="The Gewu dictionary server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.add_typer(server_commands)

@@ -1,0 +1,55 @@
+"""The SQLAlchemy engine, sessions and declarative base."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import datetime
+
+from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, Session, registry
+
+from gewu.settings import Settings
+
+POOL_SIZE = 15
+CONNECT_TIMEOUT_SECONDS = 3
+
+NAMING_CONVENTION = {
+    "pk": "%(table_name)s_pkey",
+    "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+    "uq": "%(table_name)s_%(column_0_N_name)s_key",
+    "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+    "ck": "%(table_name)s_%(constraint_name)s",
+}
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={str: Text, datetime: DateTime(timezone=True)},
+    )
+
+
+def build_database_url(settings: Settings) -> URL:
+    return make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: Settings) -> Engine:
+    return create_engine(
+        build_database_url(settings),
+        pool_size=POOL_SIZE,
+        pool_pre_ping=True,
+        # Parameters hold users' text, which must stay out of logged exceptions.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+@contextmanager
+def open_session(settings: Settings) -> Iterator[Session]:
+    """Yield a session for one command or maintenance task, and commit it on success."""
+    engine = create_database_engine(settings)
+    try:
+        with Session(engine) as session:
+            yield session
+            session.commit()
+    finally:
+        engine.dispose()

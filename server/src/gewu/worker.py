@@ -1,0 +1,82 @@
+"""The Celery workers: one for each queue."""
+
+import importlib
+import multiprocessing
+import multiprocessing.connection
+import signal
+from datetime import timedelta
+
+from celery import Celery
+
+from gewu.broker import create_celery
+from gewu.inference.runner import register_inference_task
+from gewu.queues import Queue
+from gewu.settings import Settings
+
+# A worker imports only its own queue's modules, and so only the libraries that it needs.
+TASK_MODULES: dict[Queue, list[str]] = {
+    Queue.INTERACTIVE: [],
+    Queue.HEAVY: [],
+    Queue.MAINTENANCE: [],
+}
+
+# Intervals by task name. The tasks are idempotent, since each maintenance worker runs a beat.
+PERIODIC_TASKS: dict[str, timedelta] = {}
+
+# A maintenance process is replaced after a large pack build, which returns its memory.
+MAX_MAINTENANCE_MEMORY_KIB = 200 * 1024
+
+
+def import_task_modules(queue: Queue) -> None:
+    for module_name in TASK_MODULES[queue]:
+        importlib.import_module(module_name)
+
+
+def run_worker(settings: Settings, queue: Queue, concurrency: int) -> None:
+    """Serve `queue` with `concurrency` processes until SIGINT or SIGTERM."""
+    import_task_modules(queue)
+    celery = create_celery(settings)
+    options = [f"--queues={queue}", f"--hostname={queue}@%h", f"--concurrency={concurrency}"]
+    if queue is Queue.MAINTENANCE:
+        _configure_maintenance(celery)
+        options.append("--beat")
+    else:
+        register_inference_task(celery, settings, queue)
+    celery.worker_main(["--quiet", "worker", "--without-gossip", "--without-mingle", *options])
+
+
+def run_all_workers(settings: Settings, concurrency: int) -> None:
+    """Run a worker for each queue until SIGINT or SIGTERM, or until one of them exits."""
+    processes = [
+        multiprocessing.Process(target=run_worker, args=(settings, queue, concurrency))
+        for queue in Queue
+    ]
+    for process in processes:
+        process.start()
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    try:
+        multiprocessing.connection.wait([process.sentinel for process in processes])
+    except KeyboardInterrupt:
+        return
+    finally:
+        for process in processes:
+            process.terminate()
+        for process in processes:
+            process.join()
+    raise SystemExit("One worker exited, so the others were stopped.")
+
+
+def _configure_maintenance(celery: Celery) -> None:
+    celery.conf.update(
+        worker_max_memory_per_child=MAX_MAINTENANCE_MEMORY_KIB,
+        # The default scheduler writes a state file to the working directory.
+        beat_scheduler="celery.beat:Scheduler",
+        beat_schedule={
+            task_name: {
+                "task": task_name,
+                "schedule": interval,
+                "options": {"expires": interval.total_seconds()},
+            }
+            for task_name, interval in PERIODIC_TASKS.items()
+        },
+    )

@@ -1,0 +1,42 @@
+from unittest.mock import AsyncMock
+
+from fastapi.testclient import TestClient
+
+from gewu.app import create_app
+from gewu.queues import Queue
+
+
+def get_health(settings):
+    with TestClient(create_app(settings)) as client:
+        return client.get("/health")
+
+
+def test_health_lists_the_engines_of_all_queues(client, inference):
+    inference.get_engine_names = AsyncMock(
+        return_value={Queue.INTERACTIVE: {"suggest": "speller"}, Queue.HEAVY: {"ocr": "reader"}}
+    )
+
+    assert client.get("/health").json() == {
+        "status": "ok",
+        "database": "ok",
+        "broker": "ok",
+        "engines": {"suggest": "speller", "ocr": "reader"},
+    }
+
+
+def test_health_is_degraded_without_workers(settings):
+    health = get_health(settings).json()
+
+    assert (health["status"], health["broker"]) == ("degraded", "ok")
+
+
+def test_health_is_degraded_with_redis_down(settings_without_redis):
+    health = get_health(settings_without_redis).json()
+
+    assert (health["status"], health["broker"]) == ("degraded", "unavailable")
+
+
+def test_health_is_503_with_postgresql_down(settings_without_database):
+    response = get_health(settings_without_database)
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
