@@ -8,7 +8,14 @@ from sqlalchemy import Connection
 from gewu.database import Base, open_session
 from gewu.settings import Settings
 
-MODEL_MODULES: list[str] = []
+MODEL_MODULES = [
+    "gewu.books.models",
+    "gewu.catalogue.models",
+    "gewu.daily.models",
+    "gewu.editing.models",
+    "gewu.loading.models",
+    "gewu.packs.models",
+]
 
 
 def run_migrations(connection: Connection) -> None:

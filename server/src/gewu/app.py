@@ -12,13 +12,21 @@ from sqlalchemy.orm import sessionmaker
 from gewu.api.access_log import hide_query_strings
 from gewu.api.error_handling import ErrorResponse, install_error_handling
 from gewu.api.rate_limits import RateLimiter
+from gewu.books.router import router as books_router
+from gewu.catalogue.router import router as catalogue_router
+from gewu.daily.router import router as daily_router
 from gewu.database import POOL_SIZE, create_database_engine
 from gewu.health.router import router as health_router
 from gewu.inference.client import CeleryInferenceClient
+from gewu.packs.router import router as packs_router
 from gewu.settings import Settings
 
 ROUTERS = [
     health_router,
+    catalogue_router,
+    packs_router,
+    books_router,
+    daily_router,
 ]
 
 # A route that accepts more sets its own `max_body_size`.

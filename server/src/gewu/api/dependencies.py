@@ -8,6 +8,7 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.orm import Session, sessionmaker
 
 from gewu.inference.client import InferenceClient
+from gewu.localization import Language, negotiate_language
 from gewu.settings import Settings
 
 
@@ -26,6 +27,11 @@ async def get_session_factory(connection: HTTPConnection) -> sessionmaker[Sessio
     return session_factory
 
 
+async def get_request_language(connection: HTTPConnection) -> Language:
+    return negotiate_language(connection.headers.get("accept-language", ""))
+
+
+RequestLanguage = Annotated[Language, Depends(get_request_language)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 Inference = Annotated[InferenceClient, Depends(get_inference_client)]
 # For a route that waits (for inference, on a WebSocket) and must not hold a connection meanwhile.

@@ -1,0 +1,1 @@
+"""Loads imported content into PostgreSQL, leaving alone whatever an editor has changed."""
