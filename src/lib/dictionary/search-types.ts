@@ -34,16 +34,11 @@ export type GlossMatchKind = "whole" | "prefix" | "substring" | "near";
 export interface ReverseCandidate extends EntrySummary {
   dictionary: PackMetadata;
   matchKind: GlossMatchKind;
+  /** The fields of all the dictionaries in which this headword matches. */
+  fieldIds: string[];
 }
 
-interface CompletedSearch {
-  /** Fields outside `selectedFieldIds` that have a match, in the user's order. */
-  otherFieldIds: string[];
-  /** Dictionaries whose packs could not be read and need a new download. */
-  failedDictionaryIds: string[];
-}
-
-export interface HeadwordResult extends CompletedSearch {
+export interface HeadwordMatches {
   /** "exact" if the query is a headword, alias or inflection; "plain" calls for suggestions. */
   queryType: "exact" | "plain";
   groups: ResultGroup[];
@@ -53,16 +48,27 @@ export interface HeadwordResult extends CompletedSearch {
   parts: EntrySummary[];
 }
 
-export interface WildcardResult extends CompletedSearch {
+export interface WildcardMatches {
   queryType: "wildcard";
   groups: ResultGroup[];
   isCapped: boolean;
 }
 
-export interface ReverseResult extends CompletedSearch {
+export interface ReverseMatches {
   queryType: "reverse";
   candidates: ReverseCandidate[];
 }
+
+export interface SearchNotices {
+  /** Fields outside `selectedFieldIds` that have a match, in the user's order. */
+  otherFieldIds: string[];
+  /** Dictionaries whose packs could not be read and need a new download. */
+  failedDictionaryIds: string[];
+}
+
+export type HeadwordResult = HeadwordMatches & SearchNotices;
+export type WildcardResult = WildcardMatches & SearchNotices;
+export type ReverseResult = ReverseMatches & SearchNotices;
 
 export type SearchResult =
   | { queryType: "empty" }

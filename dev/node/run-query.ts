@@ -1,0 +1,45 @@
+import type { EntrySummary } from "@/src/lib/dictionary/entry-types";
+import type { Pack } from "@/src/lib/dictionary/pack";
+import { searchPacks, suggestWords } from "@/src/lib/dictionary/search-packs";
+import type { SearchOptions, SearchResult } from "@/src/lib/dictionary/search-types";
+
+export const ALL_FIELDS: SearchOptions = { fieldOrder: [], selectedFieldIds: [] };
+
+export interface QueryOutput {
+  queryType: SearchResult["queryType"];
+  headwords: string[];
+  suggestions: string[];
+  elapsedMs: number;
+}
+
+/** Searches all fields as the Results screen does. Lists are distinct and in display order. */
+export async function runQuery(packs: readonly Pack[], query: string): Promise<QueryOutput> {
+  const startMs = performance.now();
+  const result = await searchPacks(packs, query, ALL_FIELDS);
+  const suggestions =
+    result.queryType === "plain" ? (await suggestWords(packs, query, ALL_FIELDS)).suggestions : [];
+  return {
+    queryType: result.queryType,
+    headwords: [...new Set(listRows(result).map(({ headword }) => headword))],
+    suggestions: suggestions.map(({ text }) => text),
+    elapsedMs: Number((performance.now() - startMs).toFixed(3)),
+  };
+}
+
+function listRows(result: SearchResult): EntrySummary[] {
+  switch (result.queryType) {
+    case "exact":
+    case "plain":
+      return [
+        ...result.groups.flatMap(({ rows }) => rows),
+        ...result.parts,
+        ...result.suspectedMisspellings,
+      ];
+    case "wildcard":
+      return result.groups.flatMap(({ rows }) => rows);
+    case "reverse":
+      return result.candidates;
+    default:
+      return [];
+  }
+}

@@ -1,0 +1,110 @@
+import { buildSearchKey } from "@/src/lib/text/normalization";
+import { listWords } from "@/src/lib/text/tokenizer";
+
+import { groupBy, uniqueBy } from "./collections";
+import { readCompletions } from "./completions";
+import { summarizeEntry } from "./entry-summary";
+import type { Entry, EntrySummary } from "./entry-types";
+import { FormIndex } from "./form-index";
+import type { Pack } from "./pack";
+import type { PackSet } from "./pack-set";
+import { resolveForms } from "./resolve-words";
+import type { HeadwordMatches, MatchKind, ResultGroup, ResultRow } from "./search-types";
+
+const MATCH_KIND_ORDER: readonly MatchKind[] = ["exact", "alias", "lemma", "prefix"];
+
+/** Finds exact matches, lemmas and completions, at most `getRowLimit(pack)` in each pack. */
+export async function searchHeadwords(
+  packSet: PackSet,
+  query: string,
+  getRowLimit: (pack: Pack) => number,
+): Promise<HeadwordMatches> {
+  const words = listWords(query).map(({ text }) => text);
+  const index = new FormIndex(packSet);
+  await index.loadForms([query, ...words]);
+
+  const directRows = await findDirectRows(index, query);
+  const isExact = directRows.length > 0;
+  const groups = await buildGroups(packSet, buildSearchKey(query), directRows, getRowLimit);
+  return {
+    queryType: isExact ? "exact" : "plain",
+    groups: groups.sort((left, right) => getGroupOrder(left, query) - getGroupOrder(right, query)),
+    suspectedMisspellings: index
+      .getEntries(query, "headword")
+      .filter((entry) => entry.isSuspectedMisspelling)
+      .map(summarizeEntry),
+    parts: isExact || words.length < 2 ? [] : await findParts(index, words),
+  };
+}
+
+async function findDirectRows(index: FormIndex, query: string): Promise<ResultRow[]> {
+  const namedRows = [
+    ...buildRows(index.getEntries(query, "headword"), "exact"),
+    ...buildRows(index.getEntries(query, "alias"), "alias"),
+  ];
+  const recordedLemmas = index.getLemmas(query);
+  const isKnown = namedRows.length > 0 || recordedLemmas.length > 0;
+  const lemmas = isKnown ? recordedLemmas : index.listBasePhrases(query);
+  await index.loadForms(lemmas);
+  const lemmaEntries = lemmas.flatMap((lemma) => index.getEntries(lemma, "headword"));
+  return uniqueBy([...namedRows, ...buildRows(lemmaEntries, "lemma")], (row) => row.entryId);
+}
+
+function buildRows(entries: readonly Entry[], matchKind: MatchKind): ResultRow[] {
+  return entries
+    .filter((entry) => !entry.isSuspectedMisspelling)
+    .map((entry) => ({ ...summarizeEntry(entry), matchKind }));
+}
+
+async function buildGroups(
+  packSet: PackSet,
+  searchKey: string,
+  directRows: readonly ResultRow[],
+  getRowLimit: (pack: Pack) => number,
+): Promise<ResultGroup[]> {
+  // Every headword would complete a query of only dashes.
+  if (searchKey === "") {
+    return [];
+  }
+  const rowsByDictionaryId = groupBy(directRows, (row) => row.dictionaryId);
+  return packSet.collectResults(async (pack) => {
+    const packRows = rowsByDictionaryId.get(pack.metadata.dictionaryId) ?? [];
+    const group = await buildGroup(pack, searchKey, packRows, getRowLimit(pack));
+    return group.rows.length > 0 ? [group] : [];
+  });
+}
+
+async function buildGroup(
+  pack: Pack,
+  searchKey: string,
+  directRows: readonly ResultRow[],
+  rowLimit: number,
+): Promise<ResultGroup> {
+  const { summaries, totalCount } = await readCompletions(pack, searchKey, rowLimit);
+  const prefixRows = summaries.map((summary): ResultRow => ({ ...summary, matchKind: "prefix" }));
+  // A lemma can be a completion too, as "hide" is of "hid"; it counts once.
+  const uncountedRows = directRows.filter((row) => !isCompletion(row.headword, searchKey));
+  return {
+    dictionary: pack.metadata,
+    rows: uniqueBy([...directRows, ...prefixRows], (row) => row.headword).slice(0, rowLimit),
+    totalCount: totalCount + uncountedRows.length,
+  };
+}
+
+function isCompletion(headword: string, searchKey: string): boolean {
+  const headwordKey = buildSearchKey(headword);
+  return headwordKey !== searchKey && headwordKey.startsWith(searchKey);
+}
+
+/** A dictionary that has the query in its exact case precedes those that have it in another. */
+function getGroupOrder({ rows: [firstRow] }: ResultGroup, query: string): number {
+  return !firstRow || firstRow.headword === query
+    ? -1
+    : MATCH_KIND_ORDER.indexOf(firstRow.matchKind);
+}
+
+async function findParts(index: FormIndex, words: readonly string[]): Promise<EntrySummary[]> {
+  const resolvedWords = await resolveForms(index, words);
+  const parts = resolvedWords.flatMap((word) => (word ? [summarizeEntry(word.entry)] : []));
+  return uniqueBy(parts, (part) => part.entryId);
+}

@@ -1,0 +1,53 @@
+import { computeTypoCost } from "@/src/lib/text/typo-cost";
+
+import { groupBy } from "./collections";
+
+export const MAX_SUGGESTIONS = 10;
+export const MAX_EDIT_COUNT = 2;
+
+// All in the units of computeTypoCost.
+const COSTS = {
+  distantHomophone: 7,
+  perLengthDifference: 0.4,
+  homophoneDiscount: 0.6,
+  frequencyDiscount: 0.05,
+  inflection: 0.4,
+  unattested: 0.3,
+};
+
+export interface SpellingEvidence {
+  spelling: string;
+  /** The frequency of the entry, which for an inflected form is its lemma. */
+  frequency: number;
+  isInflection: boolean;
+  isHomophone: boolean;
+}
+
+/** Returns the spellings that the user most probably meant by `typed`, the likeliest first. */
+export function rankSpellings(typed: string, evidence: readonly SpellingEvidence[]): string[] {
+  const evidenceBySpelling = groupBy(evidence, ({ spelling }) => spelling);
+  evidenceBySpelling.delete(typed);
+  return Array.from(evidenceBySpelling, ([spelling, items]) => {
+    const isHomophone = items.some((item) => item.isHomophone);
+    const errorCost = computeErrorCost(typed, spelling, isHomophone);
+    return { spelling, cost: errorCost + Math.min(...items.map(computeRarityCost)) };
+  })
+    .filter(({ cost }) => cost < Infinity)
+    .sort((left, right) => left.cost - right.cost)
+    .slice(0, MAX_SUGGESTIONS)
+    .map(({ spelling }) => spelling);
+}
+
+function computeErrorCost(typed: string, intended: string, isHomophone: boolean): number {
+  const typoCost = computeTypoCost(typed, intended, MAX_EDIT_COUNT);
+  if (!isHomophone) {
+    return typoCost;
+  }
+  const lengthCost = COSTS.perLengthDifference * Math.abs(typed.length - intended.length);
+  return Math.min(typoCost, COSTS.distantHomophone + lengthCost) - COSTS.homophoneDiscount;
+}
+
+function computeRarityCost({ frequency, isInflection }: SpellingEvidence): number {
+  const frequencyCost = frequency === 0 ? COSTS.unattested : -COSTS.frequencyDiscount * frequency;
+  return frequencyCost + (isInflection ? COSTS.inflection : 0);
+}
