@@ -1,0 +1,121 @@
+"""Inflected forms of headwords, and the lemma of a headword that is itself such a form."""
+
+import re
+from collections.abc import Collection, Mapping
+
+from gewu.catalogue.records import InflectionKind, InflectionRecord
+from gewu.importers.sources.ecdict import NO_FACTS, WordFacts
+from gewu.importers.words import add_suffix
+
+_KINDS_BY_EXCHANGE_CODE: dict[str, InflectionKind] = {
+    "s": "plural",
+    "3": "thirdPerson",
+    "p": "past",
+    "d": "pastParticiple",
+    "i": "presentParticiple",
+    "r": "comparative",
+    "t": "superlative",
+}
+_VERB_SUFFIXES: dict[InflectionKind, str] = {
+    "thirdPerson": "s",
+    "past": "ed",
+    "pastParticiple": "ed",
+    "presentParticiple": "ing",
+}
+_KINDS_BY_POS: dict[str, tuple[InflectionKind, ...]] = {
+    "n.": ("plural",),
+    "v.": tuple(_VERB_SUFFIXES),
+    "adj.": ("comparative", "superlative"),
+}
+# The noun before a preposition (angles of attack), or else the last word.
+_NOUN_HEAD = re.compile(r"\b[a-z]{2,}(?= (?:of|in|on|for|to|per|by|at|with|as|over) |$)")
+# The first word, without a hyphenated prefix (fine-tuned, backs up).
+_VERB_HEAD = re.compile(r"\b[a-z]{2,}(?= |$)")
+_UNCOUNTABLE_ENDING = re.compile(r"(ing|ness|ware|ism|ity|ology|ed|[^su]s)$")
+# A word that is much commoner than its supposed lemma is a word of its own: number, ground.
+_MAX_LEMMA_RANK_RATIO = 5
+
+
+class Inflector:
+    def __init__(self, facts_by_headword: Mapping[str, WordFacts]) -> None:
+        self._facts_by_headword = facts_by_headword
+        self._lemmas_by_form: dict[str, str] = {}
+        ranked_words = sorted(
+            (facts.rank, word) for word, facts in facts_by_headword.items() if facts.rank
+        )
+        # The commonest word claims a form: routing belongs to route, not to rout.
+        for _, word in ranked_words:
+            for form in self._get_listed_forms(word).values():
+                self._lemmas_by_form.setdefault(form, word)
+
+    def find_lemma(self, headword: str) -> str | None:
+        lemma = self._lemmas_by_form.get(headword)
+        if lemma is None or lemma == headword:
+            return None
+        rank = self._facts_by_headword.get(headword, NO_FACTS).rank
+        is_independent = 0 < rank * _MAX_LEMMA_RANK_RATIO < self._facts_by_headword[lemma].rank
+        return None if is_independent else lemma
+
+    def look_up_forms(
+        self, headword: str, parts_of_speech: Collection[str]
+    ) -> tuple[InflectionRecord, ...]:
+        """Return the forms that ECDICT lists, as far as `parts_of_speech` have them."""
+        forms = self._get_listed_forms(headword)
+        if not forms:
+            return ()
+        return tuple(
+            InflectionRecord(kind, forms[kind])
+            for pos, kinds in _KINDS_BY_POS.items()
+            if pos in parts_of_speech
+            for kind in kinds
+            if kind in forms
+        )
+
+    def compose_forms(
+        self, headword: str, parts_of_speech: Collection[str]
+    ) -> tuple[InflectionRecord, ...]:
+        """Inflect the head word of any noun or verb, by the regular rules if ECDICT lacks it."""
+        forms: dict[InflectionKind, str] = {}
+        noun = _NOUN_HEAD.search(headword) if "n." in parts_of_speech else None
+        if noun and (plural := self._find_plural(noun[0])):
+            forms["plural"] = _replace_match(noun, plural)
+        if "v." in parts_of_speech and (verb := _VERB_HEAD.search(headword)):
+            listed_forms = self._get_listed_forms(verb[0])
+            for kind, suffix in _VERB_SUFFIXES.items():
+                forms[kind] = _replace_match(
+                    verb, listed_forms.get(kind) or add_suffix(verb[0], suffix)
+                )
+        degrees = self.look_up_forms(headword, {"adj."} & set(parts_of_speech))
+        return (*(InflectionRecord(kind, form) for kind, form in forms.items()), *degrees)
+
+    def _find_plural(self, noun: str) -> str | None:
+        if plural := self._get_listed_forms(noun).get("plural"):
+            return plural
+        if noun.endswith("sis"):
+            return f"{noun.removesuffix('is')}es"
+        # ECDICT lists the plural of every common noun that has one.
+        is_common = self._facts_by_headword.get(noun, NO_FACTS).is_common
+        if is_common or noun in self._lemmas_by_form or _UNCOUNTABLE_ENDING.search(noun):
+            return None
+        return add_suffix(noun, "s")
+
+    def _get_listed_forms(self, word: str) -> dict[InflectionKind, str]:
+        exchange = self._facts_by_headword.get(word, NO_FACTS).exchange
+        if not exchange or not word.islower():
+            return {}
+        items = (item.partition(":") for item in exchange.lower().split("/"))
+        forms = {
+            _KINDS_BY_EXCHANGE_CODE[code]: form
+            for code, _, form in items
+            if form and code in _KINDS_BY_EXCHANGE_CODE
+        }
+        # ECDICT mixes in the forms of a supposed lemma: "numbs" under number.
+        if not forms.get("thirdPerson", word).startswith(word[:-1]) and word not in ("be", "have"):
+            forms["thirdPerson"] = add_suffix(word, "s")
+        if forms.get("presentParticiple") == word:
+            del forms["presentParticiple"]
+        return forms
+
+
+def _replace_match(match: re.Match[str], replacement: str) -> str:
+    return match.string[: match.start()] + replacement + match.string[match.end() :]

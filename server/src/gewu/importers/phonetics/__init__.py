@@ -1,0 +1,1 @@
+"""UK and US transcriptions in the notation of learner's dictionaries."""

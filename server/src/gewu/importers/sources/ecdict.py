@@ -1,0 +1,131 @@
+"""ECDICT's CSV file: senses, and facts about words."""
+
+import csv
+import re
+from collections.abc import Collection, Iterator, Sequence
+from dataclasses import dataclass, field
+from pathlib import Path
+from typing import NamedTuple
+
+from gewu.catalogue.records import ExamTag
+from gewu.importers.corrections import Corrections
+from gewu.importers.glosses import parse_raw_gloss, remove_notes
+from gewu.importers.senses import ECDICT_SOURCE_ID, LabeledSense
+from gewu.importers.sources.ecdict_case import CaseRestorer
+from gewu.importers.sources.ecdict_lines import TranslationLine, parse_translation
+
+_WEB_LABEL = "网络"
+_COMPUTING_LABEL = "计"
+_SCHOOL_TAGS = frozenset({"zk", "gk"})
+_EXAM_TAGS: dict[str, ExamTag] = {
+    "cet4": "cet4",
+    "cet6": "cet6",
+    "ky": "kaoyan",
+    "ielts": "ielts",
+    "toefl": "toefl",
+    "gre": "gre",
+}
+_MAX_COMMON_RANK = 20_000
+_MAX_ACRONYM_LENGTH = 6
+_MIN_EXPANSION_LENGTH = 5
+_FUNCTION_POS = frozenset({"art.", "aux.", "conj.", "prep.", "pron."})
+_VALID_HEADWORD = re.compile(r"[-.']?[A-Za-z0-9][A-Za-z0-9À-ž .,'&/+#-]{0,79}")
+# "cohesive energy density (CED)" and "cold work(ing)" are looked up without the parentheses.
+_OPTIONAL_PART = re.compile(r"\([^()]*\)(?= |$)")
+
+
+class WordFacts(NamedTuple):
+    # The better of the word's ranks in the two corpora; 0 if it has neither.
+    rank: int = 0
+    # Space-separated syllabus tags, such as "gk cet4".
+    tags: str = ""
+    # Inflected forms, such as "s:routes/i:routing".
+    exchange: str = ""
+
+    @property
+    def is_common(self) -> bool:
+        return bool(self.tags) or 0 < self.rank <= _MAX_COMMON_RANK
+
+    @property
+    def is_school_word(self) -> bool:
+        return not _SCHOOL_TAGS.isdisjoint(self.tags.split())
+
+    @property
+    def exam_tags(self) -> tuple[ExamTag, ...]:
+        return tuple([_EXAM_TAGS[tag] for tag in self.tags.split() if tag in _EXAM_TAGS])
+
+
+NO_FACTS = WordFacts()
+
+
+@dataclass(frozen=True, slots=True)
+class Ecdict:
+    senses: list[LabeledSense] = field(default_factory=list)
+    facts_by_headword: dict[str, WordFacts] = field(default_factory=dict)
+    # British transcriptions as ECDICT writes them, by lowercase word.
+    phonetics: dict[str, str] = field(default_factory=dict)
+
+
+def read_ecdict(
+    path: Path,
+    subject_labels: Collection[str],
+    corrections: Corrections,
+    case_restorer: CaseRestorer,
+) -> Ecdict:
+    ecdict = Ecdict()
+    for word, phonetic, translation, facts in _read_rows(path):
+        if phonetic:
+            ecdict.phonetics[word.lower()] = phonetic
+        if translation.startswith(f"[{_WEB_LABEL}]") and not facts.tags:
+            continue
+        word, translation = corrections.correct_row(word, translation)
+        lines = parse_translation(translation, subject_labels, is_common_word=facts.is_common)
+        if facts.tags and not lines:
+            # A syllabus is imported whole, even a word whose gloss is only an inflection note.
+            lines = [TranslationLine("", "", parse_raw_gloss(translation.split("\\n")[0]))]
+        headword = case_restorer.restore_word(word, lines)
+        if lines and facts != NO_FACTS:
+            ecdict.facts_by_headword[headword] = facts
+        if facts.rank or facts.tags:
+            lines = _add_general_line(_remove_acronym_senses(headword, lines))
+        for label, pos, terms in lines:
+            is_abbreviation = pos == "abbr." and not (facts.tags and len(lines) == 1)
+            spelling = (
+                case_restorer.restore_abbreviation(word, terms) if is_abbreviation else headword
+            )
+            ecdict.senses.append(LabeledSense(spelling, label, pos, terms, ECDICT_SOURCE_ID))
+    return ecdict
+
+
+def _read_rows(path: Path) -> Iterator[tuple[str, str, str, WordFacts]]:
+    with path.open(encoding="utf-8", newline="") as file:
+        rows = csv.reader(file)
+        next(rows)
+        for word, phonetic, _, translation, _, _, _, tags, bnc, coca, exchange, *_ in rows:
+            headword = " ".join(_OPTIONAL_PART.sub("", word).split())
+            if _VALID_HEADWORD.fullmatch(headword):
+                ranks = [int(rank) for rank in (bnc, coca) if rank not in ("", "0")]
+                facts = WordFacts(min(ranks, default=0), tags, exchange)
+                yield headword, phonetic, translation, facts
+
+
+def _remove_acronym_senses(headword: str, lines: list[TranslationLine]) -> list[TranslationLine]:
+    """Drop the senses that belong to an acronym which is spelled like the word: IT, ACID."""
+    if len(headword) > _MAX_ACRONYM_LENGTH or not headword.islower():
+        return lines
+    if len(headword) <= 2 or any(line.pos in _FUNCTION_POS for line in lines):
+        return [line for line in lines if not line.label]
+    lines = [_remove_expansions(line) if line.label == _COMPUTING_LABEL else line for line in lines]
+    return [line for line in lines if line.terms]
+
+
+def _remove_expansions(line: TranslationLine) -> TranslationLine:
+    terms = (term for term in line.terms if len(remove_notes(term)) < _MIN_EXPANSION_LENGTH)
+    return line._replace(terms=tuple(terms))
+
+
+def _add_general_line(lines: Sequence[TranslationLine]) -> list[TranslationLine]:
+    """Give a word of general use, such as router, a general sense if all its lines are labeled."""
+    if lines and all(line.label for line in lines):
+        return [lines[0]._replace(label=""), *lines]
+    return list(lines)

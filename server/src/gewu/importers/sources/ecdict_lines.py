@@ -1,0 +1,74 @@
+"""The lines of ECDICT's translation column, such as "vt. 转发" and "[计] 分组, 包"."""
+
+import re
+from collections.abc import Collection
+from typing import NamedTuple
+
+from gewu.importers.glosses import parse_raw_gloss
+
+_POS_BY_MARKER = {
+    **dict.fromkeys(["n", "pl"], "n."),
+    **dict.fromkeys(["v", "vt", "vi", "vbl"], "v."),
+    **dict.fromkeys(["a", "adj"], "adj."),
+    **dict.fromkeys(["ad", "adv"], "adv."),
+    **dict.fromkeys(["int", "interj"], "interj."),
+    **dict.fromkeys(["suf", "suff"], "suff."),
+    **{pos: f"{pos}." for pos in ["abbr", "art", "aux", "conj", "num", "pref", "prep", "pron"]},
+}
+_LINE = re.compile(
+    r"\s*(?:(?P<marker>[a-z]+)\.(?:\s*&\s*[a-z]+\.)*)?\s*(?P<body>(?:\[(?P<label>[^\]]+)\])?(?P<gloss>.*))",
+    re.DOTALL,
+)
+_FORM_NAME = (
+    r"的\s*(?:名词)?(?:复数|过去[式时分]|现在[式时分]|第三人称|单数第|比较级|最高级|变形|ing形式)"
+)
+_INFLECTION_NOTE = re.compile(rf"[A-Za-z]\s*{_FORM_NAME}")
+# A row that starts with such a note only repeats the senses of its lemma.
+_COPIED_ROW = re.compile(rf"\s*\([^()]+{_FORM_NAME}")
+_PARENTHESIZED_INFLECTION_NOTE = re.compile(rf"[(（][^()（）]*{_FORM_NAME}[^()（）]*[)）]")
+_NAME_NOTE = re.compile(r"[)）(（\[]\s*[人地]名|[(（①]姓氏|[男女]子名")
+# "ground power unit 地面动力装置"
+_LEADING_EXPANSION = re.compile(
+    r"(^|[;；])\s*([A-Za-z][A-Za-z ,.'&/-]{5,}) ([^\x00-\x7f][^;；,，]*)"
+)
+
+
+class TranslationLine(NamedTuple):
+    label: str
+    pos: str
+    terms: tuple[str, ...]
+
+
+def parse_translation(
+    translation: str, subject_labels: Collection[str], *, is_common_word: bool
+) -> list[TranslationLine]:
+    """Return the lines that hold a sense.
+
+    Lines about a name or an inflected form are left out, unless `is_common_word`: London and
+    bacteria deserve an entry. A label that is not in `subject_labels` stays in the gloss as a note.
+    """
+    if not is_common_word and _COPIED_ROW.match(translation):
+        return []
+    lines = []
+    for text in translation.replace("\\r", "").split("\\n"):
+        if is_common_word:
+            text = _PARENTHESIZED_INFLECTION_NOTE.sub("", text)
+        if _INFLECTION_NOTE.search(text):
+            continue
+        if (lines or not is_common_word) and _NAME_NOTE.search(text):
+            continue
+        line = _parse_line(text, subject_labels)
+        if line.terms:
+            lines.append(line)
+    return lines
+
+
+def _parse_line(text: str, subject_labels: Collection[str]) -> TranslationLine:
+    match = _LINE.match(text)
+    assert match is not None, "every part of the pattern is optional"
+    pos = _POS_BY_MARKER.get(match["marker"], "")
+    has_subject = match["label"] in subject_labels
+    gloss = match["gloss"] if has_subject else match["body"]
+    if pos == "abbr.":
+        gloss = _LEADING_EXPANSION.sub(r"\1\3（\2）", gloss)
+    return TranslationLine(match["label"] if has_subject else "", pos, parse_raw_gloss(gloss))
