@@ -20,13 +20,18 @@ export async function runQuery(packs: readonly Pack[], query: string): Promise<Q
     result.queryType === "plain" ? (await suggestWords(packs, query, ALL_FIELDS)).suggestions : [];
   return {
     queryType: result.queryType,
-    headwords: [...new Set(listRows(result).map(({ headword }) => headword))],
+    headwords: listHeadwords(result),
     suggestions: suggestions.map(({ text }) => text),
     elapsedMs: Number((performance.now() - startMs).toFixed(3)),
   };
 }
 
-function listRows(result: SearchResult): EntrySummary[] {
+export function listHeadwords(result: SearchResult): string[] {
+  return [...new Set(listRows(result).map(({ headword }) => headword))];
+}
+
+/** Returns every entry of `result` in display order. */
+export function listRows(result: SearchResult): EntrySummary[] {
   switch (result.queryType) {
     case "exact":
     case "plain":

@@ -1,5 +1,5 @@
 const NOTES = /（[^）]*）/g;
-const TERM_SEPARATOR = /[；，]/;
+const TERM_SEPARATOR = "；";
 const TERM_SEPARATOR_OUTSIDE_NOTE = /；(?![^（]*）)/;
 const INFLECTION_NOTE =
   /[a-z]\s*的\s*(?:名词)?(?:复数|过去式|过去分词|现在分词|第三人称|ing\s*形式|比较级|最高级)/i;
@@ -12,7 +12,7 @@ export function listGlossTerms(glossZh: string): string[] {
 }
 
 export function shortenGloss(glossZh: string): string {
-  return glossZh.split(TERM_SEPARATOR_OUTSIDE_NOTE, SHORT_GLOSS_TERM_COUNT).join("；");
+  return glossZh.split(TERM_SEPARATOR_OUTSIDE_NOTE, SHORT_GLOSS_TERM_COUNT).join(TERM_SEPARATOR);
 }
 
 /** Tells whether `glossZh` explains its headword as a form of another word: "packet的复数". */

@@ -14,7 +14,7 @@ _HAN_CHARACTER = re.compile(
     "[" + "".join(f"{chr(first)}-{chr(last)}" for first, last in _HAN_RANGES) + "]"
 )
 _NOTE = re.compile(r"（[^）]*）")
-_TERM_SEPARATOR = re.compile("[；，]")
+_TERM_SEPARATOR = "；"
 
 _VARINT_PAYLOAD_BITS = 7
 _VARINT_CONTINUATION = 1 << _VARINT_PAYLOAD_BITS
@@ -39,8 +39,8 @@ def build_traditional_character_rows(gloss_characters: Collection[str]) -> list[
 
 def _list_index_keys(entry: EntryRecord) -> set[tuple[str, int]]:
     """Pair each term's first Han character with its Han length, and every other one with 0."""
-    glosses = "；".join(sense.gloss_zh for sense in entry.senses)
-    terms = map(_HAN_CHARACTER.findall, _TERM_SEPARATOR.split(_NOTE.sub("", glosses)))
+    glosses = _TERM_SEPARATOR.join(sense.gloss_zh for sense in entry.senses)
+    terms = map(_HAN_CHARACTER.findall, _NOTE.sub("", glosses).split(_TERM_SEPARATOR))
     initial_keys = {(term[0], len(term)) for term in terms if term}
     other_characters = set(_HAN_CHARACTER.findall(glosses)) - {key[0] for key in initial_keys}
     return initial_keys | {(character, 0) for character in other_characters}

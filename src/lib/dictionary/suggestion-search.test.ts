@@ -1,0 +1,88 @@
+import fc from "fast-check";
+
+import { openFixturePacks } from "@/dev/fixtures/fixture-packs";
+import { addTypos } from "@/dev/fixtures/typos";
+import { ALL_FIELDS } from "@/dev/node/run-query";
+
+import type { Pack } from "./pack";
+import { suggestWords } from "./search-packs";
+
+let packs: Pack[];
+
+beforeAll(async () => {
+  packs = await openFixturePacks();
+});
+
+async function findSuggestedTexts(query: string, options = ALL_FIELDS) {
+  return (await suggestWords(packs, query, options)).suggestions.map(({ text }) => text);
+}
+
+test.each([
+  ["protocal", "protocol"],
+  ["Ntework,", "network"],
+  ["angel of atack", "angle of attack"],
+  ["routingtabel", "routing table"],
+  ["Borh", "Niels Bohr"],
+])("%s suggests %s first", async (query, expected) => {
+  expect((await findSuggestedTexts(query))[0]).toBe(expected);
+});
+
+test("a word that only sounds like the query is suggested", async () => {
+  expect(await findSuggestedTexts("phyoozelaj")).toEqual(["fuselage"]);
+});
+
+test("an inflected form is suggested with its lemma's entry", async () => {
+  const { suggestions } = await suggestWords(packs, "recieved", ALL_FIELDS);
+
+  expect(suggestions[0]).toMatchObject({
+    text: "received",
+    entryId: "general:receive",
+    shortGloss: "收到；接收",
+  });
+});
+
+test("a word in several dictionaries is suggested once", async () => {
+  const texts = await findSuggestedTexts("celll");
+
+  expect(texts.filter((text) => text === "cell")).toHaveLength(1);
+});
+
+test("a suspected misspelling is never suggested", async () => {
+  expect(await findSuggestedTexts("protocall")).not.toContain("protocal");
+});
+
+test("suggestions respect the field filter", async () => {
+  expect(await findSuggestedTexts("enzime", { ...ALL_FIELDS, selectedFieldIds: ["it"] })).toEqual(
+    [],
+  );
+});
+
+test("a query without letters has no suggestions", async () => {
+  expect(await findSuggestedTexts("🙂")).toEqual([]);
+});
+
+test("the ten most frequent of equally close words are kept", async () => {
+  const entries = Array.from("bcdfghjklmnp", (letter, index) => ({
+    headword: `ra${letter}o`,
+    glossZh: "词",
+    frequency: 20 + index,
+  }));
+  const crowdedPacks = await openFixturePacks([{ id: "general", fieldId: "general", entries }]);
+
+  const { suggestions } = await suggestWords(crowdedPacks, "ra1o", ALL_FIELDS);
+
+  expect(suggestions).toHaveLength(10);
+  expect(suggestions.map(({ text }) => text)).not.toContain("rabo");
+});
+
+test.each(["wing", "stall", "enzyme", "fuselage", "effective bandwidth"])(
+  "any two typing errors in %s still find it",
+  async (word) => {
+    const misspelling = addTypos(word).filter((text) => text !== word);
+    await fc.assert(
+      fc.asyncProperty(misspelling, async (query) => {
+        expect(await findSuggestedTexts(query)).toContain(word);
+      }),
+    );
+  },
+);

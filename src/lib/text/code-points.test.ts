@@ -1,0 +1,5 @@
+import { countCodePoints } from "./code-points";
+
+test("an astral character counts once", () => {
+  expect(countCodePoints("a𬭊🙂")).toBe(3);
+});
