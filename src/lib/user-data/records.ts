@@ -1,0 +1,74 @@
+/** A local calendar date, "2027-03-02". */
+export type DateString = string;
+export type Accent = "uk" | "us";
+export type Grade = "know" | "vague" | "forgot";
+export type DailyKind = "word" | "translation";
+
+/** The longest sentence, in code points, that a favourite keeps. */
+export const MAX_SENTENCE_LENGTH = 500;
+
+export interface Plan {
+  id: string;
+  bookId: string;
+  newPerDay: number;
+  /** Local time of day, "20:30". */
+  reminderTime: string;
+  startDate: DateString;
+  status: "active" | "paused" | "done";
+  deleted: boolean;
+}
+
+export interface CardState {
+  planId: string;
+  headword: string;
+  entryId: string;
+  stage: number;
+  nextDue: DateString;
+  lapses: number;
+  /** Null until the first grade. */
+  lastGrade: Grade | null;
+  /** ISO time at which the user added the word to the plan; null for a word of the book. */
+  addedAt: string | null;
+}
+
+/** The grades that one device recorded for one plan on one date. */
+export interface StudyDay {
+  planId: string;
+  date: DateString;
+  deviceId: string;
+  newCount: number;
+  reviewCount: number;
+}
+
+export interface Favourite {
+  /** A UUID derived from `headword`, so that all devices agree on it. */
+  id: string;
+  entryId: string;
+  headword: string;
+  /** The sentence in which the word was tapped. */
+  sentence: string | null;
+  createdAt: string;
+  deleted: boolean;
+}
+
+export interface DailyDone {
+  date: DateString;
+  kind: DailyKind;
+  doneAt: string;
+}
+
+/** A setting that follows the account. It has no record until the user changes it. */
+export type Preference =
+  { name: "defaultAccent"; value: Accent } | { name: "fieldOrder"; value: string[] };
+
+export function getCardKey({ planId, headword }: Pick<CardState, "planId" | "headword">): string {
+  return `${planId}/${headword}`;
+}
+
+export function getStudyDayKey(day: Pick<StudyDay, "planId" | "date" | "deviceId">): string {
+  return `${day.planId}/${day.date}/${day.deviceId}`;
+}
+
+export function getDailyDoneKey({ date, kind }: Pick<DailyDone, "date" | "kind">): string {
+  return `${date}/${kind}`;
+}
