@@ -1,0 +1,5 @@
+import { createRequiredContext } from "@/src/lib/hooks/create-required-context";
+
+import type { ApiClient } from "./api-client";
+
+export const [ApiContext, useApi] = createRequiredContext<ApiClient>("ApiContext");
