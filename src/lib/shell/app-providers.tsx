@@ -1,0 +1,26 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { ReactElement, ReactNode } from "react";
+
+import { ApiContext } from "@/src/lib/api/use-api";
+import { PackManagerContext } from "@/src/lib/packs/use-packs";
+import { ServicesContext } from "@/src/lib/platform/services";
+import { UserDataContext } from "@/src/lib/user-data/use-user-data";
+
+import { AppearanceProvider } from "./appearance-provider";
+import type { App } from "./load-app";
+
+export function AppProviders({ app, children }: { app: App; children: ReactNode }): ReactElement {
+  return (
+    <ServicesContext value={app.services}>
+      <QueryClientProvider client={app.queryClient}>
+        <ApiContext value={app.api}>
+          <PackManagerContext value={app.packManager}>
+            <UserDataContext value={app.userData}>
+              <AppearanceProvider>{children}</AppearanceProvider>
+            </UserDataContext>
+          </PackManagerContext>
+        </ApiContext>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
