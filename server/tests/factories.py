@@ -1,5 +1,6 @@
 """Factories of catalogue rows. Each also creates the rows that its own row refers to."""
 
+from gewu.books.models import WordBook, WordBookItem
 from gewu.catalogue.models import Dictionary, Entry, Example, Field, Sense, Source
 from gewu.catalogue.search_keys import fill_missing_search_keys
 from gewu.daily.models import DailyItem
@@ -77,3 +78,11 @@ def create_daily_sentence(session, day, **columns):
     field = create_field(session)
     item = DailyItem(date=day, kind="translation", field_id=field.id, **defaults | columns)
     return save_row(session, item)
+
+
+def create_book(session, entries, book_id="starter", **columns):
+    defaults = {"title_zh": "入门", "title_en": "Starter", "is_published": True}
+    book = save_row(session, WordBook(id=book_id, **defaults | columns))
+    for position, entry in enumerate(entries):
+        save_row(session, WordBookItem(book_id=book_id, position=position, entry_id=entry.id))
+    return book

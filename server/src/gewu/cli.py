@@ -5,7 +5,10 @@ Each command imports what it needs in its body, so that the others start quickly
 
 import typer
 
+from gewu.catalogue.commands import app as catalogue_commands
 from gewu.commands import app as server_commands
+from gewu.provisioning.commands import app as provisioning_commands
+from gewu.translation.commands import app as translation_commands
 
 # Typer's own tracebacks are long and can print local variables, such as DATABASE_URL.
 app = typer.Typer(
@@ -15,3 +18,6 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(server_commands)
+app.add_typer(provisioning_commands)
+app.add_typer(catalogue_commands)
+app.add_typer(translation_commands)

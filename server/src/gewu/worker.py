@@ -15,13 +15,24 @@ from gewu.settings import Settings
 
 # A worker imports only its own queue's modules, and so only the libraries that it needs.
 TASK_MODULES: dict[Queue, list[str]] = {
-    Queue.INTERACTIVE: [],
-    Queue.HEAVY: [],
-    Queue.MAINTENANCE: [],
+    Queue.INTERACTIVE: [
+        "gewu.recognition.handwriting.tasks",
+        "gewu.speech.tasks",
+        "gewu.suggestions.tasks",
+    ],
+    Queue.HEAVY: [
+        "gewu.recognition.asr.tasks",
+        "gewu.recognition.ocr.tasks",
+        "gewu.translation.tasks",
+    ],
+    Queue.MAINTENANCE: ["gewu.daily.tasks", "gewu.packs.tasks"],
 }
 
 # Intervals by task name. The tasks are idempotent, since each maintenance worker runs a beat.
-PERIODIC_TASKS: dict[str, timedelta] = {}
+PERIODIC_TASKS: dict[str, timedelta] = {
+    "gewu.packs.publish_changes": timedelta(seconds=5),
+    "gewu.daily.fill_daily_items": timedelta(minutes=10),
+}
 
 # A maintenance process is replaced after a large pack build, which returns its memory.
 MAX_MAINTENANCE_MEMORY_KIB = 200 * 1024

@@ -16,6 +16,11 @@ from gewu.editing.service import get_edited_ids, suspend_edit_tracking
 FILLED_DAYS_EACH_WAY = 31
 
 
+def build_daily_item_id(day: date, kind: DailyKind) -> str:
+    """Return the id under which `editor_changes` records a daily item."""
+    return f"{day}:{kind}"
+
+
 def fill_daily_items(session: Session, today: date) -> None:
     """Give each day around `today` the items that it lacks, unless an editor deleted them."""
     offsets = range(-FILLED_DAYS_EACH_WAY, FILLED_DAYS_EACH_WAY + 1)
@@ -24,7 +29,9 @@ def fill_daily_items(session: Session, today: date) -> None:
     with suspend_edit_tracking(session):
         for kind in get_args(DailyKind):
             pool = _list_usable_pool_items(session, kind)
-            unedited_days = [day for day in days if f"{day}:{kind}" not in edited_ids]
+            unedited_days = [
+                day for day in days if build_daily_item_id(day, kind) not in edited_ids
+            ]
             if pool and unedited_days:
                 rows = [_build_row(day, pool[day.toordinal() % len(pool)]) for day in unedited_days]
                 session.execute(insert(DailyItem).values(rows).on_conflict_do_nothing())

@@ -1,4 +1,4 @@
-"""Pack files. Each is named by its checksum, so a published file is never overwritten."""
+"""Pack files. Each is named by its checksum, so a published file never changes."""
 
 from pathlib import Path
 

@@ -1,0 +1,46 @@
+import shutil
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from gewu.importers.content import ContentError
+from gewu.loading.settings import SourceSettings
+from gewu.provisioning.errors import ProvisioningError
+from gewu.settings import Settings
+
+app = typer.Typer()
+
+
+@app.command("prepare")
+def prepare_server() -> None:
+    """Create and migrate the database, import changed content and build changed packs."""
+    from gewu.provisioning import preparation
+
+    settings = Settings()
+    try:
+        preparation.prepare_server(settings, preparation.locate_sources(settings, SourceSettings()))
+    except (ProvisioningError, ContentError) as error:
+        raise SystemExit(str(error)) from error
+
+
+@app.command()
+def import_optional_sources(
+    from_directory: Annotated[
+        Path | None,
+        typer.Option(exists=True, file_okay=False, help="Holds naer/ and tatoeba/, to copy."),
+    ] = None,
+) -> None:
+    """Download NAER and Tatoeba, verify their checksums, and import them now and from now on."""
+    from gewu.importers.downloads import download_files
+    from gewu.provisioning.preparation import get_optional_source_directory
+
+    directory = get_optional_source_directory(Settings())
+    # An interrupted download stays out of imports, and the next one continues it.
+    staging_directory = directory.with_suffix(".partial")
+    if from_directory:
+        shutil.copytree(from_directory, staging_directory, dirs_exist_ok=True)
+    download_files(SourceSettings().content_directory, staging_directory)
+    shutil.rmtree(directory, ignore_errors=True)
+    staging_directory.rename(directory)
+    prepare_server()
