@@ -1,0 +1,1 @@
+"""English to Chinese translation with annotated tokens."""
