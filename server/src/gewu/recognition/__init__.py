@@ -1,0 +1,1 @@
+"""Recognition of photos, speech and handwriting."""
