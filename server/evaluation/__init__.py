@@ -1,0 +1,1 @@
+"""Measures the quality and latency of a running server's inference routes through HTTP."""
