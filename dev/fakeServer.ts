@@ -1,6 +1,12 @@
 import axios, { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from "axios";
 
+import { FakeAccounts } from "./fake-routes/fake-accounts";
+import { FakeAudio } from "./fake-routes/fake-audio";
+import { FakeBooks } from "./fake-routes/fake-books";
 import { FakeCatalogue } from "./fake-routes/fake-catalogue";
+import { FakeDaily } from "./fake-routes/fake-daily";
+import { FakeFeedback } from "./fake-routes/fake-feedback";
+import { FakeRecognition } from "./fake-routes/fake-recognition";
 import {
   buildErrorResponse,
   type FakeHandler,
@@ -8,6 +14,8 @@ import {
   type FakeResponse,
   type FakeRoutes,
 } from "./fake-routes/fake-route";
+import { FakeSuggestions } from "./fake-routes/fake-suggestions";
+import { FakeTranslation } from "./fake-routes/fake-translation";
 
 export type FakeServerMode = "normal" | "offline" | "timeout" | "unauthorized" | "serverError";
 
@@ -21,9 +29,25 @@ export class FakeServer {
   mode: FakeServerMode = "normal";
   readonly requests: ReceivedRequest[] = [];
   readonly catalogue = new FakeCatalogue();
+  readonly audio = new FakeAudio();
+  readonly suggestions = new FakeSuggestions();
+  readonly accounts = new FakeAccounts();
+  readonly feedback = new FakeFeedback();
+  readonly books = new FakeBooks();
+  readonly daily = new FakeDaily();
+  readonly translation = new FakeTranslation();
+  readonly recognition = new FakeRecognition();
   /** A test may replace a handler. */
   readonly routes: FakeRoutes = {
     ...this.catalogue.routes,
+    ...this.audio.routes,
+    ...this.suggestions.routes,
+    ...this.accounts.routes,
+    ...this.feedback.routes,
+    ...this.books.routes,
+    ...this.daily.routes,
+    ...this.translation.routes,
+    ...this.recognition.routes,
   };
 
   readonly adapter: AxiosAdapter = async (config) => {

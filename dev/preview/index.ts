@@ -5,11 +5,25 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { FakeBackHandler } from "@/dev/fakes/fake-back-handler";
 import { registerApp } from "@/src/lib/shell/register-app";
 
+import { createBrowserAudioOutput } from "./browser-audio-output";
+import { createBrowserAudioRecorder } from "./browser-audio-recorder";
+import { createBrowserDateTimePicker } from "./browser-date-time-picker";
+import { createBrowserFileTransfer } from "./browser-file-transfer";
+import { createBrowserNotifications } from "./browser-notifications";
 import { createBrowserPackStorage } from "./browser-pack-storage";
+import { createBrowserSecureStore } from "./browser-secure-store";
+import { createBrowserSharedText } from "./browser-shared-text";
 
 registerApp({
   apiConnection: { baseUrl: String(document.documentElement.dataset.apiBaseUrl), adapter: "xhr" },
   backHandler: new FakeBackHandler(),
   packStorage: createBrowserPackStorage(),
+  audioOutput: createBrowserAudioOutput(),
+  secureStore: createBrowserSecureStore(),
+  notifications: createBrowserNotifications(),
+  dateTimePicker: createBrowserDateTimePicker(),
+  fileTransfer: createBrowserFileTransfer(),
+  audioRecorder: createBrowserAudioRecorder(),
+  sharedText: createBrowserSharedText(),
   storage: AsyncStorage,
 });

@@ -1,5 +1,12 @@
 import { FakeServer } from "@/dev/fakeServer";
+import { FakeAudioOutput } from "@/dev/fakes/fake-audio-output";
+import { FakeAudioRecorder } from "@/dev/fakes/fake-audio-recorder";
 import { FakeBackHandler } from "@/dev/fakes/fake-back-handler";
+import { FakeDateTimePicker } from "@/dev/fakes/fake-date-time-picker";
+import { FakeFileTransfer } from "@/dev/fakes/fake-file-transfer";
+import { FakeNotifications } from "@/dev/fakes/fake-notifications";
+import { FakeSecureStore } from "@/dev/fakes/fake-secure-store";
+import { FakeSharedText } from "@/dev/fakes/fake-shared-text";
 import { MemoryPackStorage } from "@/dev/fakes/memory-pack-storage";
 import { MemoryStorage } from "@/dev/fakes/memory-storage";
 import type { ApiConnection } from "@/src/lib/api/api-client";
@@ -10,6 +17,13 @@ export class TestServices implements PlatformServices {
   readonly apiConnection: ApiConnection;
   readonly backHandler = new FakeBackHandler();
   readonly packStorage = new MemoryPackStorage();
+  readonly audioOutput = new FakeAudioOutput();
+  readonly secureStore = new FakeSecureStore();
+  readonly notifications = new FakeNotifications();
+  readonly dateTimePicker = new FakeDateTimePicker();
+  readonly fileTransfer = new FakeFileTransfer();
+  readonly audioRecorder = new FakeAudioRecorder();
+  readonly sharedText = new FakeSharedText();
   readonly storage = new MemoryStorage();
 
   constructor(readonly server = new FakeServer()) {

@@ -2,7 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { BackHandler } from "react-native";
 
 import { getApiBaseUrl } from "./api-base-url";
+import { createExpoAudioOutput } from "./expo-audio-output";
+import { createExpoAudioRecorder } from "./expo-audio-recorder";
+import { createExpoDateTimePicker } from "./expo-date-time-picker";
+import { createExpoFileTransfer } from "./expo-file-transfer";
+import { createExpoNotifications } from "./expo-notifications";
 import { createExpoPackStorage } from "./expo-pack-storage";
+import { createExpoSecureStore } from "./expo-secure-store";
+import { createExpoSharedText } from "./expo-shared-text";
 import type { PlatformServices } from "./services";
 
 export function createNativeServices(): PlatformServices {
@@ -10,6 +17,13 @@ export function createNativeServices(): PlatformServices {
     apiConnection: { baseUrl: getApiBaseUrl(), adapter: "xhr" },
     backHandler: BackHandler,
     packStorage: createExpoPackStorage(),
+    audioOutput: createExpoAudioOutput(),
+    secureStore: createExpoSecureStore(),
+    notifications: createExpoNotifications(),
+    dateTimePicker: createExpoDateTimePicker(),
+    fileTransfer: createExpoFileTransfer(),
+    audioRecorder: createExpoAudioRecorder(),
+    sharedText: createExpoSharedText(),
     storage: AsyncStorage,
   };
 }

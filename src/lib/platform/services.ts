@@ -4,13 +4,27 @@ import type { ApiConnection } from "@/src/lib/api/api-client";
 import { createRequiredContext } from "@/src/lib/hooks/create-required-context";
 import type { KeyValueStorage } from "@/src/lib/storage/key-value-storage";
 
+import type { AudioOutput } from "./audio-output";
+import type { AudioRecorder } from "./audio-recorder";
+import type { DateTimePicker } from "./date-time-picker";
+import type { FileTransfer } from "./file-transfer";
+import type { Notifications } from "./notifications";
 import type { PackStorage } from "./pack-storage";
+import type { SecureStore } from "./secure-store";
+import type { SharedText } from "./shared-text";
 
 /** What an entry point hands to the app: the parts that differ between a phone and a test. */
 export interface PlatformServices {
   apiConnection: ApiConnection;
   backHandler: Pick<typeof BackHandler, "addEventListener">;
   packStorage: PackStorage;
+  audioOutput: AudioOutput;
+  secureStore: SecureStore;
+  notifications: Notifications;
+  dateTimePicker: DateTimePicker;
+  fileTransfer: FileTransfer;
+  audioRecorder: AudioRecorder;
+  sharedText: SharedText;
   storage: KeyValueStorage;
 }
 

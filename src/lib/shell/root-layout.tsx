@@ -7,12 +7,20 @@ import { ToastHost } from "@/src/lib/components/toast";
 
 import { BackgroundTasks } from "./background-tasks";
 
+// The sheet animates itself, over the screen that it leaves visible.
+const LOOKUP_SHEET_OPTIONS = {
+  presentation: "containedTransparentModal",
+  animation: "none",
+  contentStyle: { backgroundColor: "transparent" },
+} as const;
+
 export function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
       <OverlayHost>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(menu)" />
+          <Stack.Screen name="lookup" options={LOOKUP_SHEET_OPTIONS} />
         </Stack>
       </OverlayHost>
       <ToastHost />

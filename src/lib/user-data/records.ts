@@ -1,5 +1,5 @@
-/** A local calendar date, "2027-03-02". */
-export type DateString = string;
+import type { DateString } from "@/src/lib/dates/calendar";
+
 export type Accent = "uk" | "us";
 export type Grade = "know" | "vague" | "forgot";
 export type DailyKind = "word" | "translation";

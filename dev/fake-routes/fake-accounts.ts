@@ -1,0 +1,5 @@
+import type { FakeRoutes } from "./fake-route";
+
+export class FakeAccounts {
+  readonly routes: FakeRoutes = {};
+}

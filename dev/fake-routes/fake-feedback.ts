@@ -1,0 +1,5 @@
+import type { FakeRoutes } from "./fake-route";
+
+export class FakeFeedback {
+  readonly routes: FakeRoutes = {};
+}

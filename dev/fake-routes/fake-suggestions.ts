@@ -1,0 +1,5 @@
+import type { FakeRoutes } from "./fake-route";
+
+export class FakeSuggestions {
+  readonly routes: FakeRoutes = {};
+}

@@ -1,0 +1,5 @@
+import type { FakeRoutes } from "./fake-route";
+
+export class FakeTranslation {
+  readonly routes: FakeRoutes = {};
+}

@@ -1,0 +1,5 @@
+import type { AudioOutput } from "@/src/lib/platform/audio-output";
+
+export function createBrowserAudioOutput(): AudioOutput {
+  return {};
+}

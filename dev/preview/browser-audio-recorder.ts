@@ -1,0 +1,5 @@
+import type { AudioRecorder } from "@/src/lib/platform/audio-recorder";
+
+export function createBrowserAudioRecorder(): AudioRecorder {
+  return {};
+}

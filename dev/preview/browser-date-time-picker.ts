@@ -1,0 +1,5 @@
+import type { DateTimePicker } from "@/src/lib/platform/date-time-picker";
+
+export function createBrowserDateTimePicker(): DateTimePicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SecureStore } from "@/src/lib/platform/secure-store";
+
+export function createBrowserSecureStore(): SecureStore {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AudioOutput } from "./audio-output";
+
+export function createExpoAudioOutput(): AudioOutput {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AudioRecorder } from "./audio-recorder";
+
+export function createExpoAudioRecorder(): AudioRecorder {
+  return {};
+}

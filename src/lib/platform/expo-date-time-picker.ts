@@ -1,0 +1,5 @@
+import type { DateTimePicker } from "./date-time-picker";
+
+export function createExpoDateTimePicker(): DateTimePicker {
+  return {};
+}

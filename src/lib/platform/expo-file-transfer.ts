@@ -1,0 +1,5 @@
+import type { FileTransfer } from "./file-transfer";
+
+export function createExpoFileTransfer(): FileTransfer {
+  return {};
+}

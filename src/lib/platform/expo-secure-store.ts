@@ -1,0 +1,5 @@
+import type { SecureStore } from "./secure-store";
+
+export function createExpoSecureStore(): SecureStore {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SharedText } from "./shared-text";
+
+export function createExpoSharedText(): SharedText {
+  return {};
+}
