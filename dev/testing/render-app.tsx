@@ -1,4 +1,5 @@
 import { render } from "@testing-library/react-native";
+import { requireNativeModule } from "expo";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactElement, ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -13,6 +14,11 @@ import { type App, loadApp } from "@/src/lib/shell/load-app";
 import { writeStoredValue } from "@/src/lib/storage/stored-value";
 
 import { TestServices } from "./test-services";
+
+// The mock that expo-crypto ships returns undefined.
+jest
+  .spyOn(requireNativeModule<Crypto>("ExpoCrypto"), "randomUUID")
+  .mockImplementation(() => crypto.randomUUID());
 
 export type TestApp = App & { services: TestServices };
 

@@ -1,15 +1,16 @@
 import type { QueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 
 import { type ApiClient, createApiClient } from "@/src/lib/api/api-client";
 import { createQueryClient } from "@/src/lib/api/query-client";
+import { Session } from "@/src/lib/auth/session";
 import { i18n } from "@/src/lib/i18n/i18n";
 import { resolveLanguage } from "@/src/lib/i18n/language";
 import { PackManager } from "@/src/lib/packs/pack-manager";
 import type { PlatformServices } from "@/src/lib/platform/services";
 import { storedDeviceSettings } from "@/src/lib/settings/device-settings";
 import { buildStoredValueQuery } from "@/src/lib/storage/use-stored-value";
-import { loadUserData, SIGNED_OUT_NAMESPACE, type UserData } from "@/src/lib/user-data/user-data";
 
 /** The objects that live as long as the app runs. */
 export interface App {
@@ -17,12 +18,12 @@ export interface App {
   queryClient: QueryClient;
   api: ApiClient;
   packManager: PackManager;
-  userData: UserData;
+  session: Session;
 }
 
 /** Reads what the first screen needs from the device. It never waits for the network. */
 export async function loadApp(services: PlatformServices): Promise<App> {
-  const { storage } = services;
+  const { storage, secureStore } = services;
   const queryClient = createQueryClient();
   const api = createApiClient(services.apiConnection, () => i18n.language);
 
@@ -31,9 +32,15 @@ export async function loadApp(services: PlatformServices): Promise<App> {
   const settings = await queryClient.query(buildStoredValueQuery(storage, storedDeviceSettings));
   await i18n.changeLanguage(resolveLanguage(settings.language, getLocales()));
 
-  const [packManager, userData] = await Promise.all([
+  const [packManager, session] = await Promise.all([
     PackManager.load(services.packStorage, api),
-    loadUserData(storage, SIGNED_OUT_NAMESPACE, Date.now),
+    Session.load({
+      api,
+      storage,
+      secureStore,
+      createUuid: randomUUID,
+      getDeviceTime: () => Date.now(),
+    }),
   ]);
-  return { services, queryClient, api, packManager, userData };
+  return { services, queryClient, api, packManager, session };
 }

@@ -15,8 +15,15 @@ import {
 
 export const SIGNED_OUT_NAMESPACE = "users/signed-out";
 
+export interface DeviceContext {
+  /** Stable across launches and accounts, and never shared by two phones. */
+  deviceId: string;
+  /** Returns epoch milliseconds, corrected to the server's clock where that is known. */
+  getNow: () => number;
+}
+
 /** Everything that belongs to one account, or to the signed-out user. */
-export interface UserData {
+export interface UserData extends DeviceContext {
   /** The prefix of this user's storage keys, including unsynced values such as histories. */
   namespace: string;
   plans: RecordCollection<Plan>;
@@ -34,7 +41,7 @@ const FAVOURITE_SHARD_CAPACITY = 40;
 export async function loadUserData(
   storage: KeyValueStorage,
   namespace: string,
-  getNow: () => number,
+  { deviceId, getNow }: DeviceContext,
 ): Promise<UserData> {
   function loadCollection<Data>(
     name: string,
@@ -53,5 +60,15 @@ export async function loadUserData(
     loadCollection<DailyDone>("daily-done", getDailyDoneKey),
     loadCollection<Preference>("preferences", (preference) => preference.name),
   ]);
-  return { namespace, plans, cards, studyDays, favourites, dailyDone, preferences };
+  return {
+    namespace,
+    deviceId,
+    getNow,
+    plans,
+    cards,
+    studyDays,
+    favourites,
+    dailyDone,
+    preferences,
+  };
 }
