@@ -7,6 +7,7 @@ import typer
 
 from gewu.catalogue.commands import app as catalogue_commands
 from gewu.commands import app as server_commands
+from gewu.importers.commands import app as content_commands
 from gewu.provisioning.commands import app as provisioning_commands
 from gewu.translation.commands import app as translation_commands
 
@@ -20,4 +21,5 @@ app = typer.Typer(
 app.add_typer(server_commands)
 app.add_typer(provisioning_commands)
 app.add_typer(catalogue_commands)
+app.add_typer(content_commands, name="content")
 app.add_typer(translation_commands)

@@ -15,10 +15,15 @@ ROUTER = build_entry("router", "路由器")
 REVISED_ROUTER = build_entry("router", "选路器")
 
 
-def import_content(session, content):
-    load_content(session, content)
-    # The test's transaction never commits, so the deferred constraints are checked here.
+def check_deferred_constraints(session):
+    """Run the checks of a commit, which the test's transaction never reaches."""
     session.execute(text("SET CONSTRAINTS ALL IMMEDIATE; SET CONSTRAINTS ALL DEFERRED"))
+
+
+def import_content(session, content):
+    check_deferred_constraints(session)
+    load_content(session, content)
+    check_deferred_constraints(session)
 
 
 def query_values(session, query):
@@ -108,6 +113,15 @@ def test_the_entries_beside_an_edited_one_are_still_updated(session):
     import_content(session, build_content(HUB, REVISED_ROUTER))
 
     assert query_values(session, "SELECT gloss_zh FROM senses") == ["中枢", "选路器"]
+
+
+def test_an_entry_that_an_editor_hands_back_is_restored(session):
+    session.execute(text("UPDATE senses SET gloss_zh = '网关'"))
+    session.execute(text("UPDATE entries SET import_checksum = NULL; DELETE FROM editor_changes"))
+
+    import_content(session, build_content(HUB, ROUTER))
+
+    assert query_values(session, "SELECT gloss_zh FROM senses") == ["路由器", "集线器"]
 
 
 def test_an_entry_in_an_editors_book_is_not_removed(session):

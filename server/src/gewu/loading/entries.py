@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from gewu.catalogue.models import Entry
 from gewu.catalogue.records import EntryRecord
-from gewu.loading.rows import build_entry_rows, copy_entry_rows
+from gewu.loading.rows import compute_import_checksum, copy_entries
 from gewu.packs.models import PackBuildRequest
 
 
@@ -25,21 +25,21 @@ def load_entries(
         select(Entry.id, Entry.import_checksum).where(Entry.dictionary_id == dictionary_id)
     )
     stored_checksums = dict(stored_rows.all())
-    changed = [
-        rows
-        for rows in map(build_entry_rows, entries)
-        if rows.entry_id not in edited_ids and rows.checksum != stored_checksums.get(rows.entry_id)
+    imported = {entry.id: entry for entry in entries if entry.id not in edited_ids}
+    added_ids = [entry_id for entry_id in imported if entry_id not in stored_checksums]
+    changed_ids = [
+        entry_id
+        for entry_id, checksum in stored_checksums.items()
+        if entry_id in imported and checksum != compute_import_checksum(imported[entry_id])
     ]
-    replaced_ids = {rows.entry_id for rows in changed if rows.entry_id in stored_checksums}
-    imported_ids = {entry.id for entry in entries}
-    removed_ids = stored_checksums.keys() - imported_ids - edited_ids - referenced_ids
-    if not changed and not removed_ids:
+    removed_ids = stored_checksums.keys() - imported.keys() - edited_ids - referenced_ids
+    if not (added_ids or changed_ids or removed_ids):
         return
 
     # One array parameter, because a statement takes at most 65,535 parameters.
-    obsolete_ids = literal(list(replaced_ids | removed_ids), ARRAY(Text))
+    obsolete_ids = literal([*changed_ids, *removed_ids], ARRAY(Text))
     session.connection().execute(delete(Entry).where(Entry.id == any_(obsolete_ids)))
-    copy_entry_rows(session, changed)
+    copy_entries(session, [imported[entry_id] for entry_id in added_ids + changed_ids])
     session.execute(
         insert(PackBuildRequest).values(dictionary_id=dictionary_id).on_conflict_do_nothing()
     )

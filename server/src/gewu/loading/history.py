@@ -4,6 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from gewu.importers.content import SourcePaths
+from gewu.importers.senses import NAER_SOURCE_ID, TATOEBA_SOURCE_ID
 from gewu.loading.models import ContentImport
 
 
@@ -24,5 +25,5 @@ def record_import(session: Session, paths: SourcePaths, fingerprint: str) -> Non
 
 
 def _list_optional_source_ids(paths: SourcePaths) -> list[str]:
-    optional_paths = {"naer": paths.naer_directory, "tatoeba": paths.tatoeba_file}
+    optional_paths = {NAER_SOURCE_ID: paths.naer_directory, TATOEBA_SOURCE_ID: paths.tatoeba_file}
     return [source_id for source_id, path in optional_paths.items() if path]

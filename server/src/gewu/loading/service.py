@@ -5,11 +5,12 @@ from dataclasses import asdict
 from sqlalchemy import delete, exists, select, text
 from sqlalchemy.orm import Session
 
-from gewu.catalogue.models import Dictionary, Entry, Field, Source
+from gewu.catalogue.models import Dictionary, Entry, Field, Sense, Source
 from gewu.catalogue.records import DictionaryRecord, EntryRecord, FieldRecord, SourceRecord
 from gewu.editing.service import get_edited_ids, suspend_edit_tracking
 from gewu.importers.content import Content
 from gewu.loading import study
+from gewu.loading.bulk import postpone_foreign_keys
 from gewu.loading.entries import load_entries
 
 # Readers carry on. An editor's write waits, so none falls between the import's read and write.
@@ -31,7 +32,8 @@ def load_content(session: Session, content: Content) -> None:
         books = [record for record in content.word_books if record.field_id in field_ids]
 
         _merge_records(session, Dictionary, dictionaries, is_published=True)
-        _load_all_entries(session, content.entries)
+        with postpone_foreign_keys(session, Entry, Sense):
+            _load_all_entries(session, content.entries)
         _delete_obsolete_dictionaries(session, dictionaries)
         study.replace_word_books(session, books)
         study.replace_daily_pool(session, content)

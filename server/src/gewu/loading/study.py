@@ -12,6 +12,7 @@ from gewu.daily.models import DailyItem, DailyPoolItem
 from gewu.daily.scheduling import build_daily_item_id
 from gewu.editing.service import get_edited_ids
 from gewu.importers.content import Content, WordBookRecord
+from gewu.loading.bulk import copy_rows
 
 
 def replace_word_books(session: Session, books: Sequence[WordBookRecord]) -> None:
@@ -65,8 +66,5 @@ def _insert_word_book(session: Session, book: WordBookRecord) -> None:
             is_published=True,
         )
     )
-    items = [
-        {"book_id": book.id, "position": position, "entry_id": item.entry_id}
-        for position, item in enumerate(book.items, start=1)
-    ]
-    session.execute(insert(WordBookItem), items)
+    rows = ((book.id, position, item.entry_id) for position, item in enumerate(book.items, start=1))
+    copy_rows(session, "word_book_items", "book_id, position, entry_id", rows)

@@ -4,12 +4,13 @@ from collections.abc import Iterable
 
 from gewu.catalogue.records import EntryRecord
 from gewu.importers.content import EDITOR_SOURCE_ID
+from gewu.importers.senses import CEDICT_SOURCE_ID, ECDICT_SOURCE_ID, NAER_SOURCE_ID
 
 # These sources have no English definitions. The import adds WordNet's to their senses.
-_CHINESE_ONLY_SOURCE_IDS = {"ecdict", "cedict", "naer"}
+_CHINESE_ONLY_SOURCE_IDS = {ECDICT_SOURCE_ID, CEDICT_SOURCE_ID, NAER_SOURCE_ID}
 _DEFINITION_SOURCE_ID = "wordnet"
 # The import takes each accent from one of these, or derives it from the other.
-_PHONETICS_SOURCE_IDS = {"ecdict", "cmudict"}
+_PHONETICS_SOURCE_IDS = {ECDICT_SOURCE_ID, "cmudict"}
 
 
 def list_credited_source_ids(entries: Iterable[EntryRecord]) -> set[str]:

@@ -4,6 +4,7 @@ from typing import Annotated
 
 import typer
 
+from gewu.importers.commands import download_sources
 from gewu.importers.content import ContentError
 from gewu.loading.settings import SourceSettings
 from gewu.provisioning.errors import ProvisioningError
@@ -32,7 +33,6 @@ def import_optional_sources(
     ] = None,
 ) -> None:
     """Download NAER and Tatoeba, verify their checksums, and import them now and from now on."""
-    from gewu.importers.downloads import download_files
     from gewu.provisioning.preparation import get_optional_source_directory
 
     directory = get_optional_source_directory(Settings())
@@ -40,7 +40,7 @@ def import_optional_sources(
     staging_directory = directory.with_suffix(".partial")
     if from_directory:
         shutil.copytree(from_directory, staging_directory, dirs_exist_ok=True)
-    download_files(SourceSettings().content_directory, staging_directory)
+    download_sources(SourceSettings().content_directory, staging_directory)
     shutil.rmtree(directory, ignore_errors=True)
     staging_directory.rename(directory)
     prepare_server()
