@@ -1,9 +1,14 @@
-"""Fills in what an open source leaves out: the part of speech and the English definition."""
+"""Fills in what an open source leaves out: part of speech, English definition, examples."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
 
-from gewu.importers.glosses import remove_notes
-from gewu.importers.senses import Sense
+from gewu.catalogue.records import ExampleRecord, SenseRecord
+from gewu.importers.definitions import GENERAL_FIELD_ID
+from gewu.importers.glosses import TERM_SEPARATOR, remove_notes
+from gewu.importers.lexicon import Lexicon
+from gewu.importers.senses import GLOSSARY_SOURCE_ID, Sense
+from gewu.importers.sources.ecdict import NO_FACTS
 from gewu.importers.sources.wordnet import Synset, WordNet
 
 # A phrase with one of these is more likely a verb phrase or an idiom than a noun.
@@ -12,6 +17,47 @@ _NON_NOMINAL_WORDS = frozenset({
     "into", "it", "not", "off", "on", "one's", "oneself", "out", "over", "sb", "sb.", "sth", "sth.",
     "the", "to", "under", "up", "upon", "with", "without",
 })  # fmt: skip
+
+
+@dataclass(frozen=True, slots=True)
+class SenseAnnotator:
+    lexicon: Lexicon
+    # By dictionary id.
+    field_ids: Mapping[str, str]
+    # By field id.
+    wordnet_topics: Mapping[str, Collection[str]]
+    # By headword.
+    general_examples: Mapping[str, Sequence[ExampleRecord]]
+
+    def build_record(self, sense: Sense, all_senses: Sequence[Sense]) -> SenseRecord:
+        """Complete `sense`, one of its headword's `all_senses`."""
+        gloss = TERM_SEPARATOR.join(sense.terms)
+        if sense.source_id == GLOSSARY_SOURCE_ID:
+            return SenseRecord(sense.pos, gloss, sense.source_id, sense.definition, sense.examples)
+        pos = sense.pos or infer_pos(sense, all_senses, self.lexicon.wordnet)
+        definition = self._find_definition(sense, pos, all_senses)
+        return SenseRecord(pos, gloss, sense.source_id, definition, self._find_examples(sense))
+
+    def _find_definition(self, sense: Sense, pos: str, all_senses: Sequence[Sense]) -> str | None:
+        synsets = self.lexicon.wordnet.get_synsets(sense.headword)
+        if not synsets:
+            return None
+        field_id = self.field_ids[sense.dictionary_id]
+        facts = self.lexicon.facts_by_headword.get(sense.headword, NO_FACTS)
+        # Definitions of rare words would add megabytes to the packs that every user downloads.
+        if field_id == GENERAL_FIELD_ID and not facts.is_attested:
+            return None
+        sense_field_ids = [self.field_ids[other.dictionary_id] for other in all_senses]
+        is_alone_in_field = sense_field_ids.count(field_id) == 1
+        topics = self.wordnet_topics.get(field_id, ()) if is_alone_in_field else ()
+        return select_definition(sense._replace(pos=pos), all_senses, synsets, topics)
+
+    def _find_examples(self, sense: Sense) -> tuple[ExampleRecord, ...]:
+        """An everyday sentence illustrates the general sense whose term its translation uses."""
+        examples = self.general_examples.get(sense.headword)
+        if not examples or self.field_ids[sense.dictionary_id] != GENERAL_FIELD_ID:
+            return ()
+        return tuple(item for item in examples if any(term in item.zh for term in sense.terms))
 
 
 def infer_pos(sense: Sense, other_senses: Sequence[Sense], wordnet: WordNet) -> str:
@@ -30,12 +76,12 @@ def infer_pos(sense: Sense, other_senses: Sequence[Sense], wordnet: WordNet) -> 
     if not candidates:
         return "" if sense.headword.endswith(("ed", "ly", "ize", "ise", "fy", "-")) else "n."
     if len(candidates) == 1:
-        return candidates.pop()
+        return next(iter(candidates))
     # Term lists name things, so a word that can be a noun is taken for one.
     return "n." if "n." in candidates else ""
 
 
-def find_definition(
+def select_definition(
     sense: Sense, all_senses: Sequence[Sense], synsets: Sequence[Synset], topics: Collection[str]
 ) -> str | None:
     """Return the WordNet definition that surely belongs to `sense`, if there is one.

@@ -1,6 +1,6 @@
 """Word books, as books.toml defines them."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from pathlib import Path
 
 from gewu.catalogue.records import DictionaryRecord, EntryRecord, ExamTag
@@ -18,7 +18,7 @@ class BookDefinition(TomlModel):
     title_en: str
     field: str
     subject: str | None = None
-    dictionaries: list[str] = []
+    dictionaries: tuple[str, ...] = ()
     exam_tag: ExamTag | None = None
     word_count: int | None = None
 

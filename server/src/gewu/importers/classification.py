@@ -23,7 +23,7 @@ class Group(TomlModel):
 class Rule(TomlModel):
     groups: list[str]
     chinese: re.Pattern[str]
-    english: list[str] = []
+    english: tuple[str, ...] = ()
     unless: re.Pattern[str] | None = None
     dictionary: str | None = None
 
@@ -34,7 +34,7 @@ class Rule(TomlModel):
 class ClassificationRules(TomlModel):
     groups: dict[str, Group]
     rules: list[Rule]
-    wordnet_topics: dict[str, list[str]] = {}
+    wordnet_topics: dict[str, list[str]]
 
 
 class Classifier:
@@ -59,12 +59,13 @@ class Classifier:
     def classify_sense(self, sense: LabeledSense) -> str | None:
         """Return a dictionary id, GENERAL, or None if the sense is to be dropped."""
         group = self._group_by_label.get(sense.label, GENERAL)
+        if group == GENERAL and not sense.headword.islower():
+            # A name is not a term, whatever words it has: Port Said.
+            return GENERAL
         indexes_by_keyword = self._rule_indexes[group]
-        indexes = [
-            index
-            for keyword in ("", *split_words(sense.headword))
-            for index in indexes_by_keyword.get(keyword, ())
-        ]
+        indexes: list[int] = []
+        for keyword in indexes_by_keyword.keys() & ["", *split_words(sense.headword)]:
+            indexes += indexes_by_keyword[keyword]
         first_term = remove_notes(sense.terms[0])
         for index in sorted(indexes):
             if self._rules[index].matches_term(first_term):

@@ -29,9 +29,11 @@ def build_daily_word(
     for entry in courses.get(row["dictionary"], ()):
         if entry.headword == row["headword"]:
             return DailyWordRecord(field_ids[entry.dictionary_id], entry, row["note"])
-    raise ContentError(
-        f"{row.location}: glossary/{row['dictionary']}.tsv has no headword {row['headword']!r}"
-    )
+    raise ContentError(describe_missing_headword(row))
+
+
+def describe_missing_headword(row: TsvRow) -> str:
+    return f"{row.location}: glossary/{row['dictionary']}.tsv has no headword {row['headword']!r}"
 
 
 def build_daily_sentence(row: TsvRow, field_ids: Collection[str]) -> DailySentenceRecord:

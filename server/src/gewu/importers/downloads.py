@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-import pooch
+import pooch  # type: ignore[import-untyped]  # pooch ships no type information.
 
 from gewu.importers.files import TsvRow, read_tsv
 

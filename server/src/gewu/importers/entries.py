@@ -1,24 +1,20 @@
 """Builds the entries of a headword from its merged senses and the evidence about the word."""
 
-from collections import Counter, defaultdict
-from collections.abc import Collection, Iterator, Mapping, Sequence
+from collections import Counter
+from collections.abc import Iterator, Mapping
 
-from gewu.catalogue.records import EntryRecord, ExampleRecord, SenseRecord
-from gewu.importers.annotation import find_definition, infer_pos
+from gewu.catalogue.records import EntryRecord, SenseRecord
+from gewu.importers.annotation import SenseAnnotator
 from gewu.importers.definitions import GENERAL_FIELD_ID
 from gewu.importers.frequency import estimate_frequency
-from gewu.importers.glosses import TERM_SEPARATOR
 from gewu.importers.inflections import Inflector
 from gewu.importers.lexicon import Lexicon
 from gewu.importers.misspellings import MisspellingDetector
 from gewu.importers.phonetics.headwords import HeadwordTranscriber
 from gewu.importers.scientists import SCIENTISTS_DICTIONARY_ID
-from gewu.importers.senses import ECDICT_SOURCE_ID, GLOSSARY_SOURCE_ID, Sense
+from gewu.importers.senses import ECDICT_SOURCE_ID, GLOSSARY_SOURCE_ID
 from gewu.importers.sources.ecdict import NO_FACTS
 from gewu.importers.words import split_words
-
-# A spelling that this many headwords use is no slip of the keyboard.
-_MIN_ATTESTING_USAGE_COUNT = 5
 
 
 class EntryBuilder:
@@ -26,18 +22,15 @@ class EntryBuilder:
         self,
         lexicon: Lexicon,
         transcriber: HeadwordTranscriber,
-        *,
+        annotator: SenseAnnotator,
         field_ids: Mapping[str, str],
-        wordnet_topics: Mapping[str, Collection[str]],
         surnames: Mapping[str, str],
-        general_examples: Mapping[str, tuple[ExampleRecord, ...]],
     ) -> None:
         self._lexicon = lexicon
         self._transcriber = transcriber
+        self._annotator = annotator
         self._field_ids = field_ids
-        self._wordnet_topics = wordnet_topics
         self._surnames = surnames
-        self._general_examples = general_examples
         self._inflector = Inflector(lexicon.facts_by_headword)
         self._usage_counts = Counter(split_words(" ".join(lexicon.senses_by_headword)))
         self._detector = self._build_detector()
@@ -64,12 +57,11 @@ class EntryBuilder:
             usage_count=self._usage_counts.get(headword, 0),
         )
 
-        records_by_dictionary = defaultdict(list)
+        records_by_dictionary: dict[str, list[SenseRecord]] = {}
         for sense in senses:
-            records_by_dictionary[sense.dictionary_id].append(self._build_sense(sense, senses))
+            record = self._annotator.build_record(sense, senses)
+            records_by_dictionary.setdefault(sense.dictionary_id, []).append(record)
         for dictionary_id, records in records_by_dictionary.items():
-            is_person = dictionary_id == SCIENTISTS_DICTIONARY_ID
-            has_surname = is_person and self._surnames[headword] != headword
             yield EntryRecord(
                 dictionary_id=dictionary_id,
                 headword=headword,
@@ -79,33 +71,16 @@ class EntryBuilder:
                 frequency=0 if is_suspected else frequency,
                 is_suspected_misspelling=is_suspected,
                 lemma=self._find_lemma(headword, dictionary_id),
-                inflections=()
-                if is_person
-                else find_forms(headword, {record.pos for record in records}),
-                aliases=(self._surnames[headword],) if has_surname else (),
+                inflections=find_forms(headword, {record.pos for record in records}),
+                aliases=self._list_aliases(headword, dictionary_id),
                 exam_tags=facts.exam_tags,
             )
 
-    def _build_sense(self, sense: Sense, all_senses: Sequence[Sense]) -> SenseRecord:
-        gloss = TERM_SEPARATOR.join(sense.terms)
-        if sense.source_id == GLOSSARY_SOURCE_ID:
-            return SenseRecord(sense.pos, gloss, sense.source_id, sense.definition, sense.examples)
-
-        field_id = self._field_ids[sense.dictionary_id]
-        pos = sense.pos or infer_pos(sense, all_senses, self._lexicon.wordnet)
-        definition = None
-        if synsets := self._lexicon.wordnet.get_synsets(sense.headword):
-            topics = self._wordnet_topics.get(field_id, ())
-            definition = find_definition(sense._replace(pos=pos), all_senses, synsets, topics)
-        examples = self._find_examples(sense) if field_id == GENERAL_FIELD_ID else ()
-        return SenseRecord(pos, gloss, sense.source_id, definition, examples)
-
-    def _find_examples(self, sense: Sense) -> tuple[ExampleRecord, ...]:
-        """An example illustrates the sense whose term its translation uses."""
-        examples = self._general_examples.get(sense.headword, ())
-        return tuple(
-            example for example in examples if any(term in example.zh for term in sense.terms)
-        )
+    def _list_aliases(self, headword: str, dictionary_id: str) -> tuple[str, ...]:
+        if dictionary_id != SCIENTISTS_DICTIONARY_ID:
+            return ()
+        surname = self._surnames.get(headword, headword)
+        return () if surname == headword else (surname,)
 
     def _find_lemma(self, headword: str, dictionary_id: str) -> str | None:
         lemma = self._inflector.find_lemma(headword)
@@ -116,15 +91,10 @@ class EntryBuilder:
 
     def _build_detector(self) -> MisspellingDetector:
         attested_words = set(split_words(" ".join(self._lexicon.wordnet.spellings_by_lowercase)))
-        attested_words.update(
-            word
-            for word, count in self._usage_counts.items()
-            if count >= _MIN_ATTESTING_USAGE_COUNT
-        )
-        frequent_glosses = {}
+        frequent_glosses: dict[str, str] = {}
         for headword, senses in self._lexicon.senses_by_headword.items():
             facts = self._lexicon.facts_by_headword.get(headword, NO_FACTS)
-            if facts.rank or facts.tags or senses[0].source_id != ECDICT_SOURCE_ID:
+            if facts.is_attested or senses[0].source_id != ECDICT_SOURCE_ID:
                 attested_words.update(split_words(headword))
             if facts.rank and headword.isalpha() and headword.islower():
                 inflections = self._inflector.look_up_forms(headword, {"n.", "v."})
@@ -132,4 +102,6 @@ class EntryBuilder:
                 gloss = "".join(term for sense in senses for term in sense.terms)
                 for form in forms:
                     frequent_glosses[form] = frequent_glosses.get(form, "") + gloss
-        return MisspellingDetector(attested_words | frequent_glosses.keys(), frequent_glosses)
+        return MisspellingDetector(
+            attested_words | frequent_glosses.keys(), frequent_glosses, self._usage_counts
+        )

@@ -35,7 +35,7 @@ def estimate_frequency(
     if rank:
         frequency = _TOP_FREQUENCY - _DECREASE_PER_RANK_DECADE * math.log10(rank)
     else:
-        dictionary_count = len({(sense.dictionary_id, sense.source_id) for sense in senses})
+        dictionary_count = len({sense.dictionary_id for sense in senses})
         points = (
             _WORDNET_POINTS * is_in_wordnet
             + _CMUDICT_POINTS * is_in_cmudict

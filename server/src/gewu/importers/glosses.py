@@ -10,6 +10,7 @@ TERM_SEPARATOR = "；"
 
 _HAN = "\u3400-\u9fff\U00020000-\U0003134f"
 _HAN_CHARACTER = re.compile(f"[{_HAN}]")
+_PLAIN_TERM = re.compile(f" *([{_HAN}]+) *")
 _COMMON_HAN_RANGE = range(0x4E00, 0xA000)
 _NOTE = re.compile(r"（[^（）]*）")
 _OUTSIDE_NOTE = r"(?![^（]*）)"
@@ -22,8 +23,9 @@ _RAW_SEPARATOR = re.compile(
 _RAW_NOTE = re.compile(
     r"[(\[<〔【（](?![!-'*-Z^-z]{1,4}[)\]])\s*([^()\[\]<>〔〕【】（）]*?)\s*[)\]>〕】）]"
 )
-# Private-use characters, a lost character, or the remains of a truncated or nested note.
-_DAMAGE = re.compile(r"[\ue000-\uf8ff\ufffd?\\=（）]|-$|[(\[][^)\]]*$|^[^(\[]*[)\]]")
+# A placeholder for a character that the source could not encode, or
+# the remains of a truncated or nested note.
+_DAMAGE = re.compile(r"[\ue000-\uf8ff\u2500-\u25ff\ufffd钅?\\=（）]|-$|[(\[][^)\]]*$|^[^(\[]*[)\]]")
 _ELLIPSIS = re.compile(r"\.{2,}|…+")
 
 
@@ -34,8 +36,11 @@ def split_terms(gloss: str) -> tuple[str, ...]:
 
 def parse_raw_gloss(text: str) -> tuple[str, ...]:
     """Return the distinct, undamaged Chinese terms of an open source's gloss."""
-    text = _RAW_NOTE.sub(lambda note: f"（{note[1]}）", _ELLIPSIS.sub("…", text))
-    terms = [term.strip(" .:：*\t") for term in _RAW_SEPARATOR.split(text)]
+    if plain_term := _PLAIN_TERM.fullmatch(text):
+        return (plain_term[1],)
+    text = _ELLIPSIS.sub("…", " ".join(text.split()))
+    text = _RAW_NOTE.sub(lambda note: f"（{note[1]}）" if note[1] else "", text)
+    terms = [term.strip(" .:：*") for term in _RAW_SEPARATOR.split(text)]
     return tuple(dict.fromkeys(filter(_is_usable_term, terms)))
 
 
@@ -54,7 +59,10 @@ def collect_characters(terms: Iterable[str]) -> set[str]:
 
 def simplify_characters(text: str) -> str:
     """Replace the characters that occur in Traditional Chinese only."""
-    return text.translate(_build_simplification_table())
+    table = _build_simplification_table()
+    if table.keys().isdisjoint(text):
+        return text
+    return "".join(table.get(character, character) for character in text)
 
 
 def _is_usable_term(term: str) -> bool:
@@ -63,7 +71,7 @@ def _is_usable_term(term: str) -> bool:
 
 
 @cache
-def _build_simplification_table() -> dict[int, str]:
+def _build_simplification_table() -> dict[str, str]:
     """Leave out GB 2312 characters (乾 is valid in both scripts) and results that phones lack."""
     converter = OpenCC("t2s")
     table = {}
@@ -72,5 +80,7 @@ def _build_simplification_table() -> dict[int, str]:
         simplified = converter.convert(character)
         is_traditional = simplified != character and not character.encode("gb2312", "ignore")
         if is_traditional and ord(simplified) in _COMMON_HAN_RANGE:
-            table[code_point] = simplified
+            table[character] = simplified
+    # Mainland chemistry writes 二噁英 and 噁唑.
+    del table["噁"]
     return table

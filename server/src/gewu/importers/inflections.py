@@ -60,9 +60,9 @@ class Inflector:
         self, headword: str, parts_of_speech: Collection[str]
     ) -> tuple[InflectionRecord, ...]:
         """Return the forms that ECDICT lists, as far as `parts_of_speech` have them."""
-        forms = self._get_listed_forms(headword)
-        if not forms:
+        if headword not in self._facts_by_headword:
             return ()
+        forms = self._get_listed_forms(headword)
         return tuple(
             InflectionRecord(kind, forms[kind])
             for pos, kinds in _KINDS_BY_POS.items()
@@ -107,13 +107,13 @@ class Inflector:
         forms = {
             _KINDS_BY_EXCHANGE_CODE[code]: form
             for code, _, form in items
-            if form and code in _KINDS_BY_EXCHANGE_CODE
+            if form and code in _KINDS_BY_EXCHANGE_CODE and (code, form) != ("i", word)
         }
-        # ECDICT mixes in the forms of a supposed lemma: "numbs" under number.
+        # ECDICT mixes in the forms of a supposed lemma: "grinds" and "grinding" under ground.
         if not forms.get("thirdPerson", word).startswith(word[:-1]) and word not in ("be", "have"):
             forms["thirdPerson"] = add_suffix(word, "s")
-        if forms.get("presentParticiple") == word:
-            del forms["presentParticiple"]
+        if not forms.get("presentParticiple", word).startswith(word[:-2]):
+            forms["presentParticiple"] = add_suffix(word, "ing")
         return forms
 
 

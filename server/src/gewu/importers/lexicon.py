@@ -9,11 +9,12 @@ from gewu.importers.classification import GENERAL, Classifier
 from gewu.importers.content import SourcePaths
 from gewu.importers.corrections import read_corrections
 from gewu.importers.downloads import read_naer_labels
+from gewu.importers.general import GeneralSelector, choose_general_dictionary
 from gewu.importers.merging import merge_senses
-from gewu.importers.senses import ECDICT_SOURCE_ID, LabeledSense, Sense
+from gewu.importers.senses import LabeledSense, Sense
 from gewu.importers.sources.cedict import read_cedict
 from gewu.importers.sources.cmudict import read_cmudict
-from gewu.importers.sources.ecdict import NO_FACTS, Ecdict, WordFacts, read_ecdict
+from gewu.importers.sources.ecdict import Ecdict, WordFacts, read_ecdict
 from gewu.importers.sources.ecdict_case import CaseRestorer
 from gewu.importers.sources.naer import read_naer
 from gewu.importers.sources.wordnet import WordNet, read_wordnet
@@ -42,7 +43,7 @@ def read_lexicon(
     """Combine `glossary_senses` with the open sources. `field_ids` is by dictionary id."""
     wordnet = read_wordnet(paths.wordnet_directory)
     ecdict, labeled_senses = read_open_sources(paths, glossary_senses, classifier, wordnet)
-    open_senses = _classify_senses(labeled_senses, classifier, ecdict, wordnet)
+    open_senses = _classify_senses(labeled_senses, classifier, GeneralSelector(ecdict, wordnet))
     senses_by_headword = defaultdict(list)
     for sense in chain(glossary_senses, _adopt_spellings(open_senses, glossary_senses, field_ids)):
         senses_by_headword[sense.headword].append(sense)
@@ -74,45 +75,20 @@ def read_open_sources(
     return ecdict, chain(naer_senses, cedict_senses, ecdict.senses)
 
 
-def choose_general_dictionary(headword: str) -> str:
-    if not headword.islower():
-        return "general-names"
-    return "general-phrases" if " " in headword else "general-words"
-
-
 def _classify_senses(
-    senses: Iterable[LabeledSense], classifier: Classifier, ecdict: Ecdict, wordnet: WordNet
+    senses: Iterable[LabeledSense], classifier: Classifier, selector: GeneralSelector
 ) -> Iterator[Sense]:
-    ecdict_headwords = {sense.headword for sense in ecdict.senses}
     for sense in senses:
         headword, label, pos, terms, source_id = sense
         target = classifier.classify_sense(sense)
-        if target is None:
-            continue
-        if target != GENERAL:
+        if target == GENERAL:
+            if selector.is_notable(sense):
+                yield Sense(headword, choose_general_dictionary(headword), pos, terms, source_id)
+        elif target is not None:
             yield Sense(headword, target, pos, terms, source_id)
-        if source_id == ECDICT_SOURCE_ID:
-            facts = ecdict.facts_by_headword.get(headword, NO_FACTS)
-            if facts.rank or facts.tags:
-                # A rule copies an everyday sense (airport) to its field instead of moving it.
-                is_general = target == GENERAL or not label
-            else:
-                is_general = target == GENERAL and _is_notable(sense, ecdict, wordnet)
-        else:
-            # Reversed definitions would crowd a word with near-synonyms, so they only fill gaps.
-            is_term = " " not in headword or bool(wordnet.get_synsets(headword))
-            is_general = target == GENERAL and is_term and headword not in ecdict_headwords
-        if is_general:
-            yield Sense(headword, choose_general_dictionary(headword), pos, terms, source_id)
-
-
-def _is_notable(sense: LabeledSense, ecdict: Ecdict, wordnet: WordNet) -> bool:
-    """Tell whether a sense that no corpus ranks is worth its space in general English."""
-    if sense.pos == "abbr." or sense.headword.isupper() or wordnet.get_synsets(sense.headword):
-        return True
-    if not sense.headword.islower():
-        return False
-    return bool(sense.pos) or " " in sense.headword or sense.headword in ecdict.phonetics
+            # A rule copies an everyday sense (airport) to its field instead of moving it.
+            if not label and selector.is_everyday(sense):
+                yield Sense(headword, choose_general_dictionary(headword), pos, terms, source_id)
 
 
 def _adopt_spellings(

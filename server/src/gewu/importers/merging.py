@@ -64,7 +64,9 @@ def _remove_doubtful_terms(senses: Sequence[Sense], field_ids: Mapping[str, str]
         return list(senses)
     covered_field_ids = {field_ids[sense.dictionary_id] for sense in glossary_senses}
     glossary_characters = collect_characters(_collect_terms(glossary_senses))
-    sense_counts = Counter(term for sense in senses for term in _collect_terms([sense]))
+    # A sense that was copied to a second dictionary does not confirm itself.
+    originals = {(sense.source_id, sense.pos, sense.terms): sense for sense in senses}.values()
+    sense_counts = Counter(term for sense in originals for term in _collect_terms([sense]))
 
     def is_doubtful(sense: Sense) -> bool:
         field_id = field_ids[sense.dictionary_id]

@@ -7,18 +7,23 @@ from collections.abc import Collection, Iterable, Mapping
 from rapidfuzz.distance import OSA
 
 from gewu.importers.glosses import collect_characters
-from gewu.importers.words import add_suffix, list_possible_stems, split_words
+from gewu.importers.words import add_suffix, list_possible_stems
 
-_MIN_WORD_LENGTH = 5
-# In a shorter word, another vowel usually makes another word.
-_MIN_VOWEL_ERROR_LENGTH = 8
+# Names, abbreviations and short words have too many accidental neighbors.
+_CHECKED_WORD = re.compile(r"\b[a-z]{5,}\b")
+# In a shorter word, another vowel or a letter less usually makes another word.
+_MIN_LONG_WORD_LENGTH = 8
 _MIN_SHARED_CHARACTERS = 2
-_PREFIXES = ("a", "bi", "co", "de", "di", "re", "un")
+# A spelling is an accepted variant if this many headwords use it, and the other is not far ahead.
+_MIN_VARIANT_USAGE_COUNT = 4
+_MAX_VARIANT_USAGE_RATIO = 10
 _SUFFIXES = ("s", "ed", "ing", "er", "or", "ee", "al", "ic", "ly", "y", "able", "ive", "ism", "ist")
 _DOUBLED_LETTER = re.compile(r"(.)\1")
 _INNER_VOWEL = re.compile(r"(?<=.)[aeiouy](?=.)")
-# Endings that tell chemical compounds and Latin forms apart: butane, butene; sulfate, sulfite.
-_NOMENCLATURE_ENDING = re.compile(r"([aeiyo]ne|[ai]te|ide|[ao]se|yl|ol|um|us|ae|[aio])$")
+# Endings that tell chemical compounds apart: butane, butene; sulfate, sulfite.
+_NOMENCLATURE_ENDING = re.compile(r"([aeiyo]ne|[ai]te|ide|[ao]se|yl|ol)$")
+# Medical Latin differs from English in the ending alone: acidi, ruptura, papillare.
+_LATIN_ENDING = re.compile(r"(ae|is|us|um|ens|a[lr]es?|ones|[aio])$")
 _BRITISH_SPELLINGS = [
     (re.compile(british), american)
     for british, american in [
@@ -40,10 +45,17 @@ class MisspellingDetector:
     """
 
     def __init__(
-        self, attested_words: Collection[str], frequent_glosses: Mapping[str, str]
+        self,
+        attested_words: Collection[str],
+        frequent_glosses: Mapping[str, str],
+        usage_counts: Mapping[str, int],
     ) -> None:
-        """`frequent_glosses` holds the Chinese terms of each frequent word and its inflections."""
+        """`frequent_glosses` holds the Chinese terms of each frequent word and its inflections.
+
+        `usage_counts` holds the number of headwords that contain each word.
+        """
         self._attested_words = attested_words
+        self._usage_counts = usage_counts
         self._frequent_glosses = frequent_glosses
         self._words_by_deletion: dict[str, list[str]] = defaultdict(list)
         for word in frequent_glosses:
@@ -51,35 +63,45 @@ class MisspellingDetector:
                 self._words_by_deletion[deletion].append(word)
 
     def is_suspected(self, headword: str, terms: Iterable[str]) -> bool:
-        if headword.isupper():
-            return False
-        return any(
-            _is_typical_error(word, neighbor) or self._has_same_meaning(neighbor, terms)
-            for word in split_words(headword)
-            if word not in self._attested_words and len(word) >= _MIN_WORD_LENGTH
-            for neighbor in self._find_intended_words(word)
-        )
+        for word in _CHECKED_WORD.findall(headword):
+            if word in self._attested_words:
+                continue
+            for neighbor in self._find_intended_words(word):
+                if _is_typical_error(word, neighbor) or self._has_same_meaning(neighbor, terms):
+                    return True
+        return False
 
     def _find_intended_words(self, word: str) -> set[str]:
         neighbors = {
             candidate
-            for deletion in _list_deletions(word)
-            for candidate in self._words_by_deletion.get(deletion, ())
+            for deletion in self._words_by_deletion.keys() & _list_deletions(word)
+            for candidate in self._words_by_deletion[deletion]
             if OSA.distance(word, candidate) == 1
         }
-        if not neighbors or self._is_derivative(word):
+        if not neighbors or any(self._is_variant(word, neighbor) for neighbor in neighbors):
             return set()
-        is_variant = _americanize_spelling(word) in map(_americanize_spelling, neighbors)
-        return set() if is_variant else neighbors
+        if self._is_derivative(word):
+            # "begining" only looks like a regular derivative.
+            return {neighbor for neighbor in neighbors if _differs_in_doubling(word, neighbor)}
+        return neighbors
+
+    def _is_variant(self, word: str, frequent_word: str) -> bool:
+        usage_count = self._usage_counts.get(word, 0)
+        is_established = (
+            usage_count >= _MIN_VARIANT_USAGE_COUNT
+            and self._usage_counts.get(frequent_word, 0) <= usage_count * _MAX_VARIANT_USAGE_RATIO
+        )
+        ending = _LATIN_ENDING.search(word)
+        is_latin = ending is not None and frequent_word.startswith(word[: ending.start()])
+        is_british = _americanize_spelling(word) == _americanize_spelling(frequent_word)
+        return is_established or is_latin or is_british
 
     def _is_derivative(self, word: str) -> bool:
-        stems = [word.removeprefix(prefix) for prefix in _PREFIXES] + [
-            stem
+        return any(
+            stem in self._attested_words and add_suffix(stem, suffix) == word
             for suffix in _SUFFIXES
             for stem in list_possible_stems(word, suffix)
-            if add_suffix(stem, suffix) == word
-        ]
-        return any(stem in self._frequent_glosses for stem in stems)
+        )
 
     def _has_same_meaning(self, frequent_word: str, terms: Iterable[str]) -> bool:
         frequent_characters = collect_characters([self._frequent_glosses[frequent_word]])
@@ -87,21 +109,25 @@ class MisspellingDetector:
 
 
 def _list_deletions(word: str) -> list[str]:
-    """Two words that are one edit apart have one of these strings in common."""
-    return [word, *[word[:index] + word[index + 1 :] for index in range(len(word))]]
+    """Two words that are one edit apart have one of these strings in common.
+
+    The first letter is kept, since another one usually makes another word: taileron, aileron.
+    """
+    return [word, *[word[:index] + word[index + 1 :] for index in range(1, len(word))]]
+
+
+def _differs_in_doubling(word: str, other_word: str) -> bool:
+    return _DOUBLED_LETTER.sub(r"\1", word) == _DOUBLED_LETTER.sub(r"\1", other_word)
 
 
 def _is_typical_error(word: str, intended_word: str) -> bool:
-    """Tell whether the one edit transposes letters, changes a doubling or confuses a vowel."""
-    if sorted(word) == sorted(intended_word):
+    """Accept a transposition or doubling, and in a long word an omission or a wrong vowel."""
+    if sorted(word) == sorted(intended_word) or _differs_in_doubling(word, intended_word):
         return True
-    if _DOUBLED_LETTER.sub(r"\1", word) == _DOUBLED_LETTER.sub(r"\1", intended_word):
-        return True
-    return (
-        len(word) >= _MIN_VOWEL_ERROR_LENGTH
-        and not _NOMENCLATURE_ENDING.search(word)
-        and _INNER_VOWEL.sub("", word) == _INNER_VOWEL.sub("", intended_word)
-    )
+    if len(word) < _MIN_LONG_WORD_LENGTH or _NOMENCLATURE_ENDING.search(word):
+        return False
+    has_wrong_vowel = _INNER_VOWEL.sub("", word) == _INNER_VOWEL.sub("", intended_word)
+    return has_wrong_vowel or len(word) < len(intended_word)
 
 
 def _americanize_spelling(word: str) -> str:

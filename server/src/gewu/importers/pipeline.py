@@ -1,9 +1,12 @@
 """The whole import: source paths in, content records out."""
 
-from collections.abc import Iterator, Mapping, Sequence
+import gc
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from contextlib import contextmanager
 
 from gewu.catalogue.records import DictionaryRecord, EntryRecord, SourceRecord
 from gewu.importers import books, daily, definitions
+from gewu.importers.annotation import SenseAnnotator
 from gewu.importers.classification import Classifier, read_classification_rules
 from gewu.importers.content import Content, EntryReference, SourcePaths, WordBookRecord
 from gewu.importers.entries import EntryBuilder
@@ -17,6 +20,17 @@ from gewu.importers.senses import NAER_SOURCE_ID, TATOEBA_SOURCE_ID, Sense
 from gewu.importers.sources.tatoeba import read_tatoeba
 
 
+@contextmanager
+def _pause_cycle_collection() -> Iterator[None]:
+    """An import creates millions of acyclic objects; rescanning them takes a fifth of its time."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+@_pause_cycle_collection()
 def read_content(paths: SourcePaths) -> Content:
     """Read, repair, classify and merge all sources. The same files give the same result.
 
@@ -33,20 +47,15 @@ def read_content(paths: SourcePaths) -> Content:
     glossary_senses += [scientist.sense for scientist in scientists]
 
     lexicon = read_lexicon(paths, glossary_senses, Classifier(rules), field_ids)
+    examples = read_tatoeba(paths.tatoeba_file) if paths.tatoeba_file else {}
     builder = EntryBuilder(
         lexicon,
         HeadwordTranscriber(lexicon.ecdict_phonetics, lexicon.cmudict, pronunciation_rules),
-        field_ids=field_ids,
-        wordnet_topics=rules.wordnet_topics,
+        SenseAnnotator(lexicon, field_ids, rules.wordnet_topics, examples),
+        field_ids,
         surnames={scientist.sense.headword: scientist.surname for scientist in scientists},
-        general_examples=read_tatoeba(paths.tatoeba_file) if paths.tatoeba_file else {},
     )
-    entries_by_dictionary: dict[str, list[EntryRecord]] = {key: [] for key in field_ids}
-    for headword in sorted(lexicon.senses_by_headword):
-        for entry in builder.build_entries(headword):
-            entries_by_dictionary[entry.dictionary_id].append(entry)
-    entries = tuple(entry for group in entries_by_dictionary.values() for entry in group)
-
+    entries = _build_entries(builder, lexicon.senses_by_headword, dictionaries)
     courses = _build_courses(glossary_senses, lexicon, field_ids)
     return Content(
         fields=definitions.read_fields(directory),
@@ -63,6 +72,16 @@ def read_content(paths: SourcePaths) -> Content:
             for row in daily.read_sentence_rows(directory)
         ),
     )
+
+
+def _build_entries(
+    builder: EntryBuilder, headwords: Iterable[str], dictionaries: Sequence[DictionaryRecord]
+) -> tuple[EntryRecord, ...]:
+    groups: dict[str, list[EntryRecord]] = {dictionary.id: [] for dictionary in dictionaries}
+    for headword in sorted(headwords):
+        for entry in builder.build_entries(headword):
+            groups[entry.dictionary_id].append(entry)
+    return tuple(entry for group in groups.values() for entry in group)
 
 
 def _select_sources(paths: SourcePaths) -> tuple[SourceRecord, ...]:

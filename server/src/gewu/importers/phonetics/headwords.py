@@ -36,12 +36,12 @@ class HeadwordTranscriber:
         self._token_cache: dict[str, Pronunciation | None] = {}
 
     def look_up_headword(self, headword: str) -> Pronunciation | None:
-        """Transcribe a single word that the sources list, or an abbreviation."""
+        """Transcribe a word whose hyphenated parts the sources list, or an abbreviation."""
         if " " in headword:
             return None
         if headword.isupper():
             return self.compose_headword(headword)
-        return self._words.look_up_word(headword.lower())
+        return _join_words([self._words.look_up_word(word) for word in headword.lower().split("-")])
 
     def compose_headword(self, headword: str) -> Pronunciation | None:
         """Transcribe any headword, or return None if one of its words cannot be transcribed."""

@@ -34,6 +34,7 @@ _ECDICT_REWRITES = compile_rewrites(
         # The older notation tells vowels apart by the length mark alone.
         ("əː|ɝː?|ɜ(?!ː)", "ɜː"),
         ("ɚ", "ə"),
+        ("hw", "w"),
         ("aː|ɑ(?![ːiɪuʊ])", "ɑː"),
         ("ɑ(?!ː)", "a"),
         ("o(?=[uʊ])", "ə"),
@@ -41,9 +42,10 @@ _ECDICT_REWRITES = compile_rewrites(
         ("[ɔo](?![ːiɪ])", "ɒ"),
         ("i(?!ː)", "ɪ"),
         ("u(?!ː)", "ʊ"),
-        # The weak vowels of "happy", "radio" and "actual".
+        # The weak vowels of "happy", "radio", "actual" and "medium".
         (f"(?<![{VOWELS}])ɪ(?=$|əʊ|ˈ?[eæɒaɑɔ])", "i"),
         (f"(?<![{VOWELS}])ʊ(?=$|ˈ?[eæɒaɪ])", "u"),
+        (f"ɪ(?<=[{VOWELS}ː][^{VOWELS}ˈˌ]ɪ)(?=ə[mnslt])", "i"),
         # British English has no r after a vowel.
         (f"r(?![ˈˌ]?[{VOWELS}])", ""),
     ]
@@ -57,6 +59,7 @@ _ARPABET = {
     "Y": "j", "ZH": "ʒ",
 }  # fmt: skip
 _WEAK_ARPABET_VOWELS = {"AH0": "ə", "ER0": "ər", "IY0": "i", "UW0": "u"}
+_FINAL_STRESSED_Y = re.compile("IY2$")
 _ARPABET_STRESS = {"1": PRIMARY_STRESS, "2": SECONDARY_STRESS}
 # The longest cluster that can begin an English syllable, followed by a stress mark.
 _STRESS_AFTER_ONSET = re.compile(
@@ -68,13 +71,16 @@ def convert_ecdict_phonetic(phonetic: str) -> str | None:
     """Return the first variant of a word's transcription, or None if it is truncated or damaged."""
     variant = _VARIANT_SEPARATOR.split(phonetic)[0].replace("(r)", "").strip()
     ipa = apply_rewrites(variant.translate(_ECDICT_SYMBOLS), _ECDICT_REWRITES)
-    if not _VALID_IPA.fullmatch(ipa) or not _SYLLABLE_NUCLEUS.search(ipa):
+    has_stress = PRIMARY_STRESS in ipa or len(_SYLLABLE_NUCLEUS.findall(ipa)) == 1
+    if not _VALID_IPA.fullmatch(ipa) or not has_stress:
         return None
     return normalize_stress(_STRESS_AFTER_FIRST_ONSET.sub(_move_stress_mark, ipa))
 
 
 def convert_arpabet(arpabet: str) -> str:
-    ipa = "".join(map(_convert_arpabet_phone, arpabet.split()))
+    # CMUdict gives the last vowel of "liberty" a secondary stress.
+    phones = _FINAL_STRESSED_Y.sub("IY0", arpabet).split()
+    ipa = "".join(map(_convert_arpabet_phone, phones))
     return normalize_stress(_STRESS_AFTER_ONSET.sub(_move_stress_mark, ipa))
 
 

@@ -25,11 +25,12 @@ _EXAM_TAGS: dict[str, ExamTag] = {
     "toefl": "toefl",
     "gre": "gre",
 }
+_MISSING_RANKS = frozenset({"", "0"})
 _MAX_COMMON_RANK = 20_000
 _MAX_ACRONYM_LENGTH = 6
 _MIN_EXPANSION_LENGTH = 5
 _FUNCTION_POS = frozenset({"art.", "aux.", "conj.", "prep.", "pron."})
-_VALID_HEADWORD = re.compile(r"[-.']?[A-Za-z0-9][A-Za-z0-9À-ž .,'&/+#-]{0,79}")
+_VALID_HEADWORD = re.compile(r"[-.']?[A-Za-z0-9](?: ?[A-Za-z0-9À-ž.,'&/+#-]){0,69}")
 # "cohesive energy density (CED)" and "cold work(ing)" are looked up without the parentheses.
 _OPTIONAL_PART = re.compile(r"\([^()]*\)(?= |$)")
 
@@ -43,6 +44,10 @@ class WordFacts(NamedTuple):
     exchange: str = ""
 
     @property
+    def is_attested(self) -> bool:
+        return bool(self.rank or self.tags)
+
+    @property
     def is_common(self) -> bool:
         return bool(self.tags) or 0 < self.rank <= _MAX_COMMON_RANK
 
@@ -52,7 +57,7 @@ class WordFacts(NamedTuple):
 
     @property
     def exam_tags(self) -> tuple[ExamTag, ...]:
-        return tuple([_EXAM_TAGS[tag] for tag in self.tags.split() if tag in _EXAM_TAGS])
+        return tuple(filter(None, map(_EXAM_TAGS.get, self.tags.split()))) if self.tags else ()
 
 
 NO_FACTS = WordFacts()
@@ -86,7 +91,7 @@ def read_ecdict(
         headword = case_restorer.restore_word(word, lines)
         if lines and facts != NO_FACTS:
             ecdict.facts_by_headword[headword] = facts
-        if facts.rank or facts.tags:
+        if facts.is_attested:
             lines = _add_general_line(_remove_acronym_senses(headword, lines))
         for label, pos, terms in lines:
             is_abbreviation = pos == "abbr." and not (facts.tags and len(lines) == 1)
@@ -102,11 +107,16 @@ def _read_rows(path: Path) -> Iterator[tuple[str, str, str, WordFacts]]:
         rows = csv.reader(file)
         next(rows)
         for word, phonetic, _, translation, _, _, _, tags, bnc, coca, exchange, *_ in rows:
-            headword = " ".join(_OPTIONAL_PART.sub("", word).split())
+            headword = " ".join(_OPTIONAL_PART.sub("", word).split()) if "(" in word else word
             if _VALID_HEADWORD.fullmatch(headword):
-                ranks = [int(rank) for rank in (bnc, coca) if rank not in ("", "0")]
-                facts = WordFacts(min(ranks, default=0), tags, exchange)
-                yield headword, phonetic, translation, facts
+                yield headword, phonetic, translation, _parse_facts({bnc, coca}, tags, exchange)
+
+
+def _parse_facts(rank_cells: set[str], tags: str, exchange: str) -> WordFacts:
+    ranks = rank_cells - _MISSING_RANKS
+    if not (ranks or tags or exchange):
+        return NO_FACTS
+    return WordFacts(min(map(int, ranks), default=0), tags, exchange)
 
 
 def _remove_acronym_senses(headword: str, lines: list[TranslationLine]) -> list[TranslationLine]:

@@ -49,7 +49,7 @@ def parse_translation(
     """
     if not is_common_word and _COPIED_ROW.match(translation):
         return []
-    lines = []
+    lines: list[TranslationLine] = []
     for text in translation.replace("\\r", "").split("\\n"):
         if is_common_word:
             text = _PARENTHESIZED_INFLECTION_NOTE.sub("", text)
