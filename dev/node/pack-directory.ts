@@ -2,7 +2,12 @@ import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 
 import { uniqueBy } from "@/src/lib/dictionary/collections";
-import { openPack, type Pack, sortPacks } from "@/src/lib/dictionary/pack";
+import {
+  openPack,
+  type Pack,
+  sortPacks,
+  UnsupportedPackFormatError,
+} from "@/src/lib/dictionary/pack";
 
 import { openLibsqlDatabase } from "./libsql-database";
 
@@ -10,17 +15,30 @@ export const DEVELOPMENT_PACK_DIRECTORY = ".data/development/packs";
 
 /** Opens the newest pack of each dictionary under `directory`, in catalogue order. */
 export async function openNewestPacks(directory: string): Promise<Pack[]> {
-  const packs = await Promise.all(
-    listPackPaths(directory).map((packPath) => openPack(openLibsqlDatabase(packPath))),
-  );
+  const openedPacks = await Promise.all(listPackPaths(directory).map(openSupportedPack));
+  const packs = openedPacks.filter((pack) => pack !== null);
   if (packs.length === 0) {
-    throw new Error(`No packs in ${directory}. Run "npm run dev" once to build them.`);
+    throw new Error(`No current packs in ${directory}. Run "npm run dev" once to build them.`);
   }
   packs.sort((left, right) => right.metadata.contentVersion - left.metadata.contentVersion);
   const newestPacks = uniqueBy(packs, ({ metadata }) => metadata.dictionaryId);
   const olderPacks = packs.filter((pack) => !newestPacks.includes(pack));
   await Promise.all(olderPacks.map(({ database }) => database.close()));
   return sortPacks(newestPacks, []);
+}
+
+/** The server keeps superseded packs for a while, and they may have an earlier format. */
+async function openSupportedPack(packPath: string): Promise<Pack | null> {
+  const database = openLibsqlDatabase(packPath);
+  try {
+    return await openPack(database);
+  } catch (error) {
+    await database.close();
+    if (error instanceof UnsupportedPackFormatError) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 function listPackPaths(directory: string): string[] {

@@ -1,19 +1,25 @@
-import { buildSummary, SUMMARY_COLUMNS, type SummaryRow } from "./entry-summary";
+import { SUMMARY_COLUMNS, summarizeRow, type SummaryRow } from "./entry-summary";
 import type { EntrySummary } from "./entry-types";
-import { buildPrefixBound, FORM_KIND } from "./headword-index";
+import { FORM_KIND } from "./form-kind";
 import type { Pack } from "./pack";
 
+const LAST_CODE_POINT = "\u{10ffff}";
+
+const KEYS_IN_RANGE = "search_keys WHERE search_key > ?1 AND search_key < ?2";
+// An entry counts once even if both its headword and an alias complete the query. DISTINCT would
+// do the same at three times the cost.
+const COMPLETIONS = `${KEYS_IN_RANGE} AND rank < ?3 AND (
+  kind = ${FORM_KIND.headword}
+  OR kind = ${FORM_KIND.alias}
+    AND rank NOT IN (SELECT rank FROM ${KEYS_IN_RANGE} AND kind = ${FORM_KIND.headword})
+)`;
 const SELECT_COMPLETIONS = `
-  WITH completions AS MATERIALIZED (
-    SELECT DISTINCT rank FROM search_keys
-    WHERE search_key > ?1 AND search_key < ?2 AND kind <> ${FORM_KIND.inflection} AND rank < ?3
-  )
-  SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM completions) AS totalCount
-  FROM entries
-  WHERE rank IN (SELECT rank FROM completions ORDER BY rank LIMIT ?4)
+  SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM ${COMPLETIONS}) AS totalCount
+  FROM (SELECT rank FROM ${COMPLETIONS} ORDER BY rank LIMIT ?4)
+  CROSS JOIN entries USING (rank)
   ORDER BY rank`;
 
-export interface Completions {
+interface Completions {
   summaries: EntrySummary[];
   totalCount: number;
 }
@@ -26,10 +32,10 @@ export async function readCompletions(
 ): Promise<Completions> {
   const rows = await pack.database.selectRows<SummaryRow & { totalCount: number }>(
     SELECT_COMPLETIONS,
-    [searchKey, buildPrefixBound(searchKey), pack.firstSuspectedRank, limit],
+    [searchKey, searchKey + LAST_CODE_POINT, pack.firstSuspectedRank, limit],
   );
   return {
-    summaries: rows.map((row) => buildSummary(pack.metadata.dictionaryId, row)),
+    summaries: rows.map((row) => summarizeRow(pack, row)),
     totalCount: rows[0]?.totalCount ?? 0,
   };
 }

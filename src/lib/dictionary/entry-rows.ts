@@ -2,7 +2,7 @@ import { normalizeHeadword } from "@/src/lib/text/normalization";
 
 import { buildEntryId } from "./entry-id";
 import type { Entry, ExamTag, Example, Inflection, InflectionKind, Sense } from "./entry-types";
-import { getFrequency, type Pack, parseColumn } from "./pack";
+import { getFrequency, type Pack } from "./pack";
 
 export const ENTRY_COLUMNS =
   "rank, headword, lemma, ipa_uk AS ipaUk, ipa_us AS ipaUs, inflections, exam_tags AS examTags, senses";
@@ -13,33 +13,32 @@ export interface EntryRow {
   lemma: string | null;
   ipaUk: string | null;
   ipaUs: string | null;
-  inflections: string | null;
-  examTags: string | null;
+  inflections: string;
+  examTags: string;
   senses: string;
 }
 
-const INFLECTION_KINDS_BY_CODE = {
-  0: "plural",
-  1: "thirdPerson",
-  2: "past",
-  3: "pastParticiple",
-  4: "presentParticiple",
-  5: "comparative",
-  6: "superlative",
-} satisfies Record<number, InflectionKind>;
+export type SenseGloss = Pick<Sense, "pos" | "glossZh">;
 
-type StoredInflection = [code: keyof typeof INFLECTION_KINDS_BY_CODE, form: string];
-type StoredExample = [en: string, zh: string, sourceIndex: number, attribution?: string];
-export type StoredSense = [
-  pos: string,
-  glossZh: string,
-  sourceIndex: number,
-  glossEn?: string | null,
-  examples?: StoredExample[],
+// A sense is a group of records: its own, then one for each example.
+const GROUP_SEPARATOR = "\x1d";
+const RECORD_SEPARATOR = "\x1e";
+const UNIT_SEPARATOR = "\x1f";
+
+const INFLECTION_KINDS_BY_CODE: readonly InflectionKind[] = [
+  "plural",
+  "thirdPerson",
+  "past",
+  "pastParticiple",
+  "presentParticiple",
+  "comparative",
+  "superlative",
 ];
+const EXAM_TAGS: readonly ExamTag[] = ["cet4", "cet6", "kaoyan", "ielts", "toefl", "gre"];
 
 export function decodeEntry(pack: Pack, row: EntryRow): Entry {
   const { dictionaryId, fieldId } = pack.metadata;
+  const storedTags = splitUnits(row.examTags);
   return {
     id: buildEntryId(dictionaryId, row.headword),
     dictionaryId,
@@ -48,39 +47,53 @@ export function decodeEntry(pack: Pack, row: EntryRow): Entry {
     headwordNorm: normalizeHeadword(row.headword),
     ipaUk: row.ipaUk,
     ipaUs: row.ipaUs,
-    senses: parseColumn<StoredSense[]>(row.senses).map((sense) => decodeSense(pack, sense)),
+    senses: splitSenses(row.senses).map((sense) => decodeSense(pack, sense)),
     lemma: row.lemma,
-    inflections: parseColumn<StoredInflection[]>(row.inflections ?? "[]").map(decodeInflection),
-    examTags: parseColumn<ExamTag[]>(row.examTags ?? "[]"),
+    inflections: splitUnits(row.inflections).map(decodeInflection),
+    examTags: EXAM_TAGS.filter((tag) => storedTags.includes(tag)),
     frequency: getFrequency(pack, row.rank),
     isSuspectedMisspelling: row.rank >= pack.firstSuspectedRank,
   };
 }
 
-function decodeInflection([code, form]: StoredInflection): Inflection {
-  return { kind: INFLECTION_KINDS_BY_CODE[code], form };
+/** Decodes only what lists need of a `senses` column. */
+export function decodeGlosses(senses: string): SenseGloss[] {
+  return splitSenses(senses).map((sense) => {
+    const [pos = "", glossZh = ""] = sense.split(UNIT_SEPARATOR, 2);
+    return { pos, glossZh };
+  });
 }
 
-function decodeSense(pack: Pack, sense: StoredSense): Sense {
-  const [pos, glossZh, sourceIndex, glossEn = null, examples = []] = sense;
-  return {
-    pos,
-    glossZh,
-    glossEn,
-    examples: examples.map((example) => decodeExample(pack, example)),
-    ...decodeSource(pack, sourceIndex),
-  };
+function decodeInflection(unit: string): Inflection {
+  return { kind: getByCode(INFLECTION_KINDS_BY_CODE, unit.charAt(0)), form: unit.slice(1) };
 }
 
-function decodeExample(pack: Pack, example: StoredExample): Example {
-  const [en, zh, sourceIndex, attribution = null] = example;
-  return { en, zh, attribution, ...decodeSource(pack, sourceIndex) };
+function decodeSense(pack: Pack, group: string): Sense {
+  const [senseRecord = "", ...exampleRecords] = group.split(RECORD_SEPARATOR);
+  const [pos = "", glossZh = "", sourceCode, glossEn = null] = splitUnits(senseRecord);
+  const { id: sourceId, isModelWritten } = getByCode(pack.metadata.sources, sourceCode);
+  const examples = exampleRecords.map((record) => decodeExample(pack, record));
+  return { pos, glossZh, glossEn, sourceId, isModelWritten, examples };
 }
 
-function decodeSource(pack: Pack, sourceIndex: number): Pick<Sense, "sourceId" | "isModelWritten"> {
-  const source = pack.metadata.sources[sourceIndex];
-  if (!source) {
-    throw new Error(`sourceIndex ${sourceIndex} is not in pack ${pack.metadata.dictionaryId}`);
+function decodeExample(pack: Pack, record: string): Example {
+  const [en = "", zh = "", sourceCode, attribution = null] = splitUnits(record);
+  const { id: sourceId, isModelWritten } = getByCode(pack.metadata.sources, sourceCode);
+  return { en, zh, sourceId, isModelWritten, attribution };
+}
+
+function splitSenses(senses: string): string[] {
+  return senses === "" ? [] : senses.split(GROUP_SEPARATOR);
+}
+
+function splitUnits(record: string): string[] {
+  return record === "" ? [] : record.split(UNIT_SEPARATOR);
+}
+
+function getByCode<Value>(values: readonly Value[], code: string | undefined): Value {
+  const value = values[Number(code)];
+  if (value === undefined) {
+    throw new RangeError(`Pack has the code ${code}; expected one below ${values.length}`);
   }
-  return { sourceId: source.id, isModelWritten: source.isModelWritten };
+  return value;
 }

@@ -1,28 +1,30 @@
 import { buildEntryId } from "./entry-id";
+import { decodeGlosses, type EntryRow, type SenseGloss } from "./entry-rows";
 import type { Entry, EntrySummary } from "./entry-types";
 import { shortenGloss } from "./gloss";
+import type { Pack } from "./pack";
 
-/** Selects only the first sense, so that a list does not load definitions and examples. */
-export const SUMMARY_COLUMNS =
-  "headword, senses ->> '$[0][0]' AS pos, senses ->> '$[0][1]' AS glossZh";
+export const SUMMARY_COLUMNS = "headword, senses";
+export type SummaryRow = Pick<EntryRow, "headword" | "senses">;
 
-export interface SummaryRow {
-  headword: string;
-  pos: string;
-  glossZh: string;
-}
-
-export function buildSummary(dictionaryId: string, row: SummaryRow): EntrySummary {
+export function buildSummary(
+  dictionaryId: string,
+  headword: string,
+  sense: SenseGloss | undefined,
+): EntrySummary {
   return {
-    entryId: buildEntryId(dictionaryId, row.headword),
+    entryId: buildEntryId(dictionaryId, headword),
     dictionaryId,
-    headword: row.headword,
-    pos: row.pos,
-    shortGloss: shortenGloss(row.glossZh),
+    headword,
+    pos: sense?.pos ?? "",
+    shortGloss: shortenGloss(sense?.glossZh ?? ""),
   };
 }
 
+export function summarizeRow(pack: Pack, { headword, senses }: SummaryRow): EntrySummary {
+  return buildSummary(pack.metadata.dictionaryId, headword, decodeGlosses(senses)[0]);
+}
+
 export function summarizeEntry({ dictionaryId, headword, senses }: Entry): EntrySummary {
-  const { pos, glossZh } = senses[0] ?? { pos: "", glossZh: "" };
-  return buildSummary(dictionaryId, { headword, pos, glossZh });
+  return buildSummary(dictionaryId, headword, senses[0]);
 }

@@ -4,7 +4,7 @@ import { listWords } from "@/src/lib/text/tokenizer";
 
 import { decodeEntry, ENTRY_COLUMNS, type EntryRow } from "./entry-rows";
 import type { Entry } from "./entry-types";
-import { FORM_KIND, type FormKind } from "./headword-index";
+import { FORM_KIND, type FormKind } from "./form-kind";
 import type { Pack } from "./pack";
 import type { PackSet } from "./pack-set";
 

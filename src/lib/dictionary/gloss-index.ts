@@ -5,19 +5,19 @@ import { listHanCharacters } from "@/src/lib/text/chinese";
 import { groupBy } from "./collections";
 import type { Pack } from "./pack";
 import type { PackSet } from "./pack-set";
-import type { RankList } from "./ranked-entries";
+import { decodeRanks } from "./rank-encoding";
+import { type RankList, sortRanks } from "./ranked-entries";
 
 const SELECT_SIMPLIFIED = `
   SELECT traditional, simplified FROM json_each(?1)
   CROSS JOIN traditional_characters ON traditional = value`;
 
 const SELECT_POSTINGS = `
-  SELECT character, term_length AS termLength, ranks FROM gloss_characters
-  WHERE character IN (SELECT value FROM json_each(?1))
-  ORDER BY character`;
+  SELECT character, term_length AS termLength, ranks FROM json_each(?1)
+  CROSS JOIN gloss_characters ON character = value`;
 
-const VARINT_PAYLOAD_BITS = 7;
-const VARINT_CONTINUATION = 1 << VARINT_PAYLOAD_BITS;
+// Longer terms are stored under this length.
+const MAX_TERM_LENGTH = 5;
 
 /** The entries with a term of `termLength` that starts with `character`; 0 if it starts none. */
 interface Posting<Ranks = number[]> {
@@ -48,7 +48,7 @@ export async function simplifyQuery(packSet: PackSet, query: string): Promise<st
 export async function readOccurrences(pack: Pack, query: string): Promise<CharacterOccurrences> {
   const characters = listHanCharacters(query);
   const rows = await pack.database.selectRows<Posting<Uint8Array>>(SELECT_POSTINGS, [
-    JSON.stringify(characters),
+    JSON.stringify([...new Set(characters)]),
   ]);
   const postings = rows.map((row) => ({ ...row, ranks: decodeRanks(row.ranks) }));
   return { pack, characters, postings, countsByRank: countCharacters(pack, postings) };
@@ -63,9 +63,10 @@ export function listFullCandidates(
   acceptsTerm: (termLength: number, queryLength: number) => boolean,
 ): RankList {
   const distinctCount = new Set(characters).size;
+  const queryLength = Math.min(characters.length, MAX_TERM_LENGTH);
   const ranks = postings
     .filter(({ character }) => character === characters[0])
-    .filter(({ termLength }) => acceptsTerm(termLength, characters.length))
+    .filter(({ termLength }) => acceptsTerm(termLength, queryLength))
     .flatMap((posting) => posting.ranks.filter((rank) => countsByRank[rank] === distinctCount));
   return { pack, ranks: sortRanks(ranks) };
 }
@@ -84,11 +85,6 @@ export function listPartialCandidates(
   return { pack, ranks };
 }
 
-function sortRanks(ranks: number[]): number[] {
-  // A typed array sorts natively, with no call into the interpreter for each comparison.
-  return Array.from(new Uint32Array(ranks).sort());
-}
-
 function countCharacters(pack: Pack, postings: readonly Posting[]): Uint8Array {
   const countsByRank = new Uint8Array(pack.metadata.entryCount);
   for (const characterPostings of groupBy(postings, ({ character }) => character).values()) {
@@ -103,21 +99,4 @@ function countCharacters(pack: Pack, postings: readonly Posting[]): Uint8Array {
     }
   }
   return countsByRank;
-}
-
-/** Decodes the gaps between ranks, which are stored as unsigned LEB128 integers. */
-function decodeRanks(bytes: Uint8Array): number[] {
-  const ranks: number[] = [];
-  let rank = 0;
-  let shift = 0;
-  bytes.forEach((byte) => {
-    rank += (byte % VARINT_CONTINUATION) << shift;
-    if (byte < VARINT_CONTINUATION) {
-      ranks.push(rank);
-      shift = 0;
-    } else {
-      shift += VARINT_PAYLOAD_BITS;
-    }
-  });
-  return ranks;
 }

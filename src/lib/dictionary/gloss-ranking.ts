@@ -1,7 +1,7 @@
 import { buildSearchKey } from "@/src/lib/text/normalization";
 
 import { groupBy } from "./collections";
-import type { StoredSense } from "./entry-rows";
+import type { SenseGloss } from "./entry-rows";
 import { buildSummary } from "./entry-summary";
 import { isInflectionNote, listGlossTerms } from "./gloss";
 import type { PackMetadata } from "./pack";
@@ -19,7 +19,7 @@ export interface GlossedEntry {
   headword: string;
   lemma: string | null;
   frequency: number;
-  senses: StoredSense[];
+  senses: SenseGloss[];
 }
 
 export interface GlossMatch {
@@ -34,8 +34,8 @@ export interface GlossMatch {
 /** Returns a match for each sense of `entry` whose gloss contains one of `searchKeys`. */
 export function matchGlosses(entry: GlossedEntry, searchKeys: readonly string[]): GlossMatch[] {
   return entry.senses
-    .filter(([, glossZh]) => searchKeys.some((key) => foldGloss(glossZh).includes(key)))
-    .map(([pos, glossZh]) => {
+    .filter(({ glossZh }) => searchKeys.some((key) => foldGloss(glossZh).includes(key)))
+    .map(({ pos, glossZh }) => {
       const matchKind = classifyMatch(glossZh, searchKeys);
       return { entry, pos, glossZh, matchKind, similarity: 1 };
     });
@@ -45,7 +45,7 @@ export function matchGlosses(entry: GlossedEntry, searchKeys: readonly string[])
 export function matchNearGlosses(entry: GlossedEntry, searchKey: string): GlossMatch[] {
   const characters = Array.from(searchKey);
   return entry.senses
-    .map(([pos, glossZh]): GlossMatch => {
+    .map(({ pos, glossZh }): GlossMatch => {
       const similarities = listGlossTerms(glossZh).map((term) =>
         computeSimilarity(term, characters),
       );
@@ -110,7 +110,7 @@ function isMereInflection(match: GlossMatch, lemmaMatch: GlossMatch | undefined)
 function buildCandidate(matches: [GlossMatch, ...GlossMatch[]]): ReverseCandidate {
   const { entry, pos, glossZh, matchKind } = matches[0];
   return {
-    ...buildSummary(entry.dictionary.dictionaryId, { headword: entry.headword, pos, glossZh }),
+    ...buildSummary(entry.dictionary.dictionaryId, entry.headword, { pos, glossZh }),
     dictionary: entry.dictionary,
     matchKind,
     fieldIds: [...new Set(matches.map((match) => match.entry.dictionary.fieldId))],

@@ -1,6 +1,6 @@
 import type { PackDatabase } from "@/src/lib/platform/pack-storage";
 
-export const PACK_FORMAT_VERSION = 1;
+export const PACK_FORMAT_VERSION = 2;
 
 export interface Source {
   id: string;
@@ -52,7 +52,8 @@ export async function openPack(database: PackDatabase): Promise<Pack> {
   if (!row) {
     throw new Error("Pack has no metadata row");
   }
-  const { firstSuspectedRank, frequencyRuns, ...metadata } = parseColumn<StoredMetadata>(row.json);
+  // The pack's checksum and format version vouch for the shape of its metadata.
+  const { firstSuspectedRank, frequencyRuns, ...metadata } = JSON.parse(row.json) as StoredMetadata;
   if (metadata.formatVersion !== PACK_FORMAT_VERSION) {
     throw new UnsupportedPackFormatError(metadata.formatVersion);
   }
@@ -64,11 +65,6 @@ export async function openPack(database: PackDatabase): Promise<Pack> {
     runStart += entryCount;
   }
   return { metadata, database, frequenciesByRank, firstSuspectedRank };
-}
-
-/** Parses a JSON column. The pack's checksum and format version vouch for the value's type. */
-export function parseColumn<Value>(json: string): Value {
-  return JSON.parse(json) as Value;
 }
 
 export function getFrequency(pack: Pack, rank: number): number {

@@ -50,3 +50,8 @@ export function takeMostFrequent(lists: readonly RankList[], limit: number): Ran
 export function countRanks(lists: readonly RankList[]): number {
   return lists.reduce((count, list) => count + list.ranks.length, 0);
 }
+
+export function sortRanks(ranks: number[]): number[] {
+  // A typed array sorts natively, with no call into the interpreter for each comparison.
+  return Array.from(new Uint32Array(ranks).sort());
+}

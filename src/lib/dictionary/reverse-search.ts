@@ -2,7 +2,7 @@ import { listHanCharacters } from "@/src/lib/text/chinese";
 import { buildSearchKey } from "@/src/lib/text/normalization";
 import { trimPunctuation } from "@/src/lib/text/tokenizer";
 
-import type { EntryRow, StoredSense } from "./entry-rows";
+import { decodeGlosses, type EntryRow } from "./entry-rows";
 import {
   type CharacterOccurrences,
   listFullCandidates,
@@ -17,7 +17,7 @@ import {
   matchNearGlosses,
   rankGlossMatches,
 } from "./gloss-ranking";
-import { getFrequency, parseColumn } from "./pack";
+import { getFrequency } from "./pack";
 import type { PackSet } from "./pack-set";
 import { countRanks, type RankList, readListedRows, takeMostFrequent } from "./ranked-entries";
 import type { ReverseMatches } from "./search-types";
@@ -96,7 +96,7 @@ function readCandidates(packSet: PackSet, tiers: CandidateTier[]): Promise<Gloss
       headword,
       lemma,
       frequency: getFrequency(pack, rank),
-      senses: parseColumn<StoredSense[]>(senses),
+      senses: decodeGlosses(senses),
     }));
   });
 }

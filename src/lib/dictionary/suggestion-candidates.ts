@@ -1,19 +1,22 @@
 import { buildSpelling } from "@/src/lib/text/normalization";
 import { buildPhoneticKey } from "@/src/lib/text/phonetic-key";
 
-import {
-  buildLetterMask,
-  countNonLetters,
-  FORM_KIND,
-  type FormKind,
-  MAX_INDEXED_LENGTH,
-} from "./headword-index";
+import { FORM_KIND, type FormKind } from "./form-kind";
 import type { Pack } from "./pack";
 import type { PackSet } from "./pack-set";
+import { decodeRanks } from "./rank-encoding";
+import { readListedRows, takeMostFrequent } from "./ranked-entries";
+import {
+  buildSignature,
+  countNonLetters,
+  loadSpellingBlocks,
+  type SpellingBlock,
+} from "./spelling-blocks";
 import { MAX_EDIT_COUNT } from "./suggestion-ranking";
 
-const MAX_HOMOPHONES_PER_PACK = 20;
-const LENGTH_DIFFERENCES = [-2, -1, 0, 1, 2];
+const MAX_HOMOPHONES = 60;
+
+const SELECT_HOMOPHONE_RANKS = "SELECT ranks FROM phonetic_keys WHERE phonetic_key = ?1";
 
 export interface SuggestionCandidate {
   pack: Pack;
@@ -22,67 +25,62 @@ export interface SuggestionCandidate {
   kind: FormKind;
 }
 
-/** Builds SQL that is true if `mask` has at most `bitCount` bits. `x & (x - 1)` clears one. */
-function buildBitCountCondition(mask: string, bitCount: number): string {
-  return bitCount === 0
-    ? `NOT (${mask})`
-    : buildBitCountCondition(`(${mask}) & ((${mask}) - 1)`, bitCount - 1);
-}
-
-// An edit drops at most one letter from the query's set of letters and adds at most one. The edits
-// that a difference in length takes can do only one of the two.
-function buildLengthScan(lengthDifference: number): string {
-  const maxDroppedCount = MAX_EDIT_COUNT - Math.max(0, lengthDifference);
-  const maxAddedCount = MAX_EDIT_COUNT + Math.min(0, lengthDifference);
-  const cheapestFirstConditions = [
-    buildBitCountCondition("?3 & ~letter_mask", maxDroppedCount),
-    buildBitCountCondition("letter_mask & ~?3", maxAddedCount),
-  ].sort((left, right) => left.length - right.length);
-  return `
-    SELECT spelling, rank, kind FROM spellings
-    WHERE non_letter_count IN (?1 - 1, ?1, ?1 + 1) AND length = ?2 + ${lengthDifference}
-      AND ${cheapestFirstConditions.join(" AND ")}
-      AND (instr(spelling, ?4) = 1 OR instr(spelling, ?5) OR substr(spelling, -length(?6), length(?6)) = ?6)
-      AND rank < ?7`;
-}
-
-const SELECT_SIMILAR_SPELLINGS = LENGTH_DIFFERENCES.map(buildLengthScan).join(" UNION ALL ");
-
-const SELECT_HOMOPHONES = `
-  SELECT headword, rank FROM phonetic_keys CROSS JOIN entries USING (rank)
-  WHERE phonetic_key = ?1 AND rank < ?2
-  ORDER BY rank LIMIT ${MAX_HOMOPHONES_PER_PACK}`;
-
-/** Returns a superset of the forms within `MAX_EDIT_COUNT` edits of `spelling`. */
+/** Returns a superset of the forms within `MAX_EDIT_COUNT` edits of `typed`. */
 export function findSimilarSpellings(
   packSet: PackSet,
-  spelling: string,
+  typed: string,
 ): Promise<SuggestionCandidate[]> {
-  const characters = Array.from(spelling);
-  const parameters = [
-    countNonLetters(spelling),
-    Math.min(characters.length, MAX_INDEXED_LENGTH),
-    buildLetterMask(spelling),
-    ...splitIntoThirds(characters),
-  ];
+  const nonLetterCount = countNonLetters(typed);
+  const signature = buildSignature(typed);
+  const { start, middle, end } = splitIntoThirds(typed);
+
+  function scanBlock(pack: Pack, block: SpellingBlock): SuggestionCandidate[] {
+    // A substitution flips two bits. An insertion or an omission flips one.
+    const maxBitCount = 2 * MAX_EDIT_COUNT - Math.abs(block.spellingLength - typed.length);
+    const candidates: SuggestionCandidate[] = [];
+    for (const index of findCloseSignatures(block.signatures, signature, maxBitCount)) {
+      const spelling = block.getSpelling(index);
+      if (spelling.startsWith(start) || spelling.includes(middle) || spelling.endsWith(end)) {
+        candidates.push({ pack, rank: block.getRank(index), spelling, kind: block.kind });
+      }
+    }
+    return candidates;
+  }
+
   return packSet.collectResults(async (pack) => {
-    const rows = await pack.database.selectRows<Omit<SuggestionCandidate, "pack">>(
-      SELECT_SIMILAR_SPELLINGS,
-      [...parameters, pack.firstSuspectedRank],
+    const blocks = await Promise.all(
+      [-1, 0, 1].map((difference) => loadSpellingBlocks(pack, nonLetterCount + difference)),
     );
-    return rows.map((row) => ({ pack, rank: row.rank, spelling: row.spelling, kind: row.kind }));
+    return blocks
+      .flat()
+      .filter((block) => Math.abs(block.spellingLength - typed.length) <= MAX_EDIT_COUNT)
+      .flatMap((block) => scanBlock(pack, block))
+      .filter(({ rank }) => rank < pack.firstSuspectedRank);
   });
 }
 
-/** Returns the most frequent single-word headwords with the phonetic key of `spelling`. */
-export function findHomophones(packSet: PackSet, spelling: string): Promise<SuggestionCandidate[]> {
-  const phoneticKey = buildPhoneticKey(spelling);
-  return packSet.collectResults(async (pack) => {
-    const rows = await pack.database.selectRows<{ headword: string; rank: number }>(
-      SELECT_HOMOPHONES,
-      [phoneticKey, pack.firstSuspectedRank],
+/** Returns the most frequent single-word headwords with the phonetic key of `typed`. */
+export async function findHomophones(
+  packSet: PackSet,
+  typed: string,
+): Promise<SuggestionCandidate[]> {
+  const parameters = [buildPhoneticKey(typed)];
+  const homophones = await packSet.collectResults(async (pack) => {
+    const rows = await pack.database.selectRows<{ ranks: Uint8Array }>(
+      SELECT_HOMOPHONE_RANKS,
+      parameters,
     );
-    return rows.map(({ headword, rank }) => ({
+    const ranks = rows.flatMap((row) => decodeRanks(row.ranks));
+    return [{ pack, ranks: ranks.filter((rank) => rank < pack.firstSuspectedRank) }];
+  });
+  const keptHomophones = takeMostFrequent(homophones, MAX_HOMOPHONES);
+  return packSet.collectResults(async (pack) => {
+    const rows = await readListedRows<{ rank: number; headword: string }>(
+      pack,
+      keptHomophones,
+      "rank, headword",
+    );
+    return rows.map(({ rank, headword }) => ({
       pack,
       rank,
       spelling: buildSpelling(headword),
@@ -91,16 +89,38 @@ export function findHomophones(packSet: PackSet, spelling: string): Promise<Sugg
   });
 }
 
+/** Returns the indexes of the `signatures` that differ from `target` in at most `maxBitCount` bits. */
+function findCloseSignatures(
+  signatures: Int32Array,
+  target: number,
+  maxBitCount: number,
+): number[] {
+  const indexes: number[] = [];
+  const signatureCount = signatures.length;
+  for (let index = 0; index < signatureCount; index++) {
+    let difference = (signatures[index] ?? 0) ^ target;
+    // Each step clears the lowest bit. Unrolled, because this loop is most of a search's time.
+    difference &= difference - 1;
+    difference &= difference - 1;
+    if (maxBitCount > 2) difference &= difference - 1;
+    if (maxBitCount > 3) difference &= difference - 1;
+    if (difference === 0) {
+      indexes.push(index);
+    }
+  }
+  return indexes;
+}
+
 /**
  * Two edits leave one of three pieces intact. One character is skipped between pieces, so that no
  * transposition touches two of them.
  */
-function splitIntoThirds(characters: readonly string[]): string[] {
-  const firstGap = Math.floor((characters.length - 1) / 3);
-  const secondGap = firstGap + 1 + Math.floor(characters.length / 3);
-  return [
-    characters.slice(0, firstGap),
-    characters.slice(firstGap + 1, secondGap),
-    characters.slice(secondGap + 1),
-  ].map((piece) => piece.join(""));
+function splitIntoThirds(text: string): { start: string; middle: string; end: string } {
+  const firstGap = Math.floor((text.length - 2) / 3);
+  const secondGap = firstGap + 1 + Math.floor(text.length / 3);
+  return {
+    start: text.slice(0, firstGap),
+    middle: text.slice(firstGap + 1, secondGap),
+    end: text.slice(secondGap + 1),
+  };
 }

@@ -5,7 +5,7 @@ import { uniqueBy } from "./collections";
 import { decodeEntry, ENTRY_COLUMNS, type EntryRow } from "./entry-rows";
 import { summarizeEntry } from "./entry-summary";
 import { getCaseDistance } from "./form-index";
-import { FORM_KIND } from "./headword-index";
+import { FORM_KIND } from "./form-kind";
 import { getFrequency } from "./pack";
 import type { PackSet } from "./pack-set";
 import { readListedRows } from "./ranked-entries";

@@ -1,34 +1,22 @@
 import { countCodePoints } from "@/src/lib/text/code-points";
 import { buildSpelling } from "@/src/lib/text/normalization";
+import { findRarestLiteral, matchesPattern, WILDCARDS } from "@/src/lib/text/wildcard-pattern";
 
-import { buildSummary, SUMMARY_COLUMNS, type SummaryRow } from "./entry-summary";
-import {
-  buildLetterMask,
-  buildPrefixBound,
-  countNonLetters,
-  FORM_KIND,
-  MAX_INDEXED_LENGTH,
-} from "./headword-index";
-import { parseColumn } from "./pack";
+import { SUMMARY_COLUMNS, summarizeRow, type SummaryRow } from "./entry-summary";
+import { FORM_KIND } from "./form-kind";
 import type { PackSet } from "./pack-set";
-import { countRanks, type RankList, readListedRows, takeMostFrequent } from "./ranked-entries";
+import {
+  countRanks,
+  type RankList,
+  readListedRows,
+  sortRanks,
+  takeMostFrequent,
+} from "./ranked-entries";
 import type { ResultGroup, ResultRow, WildcardMatches } from "./search-types";
+import { countNonLetters, loadSpellingBlocks, type SpellingBlock } from "./spelling-blocks";
 
 export const MAX_WILDCARD_RESULTS = 200;
 export const MIN_WILDCARD_LETTERS = 2;
-
-const WILDCARDS = /[?*]/g;
-
-// GLOB's wildcards match any character. They can have matched only letters if the spelling has no
-// more non-letters than the pattern's literal part, which the index selects.
-const SELECT_MATCHING_RANKS = `
-  SELECT json_group_array(rank) AS ranks FROM (
-    SELECT rank FROM json_each(?1)
-    CROSS JOIN spellings ON non_letter_count = ?2 AND length = value
-    WHERE spelling >= ?3 AND spelling < ?4
-      AND letter_mask & ?5 = ?5 AND kind = ${FORM_KIND.headword} AND +spelling GLOB ?6
-    ORDER BY rank LIMIT ${MAX_WILDCARD_RESULTS + 1}
-  )`;
 
 export function hasWildcard(query: string): boolean {
   return buildSpelling(query).search(WILDCARDS) !== -1;
@@ -46,7 +34,7 @@ export async function searchWildcard(packSet: PackSet, query: string): Promise<W
   const groups = await packSet.collectResults(async (pack): Promise<ResultGroup[]> => {
     const summaryRows = await readListedRows<SummaryRow>(pack, keptMatches, SUMMARY_COLUMNS);
     const rows = summaryRows.map((row): ResultRow => ({
-      ...buildSummary(pack.metadata.dictionaryId, row),
+      ...summarizeRow(pack, row),
       matchKind: "wildcard",
     }));
     return rows.length > 0 ? [{ dictionary: pack.metadata, rows, totalCount: rows.length }] : [];
@@ -55,28 +43,29 @@ export async function searchWildcard(packSet: PackSet, query: string): Promise<W
 }
 
 function findMatchingRanks(packSet: PackSet, pattern: string): Promise<RankList[]> {
-  const literals = pattern.replace(WILDCARDS, "");
-  const prefix = pattern.slice(0, pattern.search(WILDCARDS));
-  const parameters = [
-    JSON.stringify(listIndexedLengths(pattern)),
-    countNonLetters(literals),
-    prefix,
-    buildPrefixBound(prefix),
-    buildLetterMask(literals),
-    // GLOB has no escape character; a one-character set stands for a literal bracket.
-    pattern.replaceAll("[", "[[]"),
-  ];
+  // If a spelling has only the non-letters of the pattern's literals, wildcards matched only letters.
+  const nonLetterCount = countNonLetters(pattern.replace(WILDCARDS, ""));
+  const literal = findRarestLiteral(pattern);
   return packSet.collectResults(async (pack) => {
-    const rows = await pack.database.selectRows<{ ranks: string }>(
-      SELECT_MATCHING_RANKS,
-      parameters,
-    );
-    return rows.map((row) => ({ pack, ranks: parseColumn<number[]>(row.ranks) }));
+    const blocks = await loadSpellingBlocks(pack, nonLetterCount);
+    const ranks = blocks
+      .filter((block) => block.kind === FORM_KIND.headword)
+      .filter((block) => pattern.includes("*") || block.spellingLength === pattern.length)
+      .flatMap((block) => scanBlock(block, pattern, literal));
+    return [{ pack, ranks: sortRanks(ranks) }];
   });
 }
 
-function listIndexedLengths(pattern: string): number[] {
-  const minLength = Math.min(countCodePoints(pattern.replaceAll("*", "")), MAX_INDEXED_LENGTH);
-  const maxLength = pattern.includes("*") ? MAX_INDEXED_LENGTH : minLength;
-  return Array.from({ length: maxLength - minLength + 1 }, (_, index) => minLength + index);
+/** Checks the spellings in which the engine's native string search finds `literal`. */
+function scanBlock(block: SpellingBlock, pattern: string, literal: string): number[] {
+  const ranks: number[] = [];
+  let offset = block.spellings.indexOf(literal);
+  while (offset !== -1 && ranks.length <= MAX_WILDCARD_RESULTS) {
+    const index = Math.floor(offset / block.spellingLength);
+    if (matchesPattern(block.getSpelling(index), pattern)) {
+      ranks.push(block.getRank(index));
+    }
+    offset = block.spellings.indexOf(literal, (index + 1) * block.spellingLength);
+  }
+  return ranks;
 }

@@ -8,6 +8,7 @@ from functools import cache
 from opencc import OpenCC
 
 from gewu.catalogue.records import EntryRecord
+from gewu.packs.format.rank_encoding import encode_ranks
 
 _HAN_RANGES = ((0x3400, 0x4DBF), (0x4E00, 0x9FFF), (0x20000, 0x323AF))
 _HAN_CHARACTER = re.compile(
@@ -16,8 +17,8 @@ _HAN_CHARACTER = re.compile(
 _NOTE = re.compile(r"（[^）]*）")
 _TERM_SEPARATOR = "；"
 
-_VARINT_PAYLOAD_BITS = 7
-_VARINT_CONTINUATION = 1 << _VARINT_PAYLOAD_BITS
+# Longer terms share this length, which keeps the table small.
+_MAX_TERM_LENGTH = 5
 
 
 def build_gloss_character_rows(
@@ -29,7 +30,7 @@ def build_gloss_character_rows(
         if not entry.is_suspected_misspelling:
             for key in _list_index_keys(entry):
                 ranks_by_key[key].append(rank)
-    return [(*key, _encode_ranks(ranks)) for key, ranks in sorted(ranks_by_key.items())]
+    return [(*key, encode_ranks(ranks)) for key, ranks in sorted(ranks_by_key.items())]
 
 
 def build_traditional_character_rows(gloss_characters: Collection[str]) -> list[tuple[str, str]]:
@@ -41,23 +42,9 @@ def _list_index_keys(entry: EntryRecord) -> set[tuple[str, int]]:
     """Pair each term's first Han character with its Han length, and every other one with 0."""
     glosses = _TERM_SEPARATOR.join(sense.gloss_zh for sense in entry.senses)
     terms = map(_HAN_CHARACTER.findall, _NOTE.sub("", glosses).split(_TERM_SEPARATOR))
-    initial_keys = {(term[0], len(term)) for term in terms if term}
+    initial_keys = {(term[0], min(len(term), _MAX_TERM_LENGTH)) for term in terms if term}
     other_characters = set(_HAN_CHARACTER.findall(glosses)) - {key[0] for key in initial_keys}
     return initial_keys | {(character, 0) for character in other_characters}
-
-
-def _encode_ranks(ascending_ranks: Sequence[int]) -> bytes:
-    """Encode the gaps between ranks as unsigned LEB128 integers."""
-    encoded = bytearray()
-    previous_rank = 0
-    for rank in ascending_ranks:
-        gap = rank - previous_rank
-        while gap >= _VARINT_CONTINUATION:
-            encoded.append(gap % _VARINT_CONTINUATION | _VARINT_CONTINUATION)
-            gap >>= _VARINT_PAYLOAD_BITS
-        encoded.append(gap)
-        previous_rank = rank
-    return bytes(encoded)
 
 
 @cache

@@ -1,18 +1,17 @@
 """Builds the rows of the tables that find an entry by an English query."""
 
+import struct
+from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from enum import IntEnum
-from string import ascii_lowercase
 from typing import NamedTuple
 
 from gewu.catalogue.records import EntryRecord
+from gewu.packs.format.rank_encoding import encode_ranks
 from gewu.text.normalization import build_spelling
 from gewu.text.phonetic_key import build_phonetic_key
 
-# Longer spellings share this length, which bounds the index seeks of a wildcard query.
-MAX_INDEXED_LENGTH = 32
-
-_LETTER_BITS = {letter: 1 << index for index, letter in enumerate(ascii_lowercase)}
+_SIGNATURE_BITS = 32
 
 
 class FormKind(IntEnum):
@@ -51,34 +50,39 @@ def build_search_key_rows(forms: Sequence[Form]) -> list[tuple[str, int, int]]:
     return sorted((form.search_key, form.rank, form.kind) for form in forms)
 
 
-def build_spelling_rows(forms: Sequence[Form]) -> list[tuple[int, int, str, int, int, int]]:
-    return sorted(
-        (
-            _count_non_letters(form.spelling),
-            min(len(form.spelling), MAX_INDEXED_LENGTH),
-            form.spelling,
-            form.rank,
-            _build_letter_mask(form.spelling),
-            form.kind,
+def build_spelling_block_rows(forms: Sequence[Form]) -> Iterator[tuple[object, ...]]:
+    """Yield a row for each group of equally long spellings, concatenated in rank order."""
+    blocks: defaultdict[tuple[int, int, int], list[Form]] = defaultdict(list)
+    for form in forms:
+        non_letter_count = len(form.spelling) - sum(map(str.isalpha, form.spelling))
+        blocks[non_letter_count, len(_list_code_units(form.spelling)), form.kind].append(form)
+    for key, block in sorted(blocks.items()):
+        yield (
+            *key,
+            "".join(form.spelling for form in block),
+            encode_ranks(form.rank for form in block),
+            b"".join(_build_signature(form.spelling) for form in block),
         )
-        for form in forms
-    )
 
 
-def build_phonetic_key_rows(forms: Sequence[Form]) -> list[tuple[str, int]]:
-    """Return a row for each single-word headword."""
-    return sorted(
-        (phonetic_key, form.rank)
-        for form in forms
-        if form.kind == FormKind.HEADWORD
-        and form.spelling.isalpha()
-        and (phonetic_key := build_phonetic_key(form.search_key))
-    )
+def build_phonetic_key_rows(forms: Sequence[Form]) -> list[tuple[str, bytes]]:
+    """Return the encoded ranks of the single-word headwords with each phonetic key."""
+    ranks_by_key: defaultdict[str, list[int]] = defaultdict(list)
+    for form in forms:
+        if form.kind == FormKind.HEADWORD and form.spelling.isalpha():
+            ranks_by_key[build_phonetic_key(form.search_key)].append(form.rank)
+    return [(key, encode_ranks(ranks)) for key, ranks in sorted(ranks_by_key.items()) if key]
 
 
-def _count_non_letters(spelling: str) -> int:
-    return len(spelling) - sum(map(str.isalpha, spelling))
+def _build_signature(spelling: str) -> bytes:
+    """Flip one bit for each character, so that an edit changes at most two bits."""
+    signature = 0
+    for code_unit in _list_code_units(spelling):
+        signature ^= 1 << code_unit % _SIGNATURE_BITS
+    return signature.to_bytes(_SIGNATURE_BITS // 8, "little")
 
 
-def _build_letter_mask(spelling: str) -> int:
-    return sum(_LETTER_BITS.get(character, 0) for character in set(spelling))
+def _list_code_units(text: str) -> Sequence[int]:
+    """Return the UTF-16 code units of `text`, by which JavaScript indexes a string."""
+    encoded = text.encode("utf-16-le")
+    return struct.unpack(f"<{len(encoded) // 2}H", encoded)

@@ -1,5 +1,8 @@
 -- docs/packs.md describes these tables. A change to them needs a new PACK_FORMAT_VERSION.
 
+-- Larger pages than the default waste less space on long rows.
+PRAGMA page_size = 8192;
+
 CREATE TABLE metadata (json TEXT NOT NULL);
 
 CREATE TABLE entries (
@@ -20,20 +23,19 @@ CREATE TABLE search_keys (
     PRIMARY KEY (search_key, rank)
 ) WITHOUT ROWID;
 
-CREATE TABLE spellings (
+CREATE TABLE spelling_blocks (
     non_letter_count INTEGER,
     length INTEGER,
-    spelling TEXT,
-    rank INTEGER,
-    letter_mask INTEGER NOT NULL,
-    kind INTEGER NOT NULL,
-    PRIMARY KEY (non_letter_count, length, spelling, rank)
-) WITHOUT ROWID;
+    kind INTEGER,
+    spellings TEXT NOT NULL,
+    ranks BLOB NOT NULL,
+    signatures BLOB NOT NULL,
+    PRIMARY KEY (non_letter_count, length, kind)
+);
 
 CREATE TABLE phonetic_keys (
-    phonetic_key TEXT,
-    rank INTEGER,
-    PRIMARY KEY (phonetic_key, rank)
+    phonetic_key TEXT PRIMARY KEY,
+    ranks BLOB NOT NULL
 ) WITHOUT ROWID;
 
 CREATE TABLE gloss_characters (

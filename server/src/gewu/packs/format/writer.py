@@ -1,5 +1,6 @@
 """Writes one dictionary as a pre-indexed SQLite file. docs/packs.md describes the format."""
 
+import json
 import sqlite3
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import closing
@@ -12,9 +13,9 @@ from pydantic.alias_generators import to_camel
 
 from gewu.catalogue.records import DictionaryRecord, EntryRecord, SourceRecord
 from gewu.packs.format import gloss_index, headword_index
-from gewu.packs.format.entry_rows import build_entry_rows, encode_json
+from gewu.packs.format.entry_rows import build_entry_rows
 
-PACK_FORMAT_VERSION = 1
+PACK_FORMAT_VERSION = 2
 
 Rows = Iterable[tuple[object, ...]]
 
@@ -56,7 +57,7 @@ def _build_tables(
 
     forms = list(headword_index.list_forms(ranked_entries))
     yield "search_keys", headword_index.build_search_key_rows(forms)
-    yield "spellings", headword_index.build_spelling_rows(forms)
+    yield "spelling_blocks", headword_index.build_spelling_block_rows(forms)
     yield "phonetic_keys", headword_index.build_phonetic_key_rows(forms)
 
     character_rows = gloss_index.build_gloss_character_rows(ranked_entries)
@@ -72,8 +73,8 @@ def _insert_rows(connection: sqlite3.Connection, table_name: str, rows: Rows) ->
 
 
 def _encode_metadata(metadata: PackMetadata, ranked_entries: Sequence[EntryRecord]) -> str:
-    trusted_entries = [entry for entry in ranked_entries if not entry.is_suspected_misspelling]
-    return encode_json(
+    trusted_count = sum(not entry.is_suspected_misspelling for entry in ranked_entries)
+    return json.dumps(
         {
             "formatVersion": PACK_FORMAT_VERSION,
             "contentVersion": metadata.content_version,
@@ -87,7 +88,7 @@ def _encode_metadata(metadata: PackMetadata, ranked_entries: Sequence[EntryRecor
                 for source in metadata.sources
             ],
             "entryCount": len(ranked_entries),
-            "firstSuspectedRank": len(trusted_entries),
+            "firstSuspectedRank": trusted_count,
             "frequencyRuns": _list_frequency_runs(ranked_entries),
         }
     )
