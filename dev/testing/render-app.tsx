@@ -1,5 +1,4 @@
 import { render } from "@testing-library/react-native";
-import { requireNativeModule } from "expo";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactElement, ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -16,9 +15,10 @@ import { writeStoredValue } from "@/src/lib/storage/stored-value";
 import { TestServices } from "./test-services";
 
 // The mock that expo-crypto ships returns undefined.
-jest
-  .spyOn(requireNativeModule<Crypto>("ExpoCrypto"), "randomUUID")
-  .mockImplementation(() => crypto.randomUUID());
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual<object>("expo-crypto"),
+  randomUUID: () => globalThis.crypto.randomUUID(),
+}));
 
 export type TestApp = App & { services: TestServices };
 
