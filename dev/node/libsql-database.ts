@@ -1,4 +1,5 @@
 import Database from "libsql";
+import { isArrayBuffer } from "node:util/types";
 
 import type { PackDatabase, SqlValue } from "@/src/lib/platform/pack-storage";
 
@@ -13,11 +14,23 @@ export function openLibsqlDatabase(path: string): PackDatabase {
     const statement = statementsBySql.get(sql) ?? database.prepare(sql);
     statementsBySql.set(sql, statement);
     // SQLite rows are untyped; the caller's statement determines their columns.
-    return statement.all(parameters) as Row[];
+    const rows = statement.all(parameters) as Record<string, unknown>[];
+    rows.forEach(convertBlobs);
+    return rows as Row[];
   }
 
   return {
     selectRows: (sql, parameters) => new Promise((resolve) => resolve(readRows(sql, parameters))),
     close: () => Promise.resolve(void database.close()),
   };
+}
+
+/** libsql returns a BLOB as an ArrayBuffer, whereas a PackDatabase returns a Uint8Array. */
+function convertBlobs(row: Record<string, unknown>): void {
+  for (const column of Object.keys(row)) {
+    const value = row[column];
+    if (isArrayBuffer(value)) {
+      row[column] = new Uint8Array(value);
+    }
+  }
 }
