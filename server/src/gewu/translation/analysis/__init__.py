@@ -1,0 +1,1 @@
+"""Splits English text into sentences of tokens, each with its tag and meaning."""

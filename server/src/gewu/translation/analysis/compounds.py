@@ -1,0 +1,56 @@
+"""Composes the meaning of a hyphenated word that no dictionary lists."""
+
+import re
+
+from gewu.text.normalization import build_spelling
+from gewu.translation.analysis.inflections import read_inflections
+from gewu.translation.analysis.senses import SenseSelector
+from gewu.translation.chinese import fill_template, join_texts
+from gewu.translation.tokens import Reading, Tag
+
+_HYPHEN = re.compile("[-–‐]")
+_TRANSLATABLE_PART = re.compile("[A-Za-z][a-z]{2,}( [a-z]+)*")
+_PREFERRED_TAGS = (Tag.NUMBER, Tag.ADJECTIVE, Tag.NOUN, Tag.PLURAL)
+
+
+def split_compound(text: str) -> list[str]:
+    return _HYPHEN.split(text)
+
+
+def read_compound(text: str, selector: SenseSelector) -> list[Reading]:
+    """Return no reading unless `text` is hyphenated and has a part to translate."""
+    parts = split_compound(text)
+    if len(parts) == 1 or not all(part.isalnum() for part in parts):
+        return []
+    if text[1:].islower() and (closed := read_inflections("".join(parts).lower(), selector)):
+        return list(closed)  # pre-trained
+
+    lexicon = selector.lexicon
+    if suffix := lexicon.find_reading(parts[-1].lower(), Tag.SUFFIX):
+        meaning = fill_template(suffix.meaning, _translate_parts(parts[:-1], selector))
+        return [Reading(Tag.ADJECTIVE, meaning=meaning)]
+    if prefix := lexicon.find_reading(parts[0].lower(), Tag.PREFIX):
+        meaning = fill_template(prefix.meaning, _translate_parts(parts[1:], selector))
+    else:
+        meaning = _translate_parts(parts, selector)
+    if meaning.isascii():
+        return []
+    return [Reading(tag, meaning=meaning) for tag in (Tag.ADJECTIVE, Tag.NOUN)]
+
+
+def _translate_parts(parts: list[str], selector: SenseSelector) -> str:
+    if meaning := _find_meaning(" ".join(parts), selector):
+        return meaning
+    return join_texts(*(_find_meaning(part, selector) or part for part in parts))
+
+
+def _find_meaning(text: str, selector: SenseSelector) -> str:
+    if not _TRANSLATABLE_PART.fullmatch(text):
+        return ""
+    costs = read_inflections(build_spelling(text), selector)
+
+    def rank_reading(reading: Reading) -> tuple[float, list[bool]]:
+        return costs[reading], [reading.tag is not tag for tag in _PREFERRED_TAGS]
+
+    best = min(costs, key=rank_reading, default=None)
+    return fill_template(best.meaning, "").removesuffix("的") if best else ""

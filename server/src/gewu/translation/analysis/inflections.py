@@ -1,0 +1,74 @@
+"""Reads a word or a term in each of the forms that it may have."""
+
+from dataclasses import replace
+
+from gewu.translation.analysis.morphology import COMPARATIVE_PREFIX, Analysis, list_analyses
+from gewu.translation.analysis.senses import SenseSelector
+from gewu.translation.tokens import Reading, Tag
+
+# For a part of speech that neither the lexicon nor the subject's glossary gives a known word.
+UNTRUSTED_COST = 3.0
+# For a participle or a gerund that serves as an adjective or a noun.
+CONVERSION_COST = 1.0
+
+_OPEN_TAGS = (Tag.NOUN, Tag.VERB, Tag.ADJECTIVE, Tag.ADVERB)
+_CONVERSIONS = (
+    (Tag.PARTICIPLE, Tag.ADJECTIVE, "的"),
+    (Tag.GERUND, Tag.NOUN, ""),
+)
+
+
+def read_inflections(spelling: str, selector: SenseSelector) -> dict[Reading, float]:
+    """Return at most one reading of `spelling` for each tag, with its cost."""
+    function_words = [
+        selector.link_entry(reading)
+        for reading in selector.lexicon.readings_by_lemma.get(spelling, [])
+        if reading.tag not in (*_OPEN_TAGS, Tag.PREFIX, Tag.SUFFIX)
+    ]
+    trusted: dict[Tag, Reading] = {reading.tag: reading for reading in function_words}
+    fallbacks: dict[Tag, Reading] = {}
+    for analysis in list_analyses(spelling, selector.lexicon):
+        if reading := selector.select_trusted(analysis.lemma, analysis.lemma_tag):
+            trusted.setdefault(analysis.tag, _inflect_reading(reading, analysis))
+        elif reading := selector.select_fallback(analysis.lemma, analysis.lemma_tag):
+            fallbacks.setdefault(analysis.tag, _inflect_reading(reading, analysis))
+
+    costs = {tag: (reading, UNTRUSTED_COST if trusted else 0) for tag, reading in fallbacks.items()}
+    if function_words:
+        costs.clear()
+    costs |= _convert_verb_forms(fallbacks | trusted)
+    costs |= {tag: (reading, 0) for tag, reading in trusted.items()}
+    return dict(_merge_plural_headword(costs).values())
+
+
+def _inflect_reading(reading: Reading, analysis: Analysis) -> Reading:
+    features = reading.features
+    if analysis.meaning_prefix == COMPARATIVE_PREFIX:
+        features |= {"comparative"}
+    meaning = analysis.meaning_prefix + reading.meaning
+    return replace(reading, tag=analysis.tag, meaning=meaning, features=features)
+
+
+def _convert_verb_forms(readings: dict[Tag, Reading]) -> dict[Tag, tuple[Reading, float]]:
+    """Read "the filtered signal" and "after filtering" from the verb, unless a glossary has them."""
+    conversions = {}
+    for verb_tag, tag, suffix in _CONVERSIONS:
+        if verb := readings.get(verb_tag):
+            converted = replace(verb, tag=tag, meaning=verb.meaning + suffix)
+            is_term = tag in readings and readings[tag].glossary_terms
+            conversions[tag] = (readings[tag] if is_term else converted, CONVERSION_COST)
+    return conversions
+
+
+def _merge_plural_headword(
+    costs: dict[Tag, tuple[Reading, float]],
+) -> dict[Tag, tuple[Reading, float]]:
+    """Keep one reading of a plural that is also a headword: its own for "damages" in law."""
+    if Tag.NOUN not in costs or Tag.PLURAL not in costs:
+        return costs
+    merged = dict(costs)
+    headword, headword_cost = merged.pop(Tag.NOUN)
+    plural, plural_cost = merged[Tag.PLURAL]
+    if (headword_cost, not headword.glossary_terms) <= (plural_cost, not plural.glossary_terms):
+        merged[Tag.PLURAL] = (replace(headword, tag=Tag.PLURAL), headword_cost)
+    return merged

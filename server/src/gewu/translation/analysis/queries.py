@@ -1,0 +1,54 @@
+"""What the analysis reads from the catalogue."""
+
+from collections.abc import Collection, Iterator
+
+from sqlalchemy import Text, any_, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from gewu.catalogue.models import Dictionary, Entry, Example, Sense
+from gewu.translation.analysis.senses import CatalogueSense
+from gewu.translation.analysis.subjects import Glossary
+
+# Senses written for one subject, unlike those imported from open dictionaries.
+_IS_CURATED = Sense.source_id.in_(("glossary", "editor"))
+_SUBJECT_ID = func.coalesce(Dictionary.subject_id, Dictionary.id)
+_BATCH_SIZE = 2000
+
+
+def find_senses(session: Session, spellings: Collection[str]) -> list[CatalogueSense]:
+    """Return the published senses of the headwords with one of `spellings`, ignoring spaces."""
+    search_keys = [spelling.replace(" ", "") for spelling in spellings]
+    rows = session.execute(
+        select(
+            Entry.id,
+            Entry.headword,
+            Dictionary.id,
+            _SUBJECT_ID,
+            Dictionary.field_id,
+            Sense.pos,
+            Sense.gloss_zh,
+            _IS_CURATED,
+        )
+        .join_from(Entry, Dictionary)
+        .join(Sense)
+        .where(Dictionary.is_published, Entry.search_key == any_(literal(search_keys, ARRAY(Text))))
+        .where(~Entry.is_suspected_misspelling)
+        .order_by(Dictionary.sort_index, Entry.id, Sense.position)
+    )
+    return [CatalogueSense(*row) for row in rows]
+
+
+def iterate_glossary_texts(session: Session) -> Iterator[tuple[Glossary, str]]:
+    """Yield the headword, definition and example of each published glossary sense."""
+    text = func.concat_ws(" ", Entry.headword, Sense.gloss_en, Example.en)
+    rows = session.execute(
+        select(Dictionary.id, _SUBJECT_ID, Dictionary.field_id, text)
+        .join_from(Entry, Dictionary)
+        .join(Sense)
+        .outerjoin(Example)
+        .where(Dictionary.is_published, Dictionary.subject_id.is_not(None), _IS_CURATED)
+        .execution_options(yield_per=_BATCH_SIZE)
+    )
+    for dictionary_id, subject_id, field_id, sense_text in rows:
+        yield Glossary(dictionary_id, subject_id, field_id), sense_text

@@ -1,0 +1,105 @@
+"""The written lexicon of common words, read from `content/translation`."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+
+from pydantic import TypeAdapter
+
+from gewu.importers.files import read_tsv
+from gewu.text.normalization import build_spelling
+from gewu.translation.tokens import Feature, Reading, Tag
+
+# The headword of the frames that apply to every word of a tag.
+ANY_HEADWORD = "*"
+
+_FEATURES = TypeAdapter(frozenset[Feature])
+_COSTS_BY_TRANSITION_COLUMN = {"usual": 0.0, "possible": 1.5, "rare": 3.5}
+
+
+@dataclass(frozen=True)
+class Frame:
+    """How a word and its collocate translate together.
+
+    In a template, `{head}` is the word's meaning, `{object}` a verb's object and `…` the phrase
+    after the preposition.
+    """
+
+    template: str
+    passive_template: str = ""
+
+
+@dataclass(frozen=True)
+class Lexicon:
+    readings_by_lemma: dict[str, list[Reading]]
+    # By lemma and tag, then by subject id.
+    subject_meanings: dict[tuple[str, Tag], dict[str, str]]
+    # The lemma and tag of each irregular form.
+    irregular_forms: dict[str, list[tuple[str, Tag]]]
+    transition_costs: dict[tuple[Tag, Tag], float]
+    # By headword, tag and collocate.
+    frames: dict[tuple[str, Tag, str], Frame]
+    measure_words_by_noun_ending: dict[str, str]
+
+    def find_reading(self, lemma: str, tag: Tag, *, intransitive: bool = False) -> Reading | None:
+        for reading in self.readings_by_lemma.get(lemma, []):
+            if reading.tag is tag and ("intransitive" in reading.features) == intransitive:
+                return reading
+        return None
+
+
+@cache
+def load_lexicon(directory: Path) -> Lexicon:
+    measure_words = read_tsv(directory / "measure-words.tsv", ("noun_ending", "measure_word"))
+    return Lexicon(
+        _read_words(directory / "words"),
+        _read_subject_meanings(directory / "subject-meanings.tsv"),
+        _read_irregular_forms(directory / "irregular-forms.tsv"),
+        _read_transition_costs(directory / "transitions.tsv"),
+        _read_frames(directory / "frames.tsv"),
+        {row["noun_ending"]: row["measure_word"] for row in measure_words},
+    )
+
+
+def _read_words(directory: Path) -> dict[str, list[Reading]]:
+    readings = defaultdict(list)
+    for path in sorted(directory.glob("*.tsv")):
+        for row in read_tsv(path, ("headword", "tag", "meaning_zh", "features"), {"features"}):
+            lemma = build_spelling(row["headword"])
+            features = _FEATURES.validate_python(row["features"].split())
+            readings[lemma].append(Reading(Tag[row["tag"]], lemma, row["meaning_zh"], features))
+    return dict(readings)
+
+
+def _read_subject_meanings(path: Path) -> dict[tuple[str, Tag], dict[str, str]]:
+    meanings: dict[tuple[str, Tag], dict[str, str]] = defaultdict(dict)
+    for row in read_tsv(path, ("subject", "headword", "tag", "meaning_zh")):
+        meanings[row["headword"], Tag[row["tag"]]][row["subject"]] = row["meaning_zh"]
+    return dict(meanings)
+
+
+def _read_irregular_forms(path: Path) -> dict[str, list[tuple[str, Tag]]]:
+    forms = defaultdict(list)
+    for row in read_tsv(path, ("form", "lemma", "tag")):
+        forms[row["form"]].append((row["lemma"], Tag[row["tag"]]))
+    return dict(forms)
+
+
+def _read_transition_costs(path: Path) -> dict[tuple[Tag, Tag], float]:
+    return {
+        (Tag[previous], Tag[following]): cost
+        for row in read_tsv(path, ("previous", *_COSTS_BY_TRANSITION_COLUMN), {"possible", "rare"})
+        for previous in row["previous"].split()
+        for column, cost in _COSTS_BY_TRANSITION_COLUMN.items()
+        for following in row[column].split()
+    }
+
+
+def _read_frames(path: Path) -> dict[tuple[str, Tag, str], Frame]:
+    columns = ("headword", "tag", "collocate", "template", "passive_template")
+    frames = {}
+    for row in read_tsv(path, columns, {"passive_template"}):
+        key = (row["headword"], Tag[row["tag"]], row["collocate"])
+        frames[key] = Frame(row["template"], row["passive_template"])
+    return frames

@@ -1,0 +1,1 @@
+"""The neural engine: the Argos en_zh model on CTranslate2."""

@@ -1,0 +1,1 @@
+"""The dictionary engine: rules that put the meanings of tokens into Chinese order."""

@@ -1,0 +1,166 @@
+"""Rules that form noun phrases and move their modifiers in front of them."""
+
+from dataclasses import replace
+
+from gewu.translation.chinese import fill_template, join_texts
+from gewu.translation.tokens import NOUN_TAGS, Tag
+from gewu.translation.transfer.phrases import (
+    DEFAULT_MEASURE_WORD,
+    Chunk,
+    Phrase,
+    Phrases,
+    join_phrases,
+)
+from gewu.translation.transfer.rules import Rule, use_template
+
+
+def _build_noun_phrase(determiners: Phrases, words: Phrases) -> Phrase:
+    head = words[-1]
+    count = next((word for word in words[:-1] if _is_count(word, words)), None)
+    body = _join_modifiers([word for word in words if word is not count])
+    prefix = join_phrases(word for word in determiners if word.category is not Tag.ARTICLE)
+    if count:
+        determiner = prefix.removesuffix("些").removesuffix(DEFAULT_MEASURE_WORD)
+        prefix = join_texts(determiner, count.text, DEFAULT_MEASURE_WORD)
+    if prefix.endswith(DEFAULT_MEASURE_WORD):
+        needs_measure_word = head.category is not Tag.NUMBER and "unit" not in head.features
+        prefix = prefix[:-1] + (head.measure_word if needs_measure_word else "")
+
+    phrase = replace(head, category=Chunk.NP, prefix=prefix.rstrip(), body=body)
+    for word in determiners:
+        phrase = phrase.add_features("determined", *word.features)
+    return phrase
+
+
+def _is_count(word: Phrase, words: Phrases) -> bool:
+    """Tell the number in "3 layers" from those in "layer 3 switch" and "3 mm plate"."""
+    if word.category is not Tag.NUMBER or "quantity" in word.features:
+        return False
+    return not any(other.category in NOUN_TAGS for other in words[: words.index(word)])
+
+
+def _join_modifiers(words: Phrases) -> str:
+    """Join `words`, keeping only the last 的 of consecutive adjectives."""
+    texts = [word.text for word in words]
+    for index, next_text in enumerate(texts[1:]):
+        if next_text.endswith("的"):
+            texts[index] = texts[index].removesuffix("的")
+    return join_texts(*texts)
+
+
+def _build_prepositional_phrase(prepositions: Phrases, objects: Phrases) -> Phrase:
+    preposition, complement = prepositions[0], objects[0]
+    body = fill_template(preposition.body, complement.text)
+    phrase = replace(preposition, category=Chunk.PP, body=body, dependent=complement.text)
+    return phrase.add_features(*complement.features & {"quantity", "duration", "gerund"})
+
+
+def _prepend_owner(nouns: Phrases, modifiers: Phrases) -> Phrase:
+    """Put a modifier before the determiner: 网络中的每个节点."""
+    noun, modifier = nouns[0], modifiers[0].text.removeprefix("在").removesuffix("的")
+    if "negative" in noun.features:
+        return replace(noun, body=join_texts(modifier, "的", noun.body))
+    body = join_texts(modifier, "的", noun.text)
+    return replace(noun, prefix="", body=body, features=noun.features - {"indefinite"})
+
+
+def _insert_description(nouns: Phrases, modifiers: Phrases) -> Phrase:
+    """Put a modifier after the determiner: 每个转发分组的节点."""
+    modifier = join_phrases(modifiers).removesuffix("的").removeprefix("是")
+    return replace(nouns[0], body=join_texts(modifier, "的", nouns[0].body))
+
+
+NOUN_CHUNK_RULES = (
+    Rule(
+        "noun phrase",
+        "(ARTICLE/DETERMINER*) (NUMBER/ADJECTIVE* NOUN/NAME/SYMBOL/NUMBER+"
+        " (?: (?:POSSESSIVE NUMBER/ADJECTIVE* | ADJECTIVE+) NOUN/NAME/SYMBOL+ )*)",
+        _build_noun_phrase,
+    ),
+    Rule("pronoun", "(PRONOUN)", use_template("{0}", Chunk.NP)),
+    Rule("adjective as noun", "ARTICLE (ADJECTIVE)", use_template("{0}", Chunk.NP)),
+)
+
+_CONJUNCTION = "(?!COMMA:clausal) COMMA? (?!AND:clausal) (AND)"
+_JOIN_NOUNS = use_template("{0}{1}{2}", feature="list")
+_NOUN_LIST = Rule(
+    "noun list", "(NP) (?!COMMA:clausal) COMMA (NP:list)", use_template("{0}、{1}", feature="list")
+)
+
+# "The size and shape of the wing" shares its modifier; "the pump and the size of it" does not.
+NOUN_COORDINATION_RULES = (
+    Rule(
+        "coordinated nouns",
+        f"(NP) {_CONJUNCTION} (?!NP:determined PREPOSITION=of) (NP)",
+        _JOIN_NOUNS,
+    ),
+    _NOUN_LIST,
+)
+
+NOUN_ATTACHMENT_RULES = (
+    Rule(
+        "prepositional phrase",
+        "(PREPOSITION) (NP | VP:gerund/participle | ADJECTIVE)",
+        _build_prepositional_phrase,
+    ),
+    Rule(
+        "coordinated prepositions",
+        "(?!PP:bound) (PP) (?!AND:clausal) (AND) (PP)",
+        use_template("{0}{1}{2}"),
+    ),
+    Rule(
+        "one of",
+        "(NP=one) (PP=of)",
+        lambda ones, groups: replace(ones[0], body=join_texts(groups[0].dependent, "之一")),
+    ),
+    Rule(
+        "quantity of",
+        "(NP:quantity) (PP=of)",
+        lambda amounts, wholes: Phrase(
+            Chunk.NP, join_texts(amounts[0].text, "的", wholes[0].dependent)
+        ),
+    ),
+    Rule("that of", "NP=that/those (PP=of)", lambda owners: Phrase(Chunk.NP, owners[0].dependent)),
+    Rule("rate", "(NP) (PP=per)", use_template("{1}{0}")),
+    Rule(
+        "of-phrase with a second modifier",
+        "(NP) (PP=of) (PP:remote | VP:remote)",
+        lambda nouns, owners, others: _prepend_owner(
+            nouns, [Phrase(Chunk.PP, join_texts(owners[0].dependent, others[0].text))]
+        ),
+    ),
+    Rule(
+        "examples",
+        "(NP) COMMA? (PP=such_as) (?:COMMA (?=VP:finite))?",
+        lambda nouns, examples: replace(
+            nouns[0], prefix="", body=join_texts(examples[0].dependent, "等", nouns[0].text)
+        ),
+    ),
+    Rule("of-phrase", "(NP) (?!PP:bound) (PP=of)", _prepend_owner),
+    Rule(
+        "descriptive preposition",
+        "(NP) (PP=for/with/without/based_on/using/to:nominal)",
+        _insert_description,
+    ),
+    Rule("locative modifier", "(NP) (PP:nominal)", _prepend_owner),
+    Rule("infinitive modifier", "(NP) (VP:nominal)", _insert_description),
+    Rule("participle clause", "(NP) (VP:participle/gerund)", _insert_description),
+    Rule(
+        "relative clause",
+        "(NP) RELATIVE (?!VP:long (?!VP:finite)) (NP? VP:finite)",
+        _insert_description,
+    ),
+    Rule(
+        "inserted relative clause",
+        "(NP) COMMA RELATIVE (VP:finite) COMMA (?=VP:finite)",
+        use_template("{0}（{1}）"),
+    ),
+    Rule(
+        "indirect question",
+        "(QUESTION=whether/whether_or_not/how/why) (NP) (VP:finite)",
+        use_template("{1}{0}{2}", Chunk.NP),
+    ),
+    Rule("how to", "(QUESTION) (VP:infinitive)", use_template("{0}{1}", Chunk.NP)),
+    Rule("coordinated noun phrases", f"(NP) {_CONJUNCTION} (NP)", _JOIN_NOUNS),
+    _NOUN_LIST,
+)

@@ -1,0 +1,112 @@
+"""Orders a verb, its object and its modifiers."""
+
+from dataclasses import replace
+
+from gewu.translation.chinese import fill_template, join_texts
+from gewu.translation.tokens import Tag
+from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases, join_phrases
+
+MAX_ATTRIBUTIVE_LENGTH = 20
+
+
+def build_predicate(verbs: Phrases, objects: Phrases, modifiers: Phrases) -> Phrase:
+    """Put prepositional phrases and adverbs before the verb, and results and purposes after it."""
+    verb = verbs[0]
+    if objects and "negative" in objects[0].features:
+        negation = "未" if "completed" in verb.features else "不"
+        verb = replace(verb, prefix=negation + verb.prefix).add_features("negative")
+        objects = [replace(objects[0], prefix=""), *objects[1:]]
+    object_text = join_texts(*(render_object(verb, phrase) for phrase in objects))
+
+    framed = next((phrase for phrase in reversed(modifiers) if phrase.frame), None)
+    extents = [phrase for phrase in modifiers if _is_extent(phrase) and phrase is not framed]
+    others = [phrase for phrase in modifiers if phrase is not framed and phrase not in extents]
+    if "passive" in verb.features:
+        others = [_mark_agent(phrase) for phrase in others]
+
+    extent = join_texts(*(phrase.dependent for phrase in extents))
+    if framed:
+        core = join_texts(_apply_frame(verb, object_text, framed), extent)
+    elif extent:
+        core = join_texts("将" if objects else "", object_text, verb.body, extent)
+    else:
+        core = join_texts(_inflect_verb(verb, objects, others), object_text)
+    predicate = surround_core(verb, core, others)
+    is_fronting = verb.features >= {"passive", "reporting"} and predicate.body.endswith(verb.body)
+    return predicate.add_features("fronting") if is_fronting else predicate
+
+
+def surround_core(verb: Phrase, core: str, modifiers: Phrases) -> Phrase:
+    """Return the verb phrase that has `modifiers` around `core`, the verb with its object."""
+    trailing = [p for p in modifiers if p.category is Chunk.VP or "trailing" in p.features]
+    leading = [phrase for phrase in modifiers if phrase not in trailing]
+    body = join_texts(
+        join_phrases(phrase for phrase in reversed(leading) if phrase.category is Chunk.PP),
+        verb.dependent,
+        join_phrases(phrase for phrase in leading if phrase.category is Tag.ADVERB),
+        core,
+        *(_render_trailing(verb, core, phrase) for phrase in trailing),
+    )
+    phrase = replace(verb, category=Chunk.VP, body=body)
+    return phrase.add_features("long") if len(body) > MAX_ATTRIBUTIVE_LENGTH else phrase
+
+
+def render_object(verb: Phrase, noun: Phrase) -> str:
+    """Translate "a" only where a sentence introduces something: 提出了一种方法."""
+    introduces = "reporting" in verb.features or verb.body in ("是", "存在")
+    if introduces and "indefinite" in noun.features and "list" not in noun.features:
+        return join_texts(noun.prefix or f"一{noun.measure_word}", noun.body)
+    return noun.text
+
+
+def _is_extent(phrase: Phrase) -> bool:
+    """Tell whether `phrase` says by how much or for how long, which follows the verb."""
+    if "quantity" not in phrase.features:
+        return False
+    return phrase.lemma == "by" or (phrase.lemma == "for" and "duration" in phrase.features)
+
+
+def _mark_agent(phrase: Phrase) -> Phrase:
+    if phrase.category is Chunk.PP and phrase.lemma == "by" and "gerund" not in phrase.features:
+        return replace(phrase, body=join_texts("由", phrase.dependent))
+    return phrase
+
+
+def _apply_frame(verb: Phrase, object_text: str, framed: Phrase) -> str:
+    assert framed.frame
+    template = framed.frame.template
+    if "passive" in verb.features and framed.frame.passive_template:
+        template = framed.frame.passive_template + "{object}"
+    elif not object_text:
+        template = template.replace("将{object}", "")
+    elif "{object}" not in template:
+        template += "{object}"
+    complement = framed.dependent if framed.category is Chunk.PP else framed.text
+    return fill_template(template, complement, head=verb.body, object=object_text)
+
+
+def _inflect_verb(verb: Phrase, objects: Phrases, modifiers: Phrases) -> str:
+    """Add 被 to a passive that nothing else marks, and 了 to a completed action."""
+    features = verb.features
+    is_asserted = "finite" in features and features.isdisjoint({"modal", "negative", "stative"})
+    if "passive" in features:
+        is_marked = (
+            modifiers
+            or verb.dependent
+            or features & {"participle", "modal", "reporting", "stative"}
+        )
+        return verb.body if is_marked else join_texts("被", verb.body)
+    if objects and is_asserted and "completed" in features:
+        return join_texts(verb.body, "了")
+    return verb.body
+
+
+def _render_trailing(verb: Phrase, core: str, phrase: Phrase) -> str:
+    if phrase.category is Tag.ADVERB:
+        return phrase.text
+    if phrase.category is Chunk.PP:
+        return join_texts("，", phrase.text)
+    is_complement = core == verb.body and not {"purpose", "passive"} & (
+        verb.features | phrase.features - {"passive"}
+    )
+    return phrase.text if is_complement else join_texts("，以", phrase.text)

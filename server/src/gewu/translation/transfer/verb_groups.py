@@ -1,0 +1,78 @@
+"""Rules that join a verb with its auxiliaries, negation and adverbs."""
+
+from dataclasses import replace
+
+from gewu.translation.chinese import join_texts
+from gewu.translation.tokens import Tag
+from gewu.translation.transfer.phrases import Chunk, Phrase, PhraseFeature, Phrases, join_phrases
+from gewu.translation.transfer.rules import Rule
+
+_AUXILIARIES = "TO? MODAL/DO/HAVE/BE/NOT/ADVERB*"
+
+
+def _build_verb_group(auxiliaries: Phrases, verbs: Phrases) -> Phrase:
+    verb = verbs[0]
+    features = _find_voice_and_aspect(auxiliaries, verb) | {_find_form(auxiliaries, verb)}
+    adverbs = _select_words(auxiliaries, Tag.ADVERB)
+    leading_adverbs = [word for word in adverbs if word.features & {"sentential", "numeric"}]
+    negation = join_phrases(_select_words(auxiliaries, Tag.NOT))
+    is_progressive = verb.category is Tag.GERUND and _select_words(auxiliaries, Tag.BE)
+    prefix = join_texts(
+        join_phrases(leading_adverbs),
+        "未" if negation == "不" and "completed" in features else negation,
+        join_phrases(_select_words(auxiliaries, Tag.MODAL)),
+        "正在" if is_progressive else "",
+    )
+    manner = join_phrases(word for word in adverbs if word not in leading_adverbs)
+    group = replace(verb, category=Chunk.VERB_GROUP, prefix=prefix, dependent=manner)
+    for marker in _select_words(auxiliaries, Tag.TO):
+        group = replace(group, frame=marker.frame).add_features(*marker.features)
+    return group.add_features(*features)
+
+
+def _find_form(auxiliaries: Phrases, verb: Phrase) -> PhraseFeature:
+    if _select_words(auxiliaries, Tag.TO):
+        return "infinitive"
+    if any("finite" in word.features for word in [*auxiliaries, verb]):
+        return "finite"
+    is_bare_participle = verb.category is Tag.PARTICIPLE and not _select_words(auxiliaries, Tag.BE)
+    return "participle" if is_bare_participle else "gerund"
+
+
+def _find_voice_and_aspect(auxiliaries: Phrases, verb: Phrase) -> set[PhraseFeature]:
+    tags = {word.category for word in auxiliaries}
+    features: set[PhraseFeature] = set()
+    if verb.category is Tag.PARTICIPLE and (Tag.BE in tags or Tag.HAVE not in tags):
+        features.add("passive")
+    if Tag.NOT in tags:
+        features.add("negative")
+    is_past = verb.category is Tag.PAST or any(w.lemma in ("was", "were") for w in auxiliaries)
+    if Tag.MODAL in tags:
+        features.add("modal")
+    elif (is_past or Tag.HAVE in tags) and verb.category is not Tag.BE:
+        features.add("completed")
+    return features
+
+
+def _select_words(words: Phrases, tag: Tag) -> Phrases:
+    return [word for word in words if word.category is tag]
+
+
+def _build_copula(auxiliaries: Phrases, verbs: Phrases, modifiers: Phrases) -> Phrase:
+    return replace(_build_verb_group(auxiliaries + modifiers, verbs), category=Chunk.COPULA)
+
+
+def _build_existential(auxiliaries: Phrases, verbs: Phrases, modifiers: Phrases) -> Phrase:
+    group = _build_verb_group(auxiliaries + modifiers, verbs)
+    return replace(group, body="存在").add_features("stative")
+
+
+VERB_GROUP_RULES = (
+    Rule(
+        "there is",
+        f"THERE ({_AUXILIARIES}) (BE | VERB/VERB_S=exist) (NOT/ADVERB*)",
+        _build_existential,
+    ),
+    Rule("verb group", f"({_AUXILIARIES}) (VERB/VERB_S/PAST/PARTICIPLE/GERUND)", _build_verb_group),
+    Rule("copula", f"({_AUXILIARIES}) (BE) (NOT/ADVERB*)", _build_copula),
+)
