@@ -1,0 +1,1 @@
+"""UK and US audio clips."""
