@@ -2,6 +2,7 @@
 
 import hashlib
 import shutil
+from unittest.mock import Mock
 
 import pytest
 from fastapi.testclient import TestClient
@@ -148,6 +149,27 @@ def test_a_lost_file_is_rebuilt_with_the_same_bytes(client, committing_settings)
     publish_changes(committing_settings)
 
     assert client.get("/packs/networks").content == original
+
+
+def test_a_lost_file_that_rebuilds_differently_gets_a_new_version(
+    client, committing_settings, monkeypatch
+):
+    shutil.rmtree(committing_settings.data_directory)
+    monkeypatch.setattr(building, "write_pack", lambda path, *_: path.write_bytes(b"other"))
+
+    publish_changes(committing_settings)
+
+    assert get_listing(client)["packVersion"] == 2
+
+
+@pytest.mark.usefixtures("client")
+def test_a_full_disk_is_recorded_and_raised(committing_settings, monkeypatch):
+    monkeypatch.setattr(building, "write_pack", Mock(side_effect=OSError("No space left")))
+
+    with pytest.raises(OSError, match="No space left"):
+        publish_edit(committing_settings, CHANGE_GLOSS)
+
+    assert get_failure_message(committing_settings) == "No space left"
 
 
 def test_only_the_last_three_versions_are_kept(client, committing_settings):

@@ -1,7 +1,6 @@
 """Rebuilds the packs of changed dictionaries and publishes them."""
 
 import hashlib
-import logging
 from datetime import timedelta
 
 from sqlalchemy import delete, exists, func, select
@@ -17,20 +16,22 @@ from gewu.packs.snapshot import DictionarySnapshot, read_snapshot
 from gewu.packs.storage import get_pack_directory, get_pack_path
 from gewu.settings import Settings
 
-logger = logging.getLogger(__name__)
-
 MAX_PACK_BYTES = 32 * 1024 * 1024
 # Earlier versions stay downloadable, so that a paused download can resume.
 RETAINED_VERSION_COUNT = 3
-RETRY_INTERVAL = timedelta(minutes=5)
 
 
 class PackContentError(ValueError):
     """A dictionary's content cannot be published. An editor can correct it."""
 
 
-def list_stale_dictionary_ids(session: Session, settings: Settings) -> list[str]:
-    """Return the dictionaries that need a build, the smallest first."""
+def list_stale_dictionary_ids(
+    session: Session, settings: Settings, *, retry_interval: timedelta
+) -> list[str]:
+    """Return the dictionaries that need a build, the smallest first.
+
+    After a failure, a dictionary waits for its next change or for `retry_interval`.
+    """
     rows = session.execute(
         select(
             Dictionary.id,
@@ -45,7 +46,8 @@ def list_stale_dictionary_ids(session: Session, settings: Settings) -> list[str]
     stale_ids = [
         dictionary_id
         for dictionary_id, pack, is_requested, failure_age in rows
-        if is_requested or _needs_repair(settings, pack, failure_age)
+        if is_requested
+        or (failure_age > retry_interval if failure_age else not _is_usable(settings, pack))
     ]
     entry_count = select(func.count()).where(Entry.dictionary_id == Dictionary.id).scalar_subquery()
     query = select(Dictionary.id).where(Dictionary.id.in_(stale_ids)).order_by(entry_count)
@@ -55,7 +57,8 @@ def list_stale_dictionary_ids(session: Session, settings: Settings) -> list[str]
 def build_pack(settings: Settings, dictionary_id: str) -> None:
     """Build a pack from one snapshot, and commit its version, size and checksum together.
 
-    A failure goes to `pack_build_failures`, and the current pack stays published.
+    A failure goes to `pack_build_failures`, and the current pack stays published. One that an
+    editor cannot correct, such as a full disk, is also raised.
     """
     with open_session(settings) as session:
         session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
@@ -69,18 +72,17 @@ def build_pack(settings: Settings, dictionary_id: str) -> None:
         except SQLAlchemyError:
             raise  # The rollback restores the requests, so the next run tries again.
         except Exception as error:
-            is_unexpected = not isinstance(error, PackContentError)
-            logger.error("Pack %r was not built: %s", dictionary_id, error, exc_info=is_unexpected)
             session.add(PackBuildFailure(dictionary_id=dictionary_id, message=str(error)))
+            session.commit()
+            if not isinstance(error, PackContentError):
+                raise
 
 
-def _needs_repair(settings: Settings, pack: Pack | None, failure_age: timedelta | None) -> bool:
-    if failure_age is not None:
-        return failure_age > RETRY_INTERVAL
+def _is_usable(settings: Settings, pack: Pack | None) -> bool:
     return (
-        pack is None
-        or pack.format_version != PACK_FORMAT_VERSION
-        or not get_pack_path(settings, pack).is_file()
+        pack is not None
+        and pack.format_version == PACK_FORMAT_VERSION
+        and get_pack_path(settings, pack).is_file()
     )
 
 
@@ -91,14 +93,24 @@ def _publish_snapshot(session: Session, settings: Settings, snapshot: Dictionary
     current = session.scalar(
         select(Pack).filter_by(dictionary_id=snapshot.dictionary.id).order_by(Pack.version.desc())
     )
-    if current is None or current.content_checksum != content_checksum:
-        version = current.version + 1 if current else 1
-    elif not get_pack_path(settings, current).is_file():
-        version = current.version
-    else:
+    if (
+        current
+        and current.content_checksum == content_checksum
+        and (_is_usable(settings, current) or _restore_file(settings, snapshot, current))
+    ):
         return
-    pack = session.merge(_store_pack(settings, snapshot, version, content_checksum))
+    version = current.version + 1 if current else 1
+    pack = _store_pack(settings, snapshot, version, content_checksum)
+    session.add(pack)
     _delete_old_versions(session, settings, pack)
+
+
+def _restore_file(settings: Settings, snapshot: DictionarySnapshot, pack: Pack) -> bool:
+    """Rebuild a lost file. Return False if its bytes differ, as with another SQLite release."""
+    rebuilt = _store_pack(settings, snapshot, pack.version, pack.content_checksum)
+    if rebuilt.checksum != pack.checksum:
+        get_pack_path(settings, rebuilt).unlink()
+    return rebuilt.checksum == pack.checksum
 
 
 def _store_pack(

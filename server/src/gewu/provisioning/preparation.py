@@ -2,7 +2,7 @@
 
 import gc
 from concurrent.futures import ProcessPoolExecutor, as_completed
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
 import typer
@@ -83,7 +83,7 @@ def _import_content(settings: Settings, paths: SourcePaths, fingerprint: str) ->
 
 def _build_stale_packs(settings: Settings) -> None:
     with open_session(settings) as session:
-        dictionary_ids = list_stale_dictionary_ids(session, settings)
+        dictionary_ids = list_stale_dictionary_ids(session, settings, retry_interval=timedelta(0))
     with _create_executor(PACK_BUILD_PROCESS_COUNT) as executor:
         # The largest go first, so that the processes finish together.
         builds = {
