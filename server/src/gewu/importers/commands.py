@@ -1,72 +1,57 @@
 """Commands that work on content files and need no database."""
 
 from pathlib import Path
-from typing import Annotated, NoReturn
+from typing import Annotated
 
 import typer
 
 from gewu.importers.content import ContentError, SourcePaths
+from gewu.loading.settings import SourceSettings
 
-app = typer.Typer()
-
-InputFile = Annotated[Path, typer.Option(exists=True, dir_okay=False)]
-InputDirectory = Annotated[Path, typer.Option(exists=True, file_okay=False)]
+app = typer.Typer(help="Check the content files and download optional sources.")
 
 
-@app.command("validate-content")
-def report_problems(content_directory: InputDirectory, wordnet_directory: InputDirectory) -> None:
+@app.command("validate")
+def report_problems() -> None:
     """Check the glossary, scientists, daily items, definitions and rules."""
     from gewu.importers.sources.wordnet import read_wordnet
     from gewu.importers.validation import validate_content
 
-    if problems := validate_content(content_directory, read_wordnet(wordnet_directory)):
-        _exit_with_error("\n".join(problems))
-    typer.echo(f"{content_directory} is valid.")
+    settings = SourceSettings()
+    wordnet = read_wordnet(settings.wordnet_directory)
+    if problems := validate_content(settings.content_directory, wordnet):
+        raise SystemExit("\n".join(problems))
+    typer.echo("The content is valid.")
 
 
-@app.command("download-sources")
-def download_sources(
-    content_directory: InputDirectory,
-    output_directory: Annotated[Path, typer.Option(file_okay=False)],
-) -> None:
+@app.command("download")
+def download_sources(output_directory: Annotated[Path, typer.Argument(file_okay=False)]) -> None:
     """Download NAER's term lists and Tatoeba's sentences, and verify their checksums."""
     from gewu.importers.downloads import download_files
 
+    settings = SourceSettings()
     try:
-        paths = download_files(content_directory, output_directory)
+        paths = download_files(settings.content_directory, output_directory)
     # Network errors are OSErrors, and pooch raises ValueError for a wrong checksum.
     except (OSError, ValueError) as error:
-        _exit_with_error(f"Download failed: {error}")
+        raise SystemExit(f"Download failed: {error}") from error
     typer.echo(f"{len(paths)} verified files are in {output_directory}.")
 
 
-@app.command("compare-glossary")
+@app.command("compare")
 def report_agreement(
-    content_directory: InputDirectory,
-    ecdict_file: InputFile,
-    cedict_file: InputFile,
-    wordnet_directory: InputDirectory,
-    cmudict_file: InputFile,
-    output_file: Annotated[Path, typer.Option(dir_okay=False, help="TSV of the disagreements.")],
+    output_file: Annotated[Path, typer.Argument(dir_okay=False, help="TSV of the disagreements.")],
     naer_directory: Annotated[Path | None, typer.Option(exists=True, file_okay=False)] = None,
 ) -> None:
     """Print how often the glossary shares a term with the human-made sources."""
     from gewu.importers import comparison
 
-    paths = SourcePaths(
-        ecdict_file, cedict_file, wordnet_directory, cmudict_file, content_directory, naer_directory
-    )
+    paths = SourcePaths(**SourceSettings().model_dump(), naer_directory=naer_directory)
     try:
         comparisons = list(comparison.compare_glossary(paths))
     except ContentError as error:
-        _exit_with_error(str(error))
+        raise SystemExit(str(error)) from error
     for label, (agreed_count, row_count) in comparison.count_agreements(comparisons).items():
-        typer.echo(
-            f"{label}: {agreed_count} of {row_count} rows agree ({agreed_count / row_count:.1%})"
-        )
+        rate = agreed_count / row_count
+        typer.echo(f"{label}: {agreed_count} of {row_count} rows agree ({rate:.1%})")
     comparison.write_disagreements(comparisons, output_file)
-
-
-def _exit_with_error(message: str) -> NoReturn:
-    typer.echo(message, err=True)
-    raise typer.Exit(code=1)

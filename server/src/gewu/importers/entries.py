@@ -1,9 +1,9 @@
 """Builds the entries of a headword from its merged senses and the evidence about the word."""
 
 from collections import Counter
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
 
-from gewu.catalogue.records import EntryRecord, SenseRecord
+from gewu.catalogue.records import EntryRecord, InflectionRecord, SenseRecord
 from gewu.importers.annotation import SenseAnnotator
 from gewu.importers.definitions import GENERAL_FIELD_ID
 from gewu.importers.frequency import estimate_frequency
@@ -11,9 +11,11 @@ from gewu.importers.inflections import Inflector
 from gewu.importers.lexicon import Lexicon
 from gewu.importers.misspellings import MisspellingDetector
 from gewu.importers.phonetics.headwords import HeadwordTranscriber
+from gewu.importers.phonetics.notation import is_print_notation
+from gewu.importers.phonetics.words import Pronunciation
 from gewu.importers.scientists import SCIENTISTS_DICTIONARY_ID
-from gewu.importers.senses import ECDICT_SOURCE_ID, GLOSSARY_SOURCE_ID
-from gewu.importers.sources.ecdict import NO_FACTS
+from gewu.importers.senses import ECDICT_SOURCE_ID, GLOSSARY_SOURCE_ID, Sense
+from gewu.importers.sources.ecdict import NO_FACTS, WordFacts
 from gewu.importers.words import split_words
 
 
@@ -40,11 +42,7 @@ class EntryBuilder:
         senses = self._lexicon.senses_by_headword[headword]
         facts = self._lexicon.facts_by_headword.get(headword, NO_FACTS)
         is_glossary_term = senses[0].source_id == GLOSSARY_SOURCE_ID
-        # Composed phonetics and forms for every open-source phrase would outgrow the packs.
-        if is_glossary_term or facts.is_common:
-            pronunciation = self._transcriber.compose_headword(headword)
-        else:
-            pronunciation = self._transcriber.look_up_headword(headword)
+        pronunciation = self._transcribe_headword(senses[0], facts)
         find_forms = (
             self._inflector.compose_forms if is_glossary_term else self._inflector.look_up_forms
         )
@@ -62,6 +60,7 @@ class EntryBuilder:
             record = self._annotator.build_record(sense, senses)
             records_by_dictionary.setdefault(sense.dictionary_id, []).append(record)
         for dictionary_id, records in records_by_dictionary.items():
+            inflections = find_forms(headword, {record.pos for record in records})
             yield EntryRecord(
                 dictionary_id=dictionary_id,
                 headword=headword,
@@ -71,16 +70,32 @@ class EntryBuilder:
                 frequency=0 if is_suspected else frequency,
                 is_suspected_misspelling=is_suspected,
                 lemma=self._find_lemma(headword, dictionary_id),
-                inflections=find_forms(headword, {record.pos for record in records}),
-                aliases=self._list_aliases(headword, dictionary_id),
+                inflections=inflections,
+                aliases=self._list_aliases(headword, dictionary_id, inflections),
                 exam_tags=facts.exam_tags,
             )
 
-    def _list_aliases(self, headword: str, dictionary_id: str) -> tuple[str, ...]:
-        if dictionary_id != SCIENTISTS_DICTIONARY_ID:
+    def _transcribe_headword(self, best_sense: Sense, facts: WordFacts) -> Pronunciation | None:
+        # English rules would mispronounce most of these names.
+        if best_sense.dictionary_id == SCIENTISTS_DICTIONARY_ID:
+            return None
+        if best_sense.source_id == GLOSSARY_SOURCE_ID or facts.is_common:
+            return self._transcriber.compose_headword(best_sense.headword)
+        # Composed phonetics for every open-source phrase would outgrow the packs.
+        return self._transcriber.look_up_headword(best_sense.headword)
+
+    def _list_aliases(
+        self, headword: str, dictionary_id: str, inflections: Sequence[InflectionRecord]
+    ) -> tuple[str, ...]:
+        """Return a person's surname, or the forms that `inflections` lacks: modeled, denser."""
+        if dictionary_id == SCIENTISTS_DICTIONARY_ID:
+            aliases: Sequence[str] = [self._surnames.get(headword, headword)]
+        else:
+            aliases = self._lexicon.forms_by_lemma.get(headword, ())
+        if not aliases:
             return ()
-        surname = self._surnames.get(headword, headword)
-        return () if surname == headword else (surname,)
+        known_forms = {headword, *(inflection.form for inflection in inflections)}
+        return tuple(alias for alias in aliases if alias not in known_forms)
 
     def _find_lemma(self, headword: str, dictionary_id: str) -> str | None:
         lemma = self._inflector.find_lemma(headword)
@@ -91,6 +106,8 @@ class EntryBuilder:
 
     def _build_detector(self) -> MisspellingDetector:
         attested_words = set(split_words(" ".join(self._lexicon.wordnet.spellings_by_lowercase)))
+        phonetics = self._lexicon.ecdict_phonetics
+        attested_words.update(word for word in phonetics if is_print_notation(phonetics[word]))
         frequent_glosses: dict[str, str] = {}
         for headword, senses in self._lexicon.senses_by_headword.items():
             facts = self._lexicon.facts_by_headword.get(headword, NO_FACTS)

@@ -19,6 +19,8 @@ class GeneralSelector:
     def __init__(self, ecdict: Ecdict, wordnet: WordNet) -> None:
         self._facts_by_headword = ecdict.facts_by_headword
         self._ecdict_headwords = {sense.headword for sense in ecdict.senses}
+        phrases = (headword for headword in self._ecdict_headwords if " " in headword)
+        self._phrase_words = set(" ".join(phrases).split())
         self._wordnet = wordnet
 
     def is_everyday(self, sense: LabeledSense) -> bool:
@@ -42,4 +44,6 @@ class GeneralSelector:
         if len(words) > 1:
             is_short = len(words) <= _MAX_UNATTESTED_PHRASE_WORDS
             return is_in_wordnet or (is_short and _PLACEHOLDERS.isdisjoint(words))
-        return is_in_wordnet or (bool(sense.pos) and "-" not in headword.strip("-"))
+        is_compound = "-" in headword.strip("-")
+        is_established = bool(sense.pos) or headword in self._phrase_words
+        return is_in_wordnet or (is_established and not is_compound)

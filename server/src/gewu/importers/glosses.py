@@ -81,6 +81,6 @@ def _build_simplification_table() -> dict[str, str]:
         is_traditional = simplified != character and not character.encode("gb2312", "ignore")
         if is_traditional and ord(simplified) in _COMMON_HAN_RANGE:
             table[character] = simplified
-    # Mainland chemistry writes 二噁英 and 噁唑.
-    del table["噁"]
+    # Mainland usage keeps these in chemistry and in names: 二噁英, 毕昇.
+    del table["噁"], table["昇"]
     return table

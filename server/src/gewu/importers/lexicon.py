@@ -29,6 +29,7 @@ class Lexicon:
     # Merged, with the glossary's senses first.
     senses_by_headword: Mapping[str, Sequence[Sense]]
     facts_by_headword: Mapping[str, WordFacts]
+    forms_by_lemma: Mapping[str, Sequence[str]]
     ecdict_phonetics: Mapping[str, str]
     cmudict: Mapping[str, str]
     wordnet: WordNet
@@ -53,6 +54,7 @@ def read_lexicon(
             for headword, senses in senses_by_headword.items()
         },
         facts_by_headword=ecdict.facts_by_headword,
+        forms_by_lemma=ecdict.forms_by_lemma,
         ecdict_phonetics=ecdict.phonetics,
         cmudict=read_cmudict(paths.cmudict_file),
         wordnet=wordnet,

@@ -10,6 +10,7 @@ from gewu.importers.classification import read_classification_rules
 from gewu.importers.content import ContentError
 from gewu.importers.corrections import read_corrections
 from gewu.importers.downloads import read_naer_labels
+from gewu.importers.files import TsvRow, read_tsv
 from gewu.importers.glossary import GlossaryRow, read_glossary
 from gewu.importers.glosses import simplify_characters
 from gewu.importers.phonetics.words import PronunciationRules
@@ -22,7 +23,7 @@ from gewu.text.normalization import build_search_key
 _GLOSSARY_POS = ("n.", "v.", "adj.", "adv.", "abbr.", "phr.")
 # Endings that inflection replaces: policies, matrices, nuclei, spectra, analyses, leaves.
 _REPLACED_ENDING = re.compile(r"(?<=..)(ie|fe|[eyf]|[ie]x|us|um|on|is|an)$")
-_WORDNET_LIFESPAN = re.compile(r"\((\d{4})-(\d{4})\)")
+_LIFESPAN = re.compile(r"(\d{4})-(\d{4})")
 # Calendars and sources disagree by a year: Newton was born in 1642 or 1643.
 _MAX_YEAR_DIFFERENCE = 1
 _MAX_AGE = 115
@@ -53,8 +54,10 @@ def _find_problems(directory: Path, wordnet: WordNet) -> Iterator[str]:
     yield from _find_duplicates([*rows, *scientist_rows])
     for location, sense in [*rows, *scientist_rows]:
         yield from (f"{location}: {problem}" for problem in _check_sense(sense))
+    errata = read_tsv(directory / "rules/wordnet-errata.tsv", ("name", "correct_lifespan"))
     for scientist in scientists:
-        yield from (f"{scientist.location}: {text}" for text in _check_dates(scientist, wordnet))
+        lifespans = _find_lifespans(scientist.sense.headword, wordnet, errata)
+        yield from (f"{scientist.location}: {text}" for text in _check_dates(scientist, lifespans))
     yield from _check_daily_items(directory, rows, list(field_ids.values()))
 
 
@@ -92,15 +95,16 @@ def _contains_headword(sentence: str, headword: str) -> bool:
     return all(stem in sentence_key for stem in stems)
 
 
-def _check_dates(scientist: Scientist, wordnet: WordNet) -> Iterator[str]:
+def _find_lifespans(name: str, wordnet: WordNet, errata: Iterable[TsvRow]) -> list[tuple[str, str]]:
+    corrections = [row["correct_lifespan"] for row in errata if row["name"] == name]
+    texts = corrections or [synset.definition for synset in wordnet.get_synsets(name)]
+    return _LIFESPAN.findall(" ".join(texts))
+
+
+def _check_dates(scientist: Scientist, lifespans: Sequence[tuple[str, str]]) -> Iterator[str]:
     birth, death = scientist.birth_year, scientist.death_year
     if death and not 0 < death.number - birth.number <= _MAX_AGE:
         yield f"death_year {death.number} is implausible for birth_year {birth.number}"
-    lifespans = [
-        lifespan
-        for synset in wordnet.get_synsets(scientist.sense.headword)
-        for lifespan in _WORDNET_LIFESPAN.findall(synset.definition)
-    ]
     is_confirmed = death is not None and any(
         max(abs(int(first) - birth.number), abs(int(last) - death.number)) <= _MAX_YEAR_DIFFERENCE
         for first, last in lifespans

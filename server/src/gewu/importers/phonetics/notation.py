@@ -25,6 +25,7 @@ _SYLLABLE_NUCLEUS = re.compile(
 )
 _VALID_IPA = re.compile(f"[{VOWELS}ːˈˌbdfɡhjklmnprstvwxzðŋʃʒθ]+")
 _VARIANT_SEPARATOR = re.compile(r"[,.]\s|[;；，]")
+_MODERN_SYMBOLS = frozenset("ˈˊːɪʊ")
 _ECDICT_SYMBOLS = str.maketrans("әєεɛ^g:'ˊ´,.ɵ", "əeeeɡɡːˈˈˈˌˌθ", "()")
 _ECDICT_REWRITES = compile_rewrites(
     [
@@ -75,6 +76,11 @@ def convert_ecdict_phonetic(phonetic: str) -> str | None:
     if not _VALID_IPA.fullmatch(ipa) or not has_stress:
         return None
     return normalize_stress(_STRESS_AFTER_FIRST_ONSET.sub(_move_stress_mark, ipa))
+
+
+def is_print_notation(phonetic: str) -> bool:
+    """ECDICT's edited rows use the older notation; its rows of web typos use modern symbols."""
+    return _MODERN_SYMBOLS.isdisjoint(phonetic)
 
 
 def convert_arpabet(arpabet: str) -> str:

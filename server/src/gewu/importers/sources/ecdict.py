@@ -12,7 +12,7 @@ from gewu.importers.corrections import Corrections
 from gewu.importers.glosses import parse_raw_gloss, remove_notes
 from gewu.importers.senses import ECDICT_SOURCE_ID, LabeledSense
 from gewu.importers.sources.ecdict_case import CaseRestorer
-from gewu.importers.sources.ecdict_lines import TranslationLine, parse_translation
+from gewu.importers.sources.ecdict_lines import TranslationLine, find_noted_lemma, parse_translation
 
 _WEB_LABEL = "网络"
 _COMPUTING_LABEL = "计"
@@ -67,6 +67,8 @@ NO_FACTS = WordFacts()
 class Ecdict:
     senses: list[LabeledSense] = field(default_factory=list)
     facts_by_headword: dict[str, WordFacts] = field(default_factory=dict)
+    # The headwords of the rows that were left out as mere forms of another word.
+    forms_by_lemma: dict[str, list[str]] = field(default_factory=dict)
     # British transcriptions as ECDICT writes them, by lowercase word.
     phonetics: dict[str, str] = field(default_factory=dict)
 
@@ -88,18 +90,29 @@ def read_ecdict(
         if facts.tags and not lines:
             # A syllabus is imported whole, even a word whose gloss is only an inflection note.
             lines = [TranslationLine("", "", parse_raw_gloss(translation.split("\\n")[0]))]
-        headword = case_restorer.restore_word(word, lines)
-        if lines and facts != NO_FACTS:
-            ecdict.facts_by_headword[headword] = facts
-        if facts.is_attested:
-            lines = _add_general_line(_remove_acronym_senses(headword, lines))
-        for label, pos, terms in lines:
-            is_abbreviation = pos == "abbr." and not (facts.tags and len(lines) == 1)
-            spelling = (
-                case_restorer.restore_abbreviation(word, terms) if is_abbreviation else headword
-            )
-            ecdict.senses.append(LabeledSense(spelling, label, pos, terms, ECDICT_SOURCE_ID))
+        if lines:
+            _add_row(ecdict, word, lines, facts, case_restorer)
+        elif lemma := find_noted_lemma(translation):
+            ecdict.forms_by_lemma.setdefault(lemma, []).append(word.lower())
     return ecdict
+
+
+def _add_row(
+    ecdict: Ecdict,
+    word: str,
+    lines: list[TranslationLine],
+    facts: WordFacts,
+    case_restorer: CaseRestorer,
+) -> None:
+    headword = case_restorer.restore_word(word, lines)
+    if facts != NO_FACTS:
+        ecdict.facts_by_headword[headword] = facts
+    if facts.is_attested:
+        lines = _add_general_line(_remove_acronym_senses(headword, lines))
+    for label, pos, terms in lines:
+        is_abbreviation = pos == "abbr." and not (facts.tags and len(lines) == 1)
+        spelling = case_restorer.restore_abbreviation(word, terms) if is_abbreviation else headword
+        ecdict.senses.append(LabeledSense(spelling, label, pos, terms, ECDICT_SOURCE_ID))
 
 
 def _read_rows(path: Path) -> Iterator[tuple[str, str, str, WordFacts]]:

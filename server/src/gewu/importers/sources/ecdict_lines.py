@@ -23,6 +23,7 @@ _FORM_NAME = (
     r"的\s*(?:名词)?(?:复数|过去[式时分]|现在[式时分]|第三人称|单数第|比较级|最高级|变形|ing形式)"
 )
 _INFLECTION_NOTE = re.compile(rf"[A-Za-z]\s*{_FORM_NAME}")
+_NOTED_LEMMA = re.compile(rf"\b([a-z][a-z -]*?)\s*{_FORM_NAME}")
 # A row that starts with such a note only repeats the senses of its lemma.
 _COPIED_ROW = re.compile(rf"\s*\([^()]+{_FORM_NAME}")
 _PARENTHESIZED_INFLECTION_NOTE = re.compile(rf"[(（][^()（）]*{_FORM_NAME}[^()（）]*[)）]")
@@ -61,6 +62,12 @@ def parse_translation(
         if line.terms:
             lines.append(line)
     return lines
+
+
+def find_noted_lemma(translation: str) -> str | None:
+    """Return "model" for a translation with the note "model的过去式"."""
+    match = _NOTED_LEMMA.search(translation)
+    return match[1] if match else None
 
 
 def _parse_line(text: str, subject_labels: Collection[str]) -> TranslationLine:

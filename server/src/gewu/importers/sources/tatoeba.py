@@ -21,7 +21,7 @@ def read_tatoeba(path: Path) -> dict[str, tuple[ExampleRecord, ...]]:
     Pairs in Traditional characters are left out, since conversion would keep their Taiwan wording.
     """
     examples_by_word: dict[str, dict[str, ExampleRecord]] = defaultdict(dict)
-    lines = path.read_text(encoding="utf-8-sig").splitlines()
+    lines = path.read_text(encoding="utf-8-sig").rstrip().splitlines()
     for line_number, line in enumerate(lines, start=1):
         try:
             english, chinese, attribution = line.split("\t")

@@ -1,0 +1,50 @@
+import pytest
+
+from gewu.importers.inflections import Inflector
+from gewu.importers.sources.ecdict import WordFacts
+
+INFLECTOR = Inflector(
+    {
+        "matrix": WordFacts(4000, exchange="s:matrices"),
+        "information": WordFacts(200),
+        "route": WordFacts(1200, exchange="s:routes/i:routing"),
+        "rout": WordFacts(15000, exchange="i:routing"),
+        "grind": WordFacts(4000, exchange="p:ground"),
+        "ground": WordFacts(450, exchange="p:grounded/i:grinding/3:grinds"),
+    }
+)
+
+
+@pytest.mark.parametrize(
+    ("headword", "pos", "expected"),
+    [
+        ("ballast tank", "n.", ["ballast tanks"]),
+        ("angle of attack", "n.", ["angles of attack"]),
+        ("sparse matrix", "n.", ["sparse matrices"]),
+        ("mutual information", "n.", []),
+        ("deep learning", "n.", []),
+        ("BGP", "abbr.", []),
+        ("log in", "v.", ["logs in", "logged in", "logged in", "logging in"]),
+        ("fine-tune", "v.", ["fine-tunes", "fine-tuned", "fine-tuned", "fine-tuning"]),
+    ],
+)
+def test_the_head_word_of_a_term_is_inflected(headword, pos, expected):
+    assert [item.form for item in INFLECTOR.compose_forms(headword, {pos})] == expected
+
+
+def test_a_noun_has_no_verb_forms():
+    assert [item.form for item in INFLECTOR.look_up_forms("route", {"n."})] == ["routes"]
+
+
+def test_the_forms_of_another_verb_are_replaced():
+    forms = [item.form for item in INFLECTOR.look_up_forms("ground", {"v."})]
+
+    assert forms == ["grounds", "grounded", "grounding"]
+
+
+def test_the_commonest_candidate_is_the_lemma():
+    assert INFLECTOR.find_lemma("routing") == "route"
+
+
+def test_a_word_much_commoner_than_its_supposed_lemma_has_none():
+    assert INFLECTOR.find_lemma("ground") is None
