@@ -1,0 +1,51 @@
+"""Bearer tokens: signed JWTs, each with a row whose deletion revokes it."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from pydantic import SecretStr
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from gewu.auth.errors import InvalidTokenError
+from gewu.auth.models import AccessToken
+
+ALGORITHM = "HS256"
+TOKEN_LIFETIME = timedelta(days=180)
+
+
+@dataclass(frozen=True)
+class Identity:
+    user_id: UUID
+    token_id: UUID
+
+
+def issue_token(session: Session, user_id: UUID, secret: SecretStr, now: datetime) -> str:
+    session.execute(
+        delete(AccessToken).where(AccessToken.user_id == user_id, AccessToken.expires_at < now)
+    )
+    row = AccessToken(id=uuid4(), user_id=user_id, expires_at=now + TOKEN_LIFETIME)
+    session.add(row)
+    claims = {"sub": str(user_id), "jti": str(row.id), "exp": row.expires_at}
+    return jwt.encode(claims, _load_key(secret), ALGORITHM)
+
+
+def verify_token(session: Session, token: str, secret: SecretStr) -> Identity:
+    """Raise InvalidTokenError if `token` is forged, expired or revoked."""
+    try:
+        claims = jwt.decode(
+            token, _load_key(secret), [ALGORITHM], options={"require": ["exp", "jti"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise InvalidTokenError from error
+    token_id = UUID(claims["jti"])
+    user_id = session.scalar(select(AccessToken.user_id).where(AccessToken.id == token_id))
+    if user_id is None:
+        raise InvalidTokenError
+    return Identity(user_id, token_id)
+
+
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)

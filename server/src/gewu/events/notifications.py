@@ -1,0 +1,25 @@
+"""The PostgreSQL notifications that carry changes to every API process."""
+
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from gewu.schemas import Schema
+
+# Triggers on the published tables notify this channel.
+CONTENT_CHANNEL = "content_changes"
+USER_CHANNEL = "user_changes"
+
+
+class UserNotification(Schema):
+    kind: Literal["records_changed", "signed_out", "account_deleted"]
+    user_id: UUID
+    # The device that changed the records or signed out.
+    token_id: UUID | None = None
+
+
+def notify_user(session: Session, notification: UserNotification) -> None:
+    """Send `notification` when the transaction of `session` commits."""
+    session.execute(select(func.pg_notify(USER_CHANNEL, notification.model_dump_json())))

@@ -1,0 +1,1 @@
+"""Merging study data between a user's devices."""

@@ -1,0 +1,43 @@
+from datetime import datetime
+from typing import Annotated, TypeVar
+
+from pydantic import Field, OnErrorOmit
+
+from gewu.schemas import Schema
+from gewu.sync import records
+
+PAGE_SIZE = 1000
+
+RecordType = TypeVar("RecordType")
+# An invalid record is dropped, so that it cannot block the others.
+RecordList = Annotated[list[OnErrorOmit[RecordType]], Field(max_length=PAGE_SIZE)]
+
+
+class RecordSet(Schema):
+    """Records by collection. They are stored in this order, so a plan precedes its cards."""
+
+    plans: RecordList[records.Plan] = Field(default=[])
+    cards: RecordList[records.CardState] = Field(default=[])
+    study_days: RecordList[records.StudyDay] = Field(default=[])
+    favourites: RecordList[records.Favourite] = Field(default=[])
+    daily_done: RecordList[records.DailyDone] = Field(default=[])
+    preferences: RecordList[records.AccentPreference | records.FieldOrderPreference] = Field(
+        default=[]
+    )
+
+
+class SyncRequest(Schema):
+    since: records.BoundedDatetime | None = Field(
+        description="The `nextSince` of the previous response, unchanged. Null at first."
+    )
+    changes: RecordSet
+
+
+class SyncResponse(Schema):
+    winners: RecordSet = Field(
+        description="The stored version of each pushed record. One that is absent was invalid."
+    )
+    changes: RecordSet = Field(description="A page of the other records stored after `since`.")
+    next_since: datetime | None
+    has_more: bool
+    server_time: records.Timestamp

@@ -1,0 +1,126 @@
+"""Last-writer-wins merging, and paging by the order in which records were stored."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from pydantic import JsonValue
+from pydantic_core import to_json
+from sqlalchemy import func, select, text, update
+from sqlalchemy.orm import Session
+
+from gewu.auth.errors import InvalidTokenError
+from gewu.auth.models import User
+from gewu.auth.tokens import Identity
+from gewu.events.notifications import UserNotification, notify_user
+from gewu.sync.models import SyncRecord
+from gewu.sync.records import MIN_TIMESTAMP, Record
+from gewu.sync.schemas import PAGE_SIZE, RecordSet, SyncRequest, SyncResponse
+
+# The resolution of a PostgreSQL timestamp.
+SYNCED_AT_STEP = timedelta(microseconds=1)
+
+# The rows are one JSON parameter, so the statement is the same, and prepared, for any count.
+_UPSERT_NEWER_RECORDS = text("""
+    INSERT INTO sync_records (user_id, key, content, updated_at, synced_at)
+    SELECT :user_id, key, content, updated_at, synced_at
+    FROM jsonb_populate_recordset(NULL::sync_records, CAST(:rows AS jsonb))
+    ON CONFLICT (user_id, key) DO UPDATE
+    SET content = excluded.content, updated_at = excluded.updated_at, synced_at = excluded.synced_at
+    WHERE excluded.updated_at > sync_records.updated_at
+""")
+
+
+def sync_records(
+    session: Session, identity: Identity, request: SyncRequest, now: datetime
+) -> SyncResponse:
+    user_id = identity.user_id
+    pushed_records = _index_records(request.changes)
+    if pushed_records:
+        _store_records(session, user_id, pushed_records, now)
+        notify_user(
+            session,
+            UserNotification(kind="records_changed", user_id=user_id, token_id=identity.token_id),
+        )
+
+    rows = session.execute(
+        select(SyncRecord.key, SyncRecord.content, SyncRecord.synced_at)
+        .where(SyncRecord.user_id == user_id)
+        .where(SyncRecord.synced_at > (request.since or MIN_TIMESTAMP))
+        .order_by(SyncRecord.synced_at)
+        .limit(PAGE_SIZE + 1)
+    ).all()
+    page = rows[:PAGE_SIZE]
+    changes = {row.key: row.content for row in page if row.key not in pushed_records}
+    winners = {row.key: row.content for row in page if row.key in pushed_records}
+    winners |= _read_contents(session, user_id, pushed_records.keys() - winners.keys())
+    return SyncResponse(
+        winners=_build_record_set(winners),
+        changes=_build_record_set(changes),
+        next_since=page[-1].synced_at if page else request.since,
+        has_more=len(rows) > PAGE_SIZE,
+        # Read last, so that it is not earlier than any `updatedAt` in the response.
+        server_time=datetime.now(UTC),
+    )
+
+
+def _index_records(record_set: RecordSet) -> dict[str, Record]:
+    """Return the records by `SyncRecord.key`. Of two with one key, the later edit is kept."""
+    return {
+        f"{collection_name}/{record.key}": record
+        for collection_name, records in record_set
+        for record in sorted(records, key=lambda record: record.updated_at)
+    }
+
+
+def _build_record_set(contents_by_key: dict[str, JsonValue]) -> RecordSet:
+    collections = defaultdict(list)
+    for key, content in contents_by_key.items():
+        collections[key.partition("/")[0]].append(content)
+    return RecordSet.model_validate(collections)
+
+
+def _store_records(
+    session: Session, user_id: UUID, records: dict[str, Record], now: datetime
+) -> None:
+    timestamps = _allocate_timestamps(session, user_id, len(records))
+    rows = []
+    for (key, record), synced_at in zip(records.items(), timestamps, strict=True):
+        # An edit dated in the future would outrank every edit made until then.
+        record.updated_at = min(record.updated_at, now)
+        content = record.model_dump(mode="json", by_alias=True)
+        updated_at = content["updatedAt"]
+        rows.append(
+            {"key": key, "content": content, "updated_at": updated_at, "synced_at": synced_at}
+        )
+    session.execute(_UPSERT_NEWER_RECORDS, {"user_id": user_id, "rows": to_json(rows).decode()})
+
+
+def _allocate_timestamps(session: Session, user_id: UUID, count: int) -> list[datetime]:
+    """Return `count` values for `synced_at`, each later than all that the user has had.
+
+    The update locks the user's row until the commit. So pushes commit in the order of their
+    timestamps, and no record can appear behind a cursor that a reader already holds.
+    """
+    previous = func.greatest(User.last_synced_at, func.clock_timestamp())
+    last = session.connection().scalar(
+        update(User)
+        .where(User.id == user_id)
+        .values(last_synced_at=previous + count * SYNCED_AT_STEP)
+        .returning(User.last_synced_at)
+    )
+    if last is None:  # The account was deleted after the token had been checked.
+        raise InvalidTokenError
+    return [last - offset * SYNCED_AT_STEP for offset in reversed(range(count))]
+
+
+def _read_contents(session: Session, user_id: UUID, keys: Collection[str]) -> dict[str, JsonValue]:
+    if not keys:
+        return {}
+    rows = session.execute(
+        select(SyncRecord.key, SyncRecord.content).where(
+            SyncRecord.user_id == user_id, SyncRecord.key.in_(keys)
+        )
+    )
+    return {row.key: row.content for row in rows}
