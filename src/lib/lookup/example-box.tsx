@@ -25,13 +25,11 @@ export function ExampleBox({ example, entry }: ExampleBoxProps): ReactElement {
     <View style={[styles.box, { backgroundColor: colors.inset }]}>
       <TappableText text={example.en} highlight={entry} subject={entry} />
       <View style={styles.footer}>
-        <View style={styles.translation}>
-          <Text variant="label" color="secondaryText" style={styles.translationText}>
-            {example.zh}
-          </Text>
-          {example.isModelWritten && <ModelWrittenMark />}
-        </View>
+        <Text variant="label" color="secondaryText" style={styles.translation}>
+          {example.zh}
+        </Text>
         <View style={styles.buttons}>
+          {example.isModelWritten && <ModelWrittenMark />}
           <SentenceAudioButtons text={example.en} />
         </View>
       </View>
@@ -47,14 +45,14 @@ export function ExampleBox({ example, entry }: ExampleBoxProps): ReactElement {
 const styles = StyleSheet.create({
   box: { gap: 4, paddingHorizontal: 12, paddingVertical: 10, borderRadius: radii.card },
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: 4 },
-  translation: {
+  translation: { maxWidth: "100%" },
+  // The touch targets extend into the box's padding.
+  buttons: {
     flexDirection: "row",
     alignItems: "center",
-    flexGrow: 1,
-    flexBasis: "55%",
-    gap: 2,
+    gap: 4,
+    marginVertical: -12,
+    marginLeft: "auto",
+    marginRight: -6,
   },
-  translationText: { flexShrink: 1 },
-  // The touch targets extend into the box's padding.
-  buttons: { marginVertical: -12, marginLeft: "auto", marginRight: -6 },
 });

@@ -11,7 +11,7 @@ import { useDownloadDictionaries, usePackState } from "@/src/lib/packs/use-packs
 
 interface MissingPacksBannerProps {
   dictionaryIds: readonly string[];
-  /** Why the user needs them. The default says that they work offline. */
+  /** Why the user needs them. The default only counts them. */
   message?: string;
 }
 

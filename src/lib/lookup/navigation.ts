@@ -9,6 +9,8 @@ export function openEntry(headword: string, fieldId?: string): void {
 
 /** Opens the lookup sheet on the word that starts at `offset` in `text`. */
 export function openLookupSheet(text: string, offset: number, hint?: LookupHint): void {
+  // expo-router decodes parameters twice, so a "%20" in `text` would otherwise shift `offset`.
+  const params = { ...buildLookupRequest(text, offset, hint), text: encodeURIComponent(text) };
   // Unlike push, navigate reuses an open sheet, so a double tap opens only one.
-  router.navigate({ pathname: "/lookup", params: { ...buildLookupRequest(text, offset, hint) } });
+  router.navigate({ pathname: "/lookup", params });
 }
