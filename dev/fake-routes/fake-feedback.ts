@@ -1,5 +1,15 @@
 import type { FakeRoutes } from "./fake-route";
 
 export class FakeFeedback {
-  readonly routes: FakeRoutes = {};
+  readonly forms: FormData[] = [];
+
+  readonly routes: FakeRoutes = {
+    "/feedback": {
+      post: ({ body }) => {
+        if (!(body instanceof FormData)) throw new TypeError("body is not FormData");
+        this.forms.push(body);
+        return { status: 204 };
+      },
+    },
+  };
 }

@@ -5,6 +5,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { FakeBackHandler } from "@/dev/fakes/fake-back-handler";
 import { registerApp } from "@/src/lib/shell/register-app";
 
+import { appendBrowserFile } from "./append-browser-file";
 import { createBrowserAudioOutput } from "./browser-audio-output";
 import { createBrowserAudioRecorder } from "./browser-audio-recorder";
 import { createBrowserDateTimePicker } from "./browser-date-time-picker";
@@ -15,7 +16,12 @@ import { createBrowserSecureStore } from "./browser-secure-store";
 import { createBrowserSharedText } from "./browser-shared-text";
 
 registerApp({
-  apiConnection: { baseUrl: String(document.documentElement.dataset.apiBaseUrl), adapter: "xhr" },
+  apiConnection: {
+    baseUrl: String(document.documentElement.dataset.apiBaseUrl),
+    adapter: "xhr",
+    openSocket: (url) => new WebSocket(url),
+    appendFile: appendBrowserFile,
+  },
   backHandler: new FakeBackHandler(),
   packStorage: createBrowserPackStorage(),
   audioOutput: createBrowserAudioOutput(),

@@ -27,6 +27,12 @@ export class TestServices implements PlatformServices {
   readonly storage = new MemoryStorage();
 
   constructor(readonly server = new FakeServer()) {
-    this.apiConnection = { baseUrl: "http://api.test", adapter: server.adapter };
+    this.apiConnection = {
+      baseUrl: "http://api.test",
+      adapter: server.adapter,
+      openSocket: server.accounts.openSocket,
+      // The fake server receives a file's URI in place of its bytes.
+      appendFile: async (form, field, file) => form.append(field, file.uri),
+    };
   }
 }

@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { BackHandler } from "react-native";
 
+import { appendFile } from "@/src/lib/api/append-file";
+
 import { getApiBaseUrl } from "./api-base-url";
 import { createExpoAudioOutput } from "./expo-audio-output";
 import { createExpoAudioRecorder } from "./expo-audio-recorder";
@@ -14,7 +16,12 @@ import type { PlatformServices } from "./services";
 
 export function createNativeServices(): PlatformServices {
   return {
-    apiConnection: { baseUrl: getApiBaseUrl(), adapter: "xhr" },
+    apiConnection: {
+      baseUrl: getApiBaseUrl(),
+      adapter: "xhr",
+      openSocket: (url) => new WebSocket(url),
+      appendFile,
+    },
     backHandler: BackHandler,
     packStorage: createExpoPackStorage(),
     audioOutput: createExpoAudioOutput(),

@@ -19,13 +19,16 @@ export interface RecordCollectionOptions<Data> extends ShardedMapOptions<Data> {
 export class RecordCollection<Data> {
   private readonly writeQueue = new TaskQueue();
   private readonly listeners = new Set<ChangeListener<Data>>();
+  private readonly pendingRecords = new Map<string, StoredRecord<Data>>();
   private snapshot: readonly StoredRecord<Data>[] | null = null;
 
   private constructor(
     private readonly records: ShardedMap<StoredRecord<Data>>,
     readonly getKey: (data: Data) => string,
     private readonly getNow: () => number,
-  ) {}
+  ) {
+    this.indexPending(this.list());
+  }
 
   static async load<Data>(options: RecordCollectionOptions<Data>): Promise<RecordCollection<Data>> {
     const records = await ShardedMap.load<StoredRecord<Data>>(options);
@@ -38,6 +41,15 @@ export class RecordCollection<Data> {
 
   /** Returns all records, tombstones included. The array is the same until the next change. */
   list = (): readonly StoredRecord<Data>[] => (this.snapshot ??= this.records.list());
+
+  /** Returns the records that the server has yet to acknowledge, without scanning the others. */
+  listPending(): StoredRecord<Data>[] {
+    return [...this.pendingRecords.values()];
+  }
+
+  get pendingCount(): number {
+    return this.pendingRecords.size;
+  }
 
   subscribe = (listener: ChangeListener<Data>): (() => void) => {
     this.listeners.add(listener);
@@ -59,8 +71,16 @@ export class RecordCollection<Data> {
       if (changedRecords.length === 0) return;
       await this.records.write(changedRecords);
       this.snapshot = null;
+      this.indexPending(changedRecords);
       this.listeners.forEach((listener) => listener(changedRecords));
     });
+  }
+
+  private indexPending(records: readonly StoredRecord<Data>[]): void {
+    for (const record of records) {
+      if (record.isPending) this.pendingRecords.set(this.getKey(record), record);
+      else this.pendingRecords.delete(this.getKey(record));
+    }
   }
 
   /** An edit always outranks the version that it replaces, even when the clock has gone back. */

@@ -61,6 +61,36 @@ export interface DailyDone {
 export type Preference =
   { name: "defaultAccent"; value: Accent } | { name: "fieldOrder"; value: string[] };
 
+export interface RecordTypes {
+  plans: Plan;
+  cards: CardState;
+  studyDays: StudyDay;
+  favourites: Favourite;
+  dailyDone: DailyDone;
+  preferences: Preference;
+}
+
+export type CollectionName = keyof RecordTypes;
+
+/** In the order of syncing: a plan precedes its cards. */
+export const COLLECTION_NAMES: readonly CollectionName[] = [
+  "plans",
+  "cards",
+  "studyDays",
+  "favourites",
+  "dailyDone",
+  "preferences",
+];
+
+export const KEY_GETTERS: { [Name in CollectionName]: (data: RecordTypes[Name]) => string } = {
+  plans: (plan) => plan.id,
+  cards: getCardKey,
+  studyDays: getStudyDayKey,
+  favourites: (favourite) => favourite.id,
+  dailyDone: getDailyDoneKey,
+  preferences: (preference) => preference.name,
+};
+
 export function getCardKey({ planId, headword }: Pick<CardState, "planId" | "headword">): string {
   return `${planId}/${headword}`;
 }
