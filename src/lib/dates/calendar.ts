@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
+import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
 /** A local calendar date, "2027-03-02". Such strings sort chronologically. */
@@ -22,4 +23,16 @@ export function countDaysBetween(start: DateString, end: DateString): number {
 export function formatDate(date: DateString, today: DateString, language: string): string {
   const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : "numeric";
   return parseISO(date).toLocaleDateString(language, { year, month: "short", day: "numeric" });
+}
+
+/** A local time of day, "20:30". */
+export type TimeString = string;
+
+export function toTimeString(date: Date): TimeString {
+  return lightFormat(date, "HH:mm");
+}
+
+/** The instant at which the device's clock shows `time` on `date`. */
+export function toLocalDateTime(date: DateString, time: TimeString): Date {
+  return parseISO(`${date}T${time}`);
 }

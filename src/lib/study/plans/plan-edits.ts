@@ -1,0 +1,60 @@
+import type { Word } from "@/src/lib/books/book";
+import type { DateString } from "@/src/lib/dates/calendar";
+import { uniqueBy } from "@/src/lib/dictionary/collections";
+import { getCardKey, type Plan } from "@/src/lib/user-data/records";
+import type { UserData } from "@/src/lib/user-data/user-data";
+
+import { createCard } from "../rules/schedule";
+
+/** Older than any edit, so that an added card loses every merge against a graded one. */
+const ADDED_CARD_UPDATED_AT = 0;
+
+export function findBookPlan(plans: readonly Plan[], bookId: string): Plan | undefined {
+  return plans.find((plan) => plan.bookId === bookId && !plan.deleted);
+}
+
+/** Returns the id of the book's plan: the existing one, or else `draft`, which is then saved. */
+export async function createPlan(
+  { plans }: UserData,
+  draft: Omit<Plan, "status" | "deleted">,
+): Promise<string> {
+  const findPlan = () => findBookPlan(plans.list(), draft.bookId);
+  await plans.edit(() => (findPlan() ? [] : [{ ...draft, status: "active", deleted: false }]));
+  return (findPlan() ?? draft).id;
+}
+
+/** Applies `changes` to the current record, so it never revives a plan that a sync has deleted. */
+export function updatePlan(
+  { plans }: UserData,
+  planId: string,
+  changes: Partial<Omit<Plan, "id" | "bookId">>,
+): Promise<void> {
+  return plans.edit(() => {
+    const plan = plans.get(planId);
+    return plan && !plan.deleted ? [{ ...plan, ...changes }] : [];
+  });
+}
+
+/** Creates a card for each of `words` that has none in the plan. Returns how many it created. */
+export async function addWordsToPlan(
+  { cards, getNow }: UserData,
+  planId: string,
+  words: readonly Word[],
+  today: DateString,
+): Promise<number> {
+  const addedAt = new Date(getNow()).toISOString();
+  let addedCount = 0;
+  await cards.write(() => {
+    const missingWords = uniqueBy(words, (word) => word.headword).filter(
+      ({ headword }) => !cards.get(getCardKey({ planId, headword })),
+    );
+    addedCount = missingWords.length;
+    return missingWords.map((word) => ({
+      ...createCard(planId, word, today),
+      addedAt,
+      updatedAt: ADDED_CARD_UPDATED_AT,
+      isPending: true,
+    }));
+  });
+  return addedCount;
+}
