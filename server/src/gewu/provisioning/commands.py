@@ -3,6 +3,7 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from pydantic import ValidationError
 
 from gewu.importers.commands import download_sources
 from gewu.importers.content import ContentError
@@ -18,9 +19,12 @@ def prepare_server() -> None:
     """Create and migrate the database, import changed content and build changed packs."""
     from gewu.provisioning import preparation
 
-    settings = Settings()
     try:
+        settings = Settings()
         preparation.prepare_server(settings, preparation.locate_sources(settings, SourceSettings()))
+    except ValidationError as error:
+        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        raise SystemExit("\n  ".join(["Correct these variables in .env:", *problems])) from error
     except (ProvisioningError, ContentError) as error:
         raise SystemExit(str(error)) from error
 
