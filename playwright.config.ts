@@ -2,6 +2,7 @@ import { defineConfig } from "@playwright/test";
 import dotenv from "dotenv";
 import which from "which";
 
+import { buildSmtpEnvironment, CODE_DIRECTORY } from "./dev/node/sign-in-by-mail";
 import {
   API_PORT,
   API_URL,
@@ -9,6 +10,7 @@ import {
   METRO_URL,
   PREVIEW_PORT,
   PREVIEW_URL,
+  SMTP_PORT,
 } from "./e2e/support/addresses";
 
 dotenv.config({ path: [".env", "dev/development.env"], quiet: true });
@@ -23,6 +25,8 @@ const serverEnvironment = {
   DATA_DIRECTORY: "../.data/e2e",
   CORS_ORIGINS: PREVIEW_URL,
   TRANSLATION_MODEL_URL: "",
+  // A real mail server in .env must never receive the tests' messages.
+  ...buildSmtpEnvironment(SMTP_PORT),
 };
 
 const GEWU = "poetry -C server run gewu";
@@ -63,6 +67,11 @@ export default defineConfig({
     })),
   ],
   webServer: [
+    {
+      ...commonServerOptions,
+      command: `poetry -C server run python ../dev/smtp_server.py --port ${SMTP_PORT} --output-directory ../${CODE_DIRECTORY}`,
+      port: SMTP_PORT,
+    },
     {
       ...commonServerOptions,
       command: `${GEWU} prepare && concurrently --kill-others "${GEWU} worker" "${GEWU} serve --port ${API_PORT}"`,

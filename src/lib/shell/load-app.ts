@@ -42,5 +42,16 @@ export async function loadApp(services: PlatformServices): Promise<App> {
       getDeviceTime: () => Date.now(),
     }),
   ]);
+  session.store.subscribe(({ userData }, previous) => {
+    if (userData !== previous.userData) removeUserQueries(queryClient, previous.userData.namespace);
+  });
   return { services, queryClient, api, packManager, session };
+}
+
+/** Drops the cached copies of a user's stored values, which may have been moved or erased. */
+function removeUserQueries(queryClient: QueryClient, namespace: string): void {
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) =>
+      queryKey.some((part) => typeof part === "string" && part.startsWith(`${namespace}/`)),
+  });
 }

@@ -1,9 +1,12 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { AccountMenuRow } from "@/src/lib/auth/account-menu-row";
+import { SignOutRow } from "@/src/lib/auth/sign-out-row";
+import { useSessionState } from "@/src/lib/auth/use-session";
 import { Divider } from "@/src/lib/components/divider";
 import { Icon } from "@/src/lib/components/icon";
 import { ListRow } from "@/src/lib/components/list-row";
@@ -13,10 +16,18 @@ import { Text } from "@/src/lib/components/text";
 const MENU_ITEMS = [
   { path: "/packs", icon: "cloud-download-outline", labelKey: "shell.menu.packs" },
   { path: "/settings", icon: "cog-outline", labelKey: "shell.menu.settings" },
+  { path: "/help", icon: "help-circle-outline", labelKey: "shell.menu.help" },
 ] as const;
 
 export function SideMenu({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { account } = useSessionState();
+
+  function openScreen(path: Href): void {
+    onClose();
+    router.push(path);
+  }
+
   return (
     <SafeAreaView style={styles.menu}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -30,18 +41,25 @@ export function SideMenu({ onClose }: { onClose: () => void }): ReactElement {
           </View>
         </View>
         <Divider />
+        <AccountMenuRow
+          account={account}
+          onPress={() => openScreen(account ? "/account" : "/sign-in")}
+        />
         {MENU_ITEMS.map(({ path, icon, labelKey }) => (
           <ListRow
             key={path}
             title={t(labelKey)}
             leading={<Icon name={icon} color="secondaryText" />}
             trailing={null}
-            onPress={() => {
-              onClose();
-              router.push(path);
-            }}
+            onPress={() => openScreen(path)}
           />
         ))}
+        {account && (
+          <>
+            <Divider />
+            <SignOutRow />
+          </>
+        )}
       </ScrollView>
     </SafeAreaView>
   );

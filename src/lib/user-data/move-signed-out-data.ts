@@ -47,7 +47,10 @@ function copyNewerRecords<Data>(
     source
       .list()
       .filter(isIncluded)
-      .filter((record) => record.updatedAt > (target.get(target.getKey(record))?.updatedAt ?? 0))
+      .filter((record) => {
+        const existing = target.get(target.getKey(record));
+        return existing === undefined || record.updatedAt > existing.updatedAt;
+      })
       .map((record) => ({ ...record, isPending: true })),
   );
 }

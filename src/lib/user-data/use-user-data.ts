@@ -1,9 +1,9 @@
-import { useSyncExternalStore } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 
 import { createRequiredContext } from "@/src/lib/hooks/create-required-context";
 
 import type { RecordCollection, StoredRecord } from "./record-collection";
-import type { UserData } from "./user-data";
+import { countPendingRecords, subscribeToRecords, type UserData } from "./user-data";
 
 /** The current user's data. Signing in or out replaces the object. */
 export const [UserDataContext, useUserData] = createRequiredContext<UserData>("UserDataContext");
@@ -21,4 +21,14 @@ export function useRecord<Data>(
   key: string,
 ): StoredRecord<Data> | undefined {
   return useSyncExternalStore(collection.subscribe, () => collection.get(key));
+}
+
+/** The number of records that the server has yet to acknowledge. */
+export function usePendingCount(): number {
+  const userData = useUserData();
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToRecords(userData, listener),
+    [userData],
+  );
+  return useSyncExternalStore(subscribe, () => countPendingRecords(userData));
 }

@@ -29,7 +29,8 @@ export async function keepPlan(
   const planIds = new Set(group.map((plan) => plan.id));
   await cards.write(() => {
     const groupCards = cards.list().filter((card) => planIds.has(card.planId));
-    return listInheritedCards(groupCards, keptPlanId);
+    const cardsByWord = groupBy(groupCards, (card) => card.headword);
+    return [...cardsByWord.values()].flatMap((wordCards) => inheritCard(wordCards, keptPlanId));
   });
 
   // The kept plan is stamped too, with the time of the tombstones. Of two opposite choices that
@@ -40,15 +41,15 @@ export async function keepPlan(
   );
 }
 
-/** Returns, for each word that the kept plan has not graded, the latest card of another plan. */
-function listInheritedCards(cards: readonly StoredCard[], keptPlanId: string): StoredCard[] {
-  return [...groupBy(cards, (card) => card.headword).values()]
-    .filter(
-      (wordCards) =>
-        !wordCards.some((card) => card.planId === keptPlanId && card.lastGrade !== null),
-    )
-    .map((wordCards) =>
-      wordCards.reduce((latest, card) => (card.updatedAt > latest.updatedAt ? card : latest)),
-    )
-    .map((card) => ({ ...card, planId: keptPlanId, isPending: true }));
+/** Returns the card that the kept plan takes for one word: none, if it has graded the word. */
+function inheritCard(wordCards: readonly StoredCard[], keptPlanId: string): StoredCard[] {
+  const ownCard = wordCards.find((card) => card.planId === keptPlanId);
+  if (ownCard?.lastGrade) return [];
+  const [card] = wordCards
+    .filter(({ lastGrade }) => lastGrade !== null || ownCard === undefined)
+    .sort((first, second) => second.updatedAt - first.updatedAt);
+  if (!card) return [];
+  // The card keeps its time, so that a later grade still on another device wins over it.
+  const updatedAt = ownCard ? Math.max(card.updatedAt, ownCard.updatedAt + 1) : card.updatedAt;
+  return [{ ...card, planId: keptPlanId, updatedAt, isPending: true }];
 }

@@ -1,0 +1,50 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmDialog } from "@/src/lib/components/confirm-dialog";
+import { Icon } from "@/src/lib/components/icon";
+import { ListRow } from "@/src/lib/components/list-row";
+import { usePendingCount } from "@/src/lib/user-data/use-user-data";
+
+import { useSession, useSessionState } from "./use-session";
+
+/** Tries to send pending changes, and then asks for confirmation. */
+export function SignOutRow(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { syncScheduler } = useSessionState();
+  const pendingCount = usePendingCount();
+  const hasPendingChanges = pendingCount > 0;
+  const finalSync = useMutation({
+    mutationFn: async () => {
+      if (hasPendingChanges) await syncScheduler?.requestSync();
+    },
+  });
+
+  return (
+    <>
+      <ListRow
+        title={finalSync.isPending ? t("sync.status.syncing") : t("auth.signOut.action")}
+        leading={<Icon name="logout" color="secondaryText" />}
+        trailing={null}
+        disabled={finalSync.isPending}
+        onPress={() => finalSync.mutate()}
+      />
+      {finalSync.isSuccess && (
+        <ConfirmDialog
+          title={t("auth.signOut.title")}
+          message={
+            hasPendingChanges
+              ? t("auth.signOut.unsentMessage", { count: pendingCount })
+              : t("auth.signOut.message")
+          }
+          confirmLabel={t(hasPendingChanges ? "auth.signOut.unsentAction" : "auth.signOut.action")}
+          isDestructive={hasPendingChanges}
+          onConfirm={() => session.signOut()}
+          onClose={finalSync.reset}
+        />
+      )}
+    </>
+  );
+}
