@@ -43,8 +43,16 @@ def import_optional_sources(
     # An interrupted download stays out of imports, and the next one continues it.
     staging_directory = directory.with_suffix(".partial")
     if from_directory:
-        shutil.copytree(from_directory, staging_directory, dirs_exist_ok=True)
-    download_sources(SourceSettings().content_directory, staging_directory)
+        _copy_source_files(from_directory, staging_directory)
+    download_sources(staging_directory)
     shutil.rmtree(directory, ignore_errors=True)
     staging_directory.rename(directory)
     prepare_server()
+
+
+def _copy_source_files(input_directory: Path, output_directory: Path) -> None:
+    # Not copytree: it copies permissions, and a read-only copy could not be replaced later.
+    for path in filter(Path.is_file, input_directory.glob("*/*")):
+        output_path = output_directory / path.relative_to(input_directory)
+        output_path.parent.mkdir(parents=True, exist_ok=True)
+        shutil.copyfile(path, output_path)
