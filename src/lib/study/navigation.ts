@@ -18,3 +18,9 @@ export function openPlanSetup(bookId: string): void {
 export function openPlanEditor(planId: string): void {
   router.navigate({ pathname: "/plan-edit", params: { planId } });
 }
+
+/** Shows the tab at `path`, and closes any screens that cover the tabs. */
+export function returnToTab(path: "/" | "/study"): void {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.replace(path);
+}

@@ -1,1 +1,7 @@
-export { NotFoundScreen as default } from "@/src/lib/shell/not-found-screen";
+import type { ReactElement } from "react";
+
+import { StudyScreen } from "@/src/lib/study/study-screen";
+
+export default function StudyRoute(): ReactElement {
+  return <StudyScreen />;
+}

@@ -61,6 +61,10 @@ export function computePlanProgress(contents: PlanContents, today: DateString): 
   };
 }
 
+export function hasCardsToday({ newCount, dueCount }: PlanProgress): boolean {
+  return newCount + dueCount > 0;
+}
+
 /** The cards of one session over `plans`: all new words first, and then all due reviews. */
 export function listSessionCards(plans: readonly PlanContents[], today: DateString): CardState[] {
   const runningPlans = plans.filter(({ plan }) => isPlanRunning(plan, today));

@@ -1,5 +1,0 @@
-import type { DateTimePicker } from "./date-time-picker";
-
-export function createExpoDateTimePicker(): DateTimePicker {
-  return {};
-}

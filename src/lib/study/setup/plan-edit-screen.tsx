@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BookTile } from "@/src/lib/books/book-tile";
+import { ListRow } from "@/src/lib/components/list-row";
+import { goBack } from "@/src/lib/components/top-bar";
+import { useUserData } from "@/src/lib/user-data/use-user-data";
+
+import { PlanForm } from "./plan-form";
+import { ChooseBookState } from "../choose-book-state";
+import { updatePlan } from "../plans/plan-edits";
+import { usePlanOverviews } from "../plans/use-plans";
+import { StatusScreen } from "../status-screen";
+
+export function PlanEditScreen({ planId }: { planId: string }): ReactElement {
+  const { t } = useTranslation();
+  const userData = useUserData();
+  const overview = usePlanOverviews().find(({ plan }) => plan.id === planId);
+  if (!overview) {
+    return (
+      <StatusScreen>
+        <ChooseBookState
+          title={t("study.plan.missingTitle")}
+          message={t("study.plan.missingMessage")}
+        />
+      </StatusScreen>
+    );
+  }
+
+  const { title, book, wordCount, learnedCount, masteredCount, dueCount } = overview;
+  const { newPerDay, reminderTime, startDate } = overview.plan;
+  return (
+    <PlanForm
+      title={t("study.plan.edit")}
+      submitLabel={t("common.save")}
+      initialSettings={{ newPerDay, reminderTime, startDate }}
+      wordCount={wordCount}
+      dictionaryIds={overview.dictionaryIds}
+      onSave={(settings) => updatePlan(userData, planId, settings)}
+      onSaved={goBack}
+    >
+      <ListRow
+        leading={<BookTile book={book?.value} />}
+        title={title}
+        subtitle={t("study.plan.counts", { learnedCount, masteredCount, dueCount })}
+      />
+    </PlanForm>
+  );
+}
