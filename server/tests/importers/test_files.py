@@ -29,6 +29,7 @@ def test_harmless_variations_give_the_same_cells(tmp_path, text):
         (b"gloss\theadword\n", "terms.tsv:1: expected the tab-separated header"),
         (b"headword\tgloss\n\nhull\n", "terms.tsv:3: gloss is empty"),
         (b"headword\tgloss\na\tb\tc\n", "terms.tsv:2: expected 2 cells, found 3"),
+        (b"headword\tgloss\nhull\0\tb\n", "terms.tsv:2: headword has an invisible character"),
         (b'headword\tgloss\n"hull"\tb\n', "terms.tsv:2: headword is enclosed in quotes"),
         ("headword\tgloss\nhull\t船体".encode("gbk"), "terms.tsv: cannot be read as UTF-8"),
     ],

@@ -3,7 +3,7 @@ import pytest
 from gewu.importers.phonetics.accents import derive_uk_ipa, derive_us_ipa
 from gewu.importers.phonetics.headwords import HeadwordTranscriber
 from gewu.importers.phonetics.notation import convert_arpabet, convert_ecdict_phonetic
-from gewu.importers.phonetics.words import PronunciationRules
+from gewu.importers.phonetics.words import PronunciationRules, WordTranscriber
 from tests.importers.factories import CONTENT_DIRECTORY
 
 
@@ -11,7 +11,7 @@ from tests.importers.factories import CONTENT_DIRECTORY
 def transcriber():
     phonetics = {"block": "blɒk", "chain": "tʃein", "filter": "'filtә", "five": "faiv"}
     rules = PronunciationRules.read_file(CONTENT_DIRECTORY / "rules/pronunciation.toml")
-    return HeadwordTranscriber(phonetics, {"ram": "R AE1 M"}, rules)
+    return HeadwordTranscriber(WordTranscriber(phonetics, {"ram": "R AE1 M"}, rules), rules)
 
 
 @pytest.mark.parametrize(

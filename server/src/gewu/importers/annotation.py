@@ -6,9 +6,7 @@ from dataclasses import dataclass
 from gewu.catalogue.records import ExampleRecord, SenseRecord
 from gewu.importers.definitions import GENERAL_FIELD_ID
 from gewu.importers.glosses import TERM_SEPARATOR, remove_notes
-from gewu.importers.lexicon import Lexicon
 from gewu.importers.senses import GLOSSARY_SOURCE_ID, Sense
-from gewu.importers.sources.ecdict import NO_FACTS
 from gewu.importers.sources.wordnet import Synset, WordNet
 
 # A phrase with one of these is more likely a verb phrase or an idiom than a noun.
@@ -21,7 +19,7 @@ _NON_NOMINAL_WORDS = frozenset({
 
 @dataclass(frozen=True, slots=True)
 class SenseAnnotator:
-    lexicon: Lexicon
+    wordnet: WordNet
     # By dictionary id.
     field_ids: Mapping[str, str]
     # By field id.
@@ -34,19 +32,15 @@ class SenseAnnotator:
         gloss = TERM_SEPARATOR.join(sense.terms)
         if sense.source_id == GLOSSARY_SOURCE_ID:
             return SenseRecord(sense.pos, gloss, sense.source_id, sense.definition, sense.examples)
-        pos = sense.pos or infer_pos(sense, all_senses, self.lexicon.wordnet)
+        pos = sense.pos or infer_pos(sense, all_senses, self.wordnet)
         definition = self._find_definition(sense, pos, all_senses)
         return SenseRecord(pos, gloss, sense.source_id, definition, self._find_examples(sense))
 
     def _find_definition(self, sense: Sense, pos: str, all_senses: Sequence[Sense]) -> str | None:
-        synsets = self.lexicon.wordnet.get_synsets(sense.headword)
+        synsets = self.wordnet.get_synsets(sense.headword)
         if not synsets:
             return None
         field_id = self.field_ids[sense.dictionary_id]
-        facts = self.lexicon.facts_by_headword.get(sense.headword, NO_FACTS)
-        # Definitions of rare words would add megabytes to the packs that every user downloads.
-        if field_id == GENERAL_FIELD_ID and not facts.is_attested:
-            return None
         sense_field_ids = [self.field_ids[other.dictionary_id] for other in all_senses]
         is_alone_in_field = sense_field_ids.count(field_id) == 1
         topics = self.wordnet_topics.get(field_id, ()) if is_alone_in_field else ()

@@ -84,8 +84,12 @@ def select_exam_items(
     exam_tag: ExamTag, general_entries: Sequence[EntryRecord], school_words: Collection[str]
 ) -> list[EntryReference]:
     """Order a syllabus by frequency, with the words that learners know from school last."""
+    # Reversed, so that the first dictionary wins a headword that several have.
+    syllabus = {
+        entry.headword: entry for entry in reversed(general_entries) if exam_tag in entry.exam_tags
+    }
     entries = sorted(
-        (entry for entry in general_entries if exam_tag in entry.exam_tags),
+        syllabus.values(),
         key=lambda entry: (entry.headword in school_words, -entry.frequency, entry.headword),
     )
     return [EntryReference(entry.dictionary_id, entry.headword) for entry in entries]

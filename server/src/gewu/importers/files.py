@@ -38,7 +38,7 @@ def read_tsv(path: Path, columns: Sequence[str], optional: Collection[str] = ())
     Raises a ContentError that lists every malformed line.
     """
     lines = [
-        (f"{path}:{line_number}", [cell.strip() for cell in line.rstrip().split("\t")])
+        (f"{path}:{line_number}", [" ".join(cell.split()) for cell in line.rstrip().split("\t")])
         for line_number, line in enumerate(_read_text(path).split("\n"), start=1)
         if line.strip()
     ]
@@ -67,6 +67,8 @@ def _find_cell_error(
     for column, cell in _name_cells(cells, columns).items():
         if not cell and column not in optional:
             return f"{column} is empty"
+        if not cell.isprintable():
+            return f"{column} has an invisible character: {cell!r}"
         if cell.startswith('"') and cell.endswith('"'):
             return f"{column} is enclosed in quotes; save the file without quoting"
     return None

@@ -13,7 +13,7 @@ from gewu.importers.entries import EntryBuilder
 from gewu.importers.glossary import read_glossary
 from gewu.importers.lexicon import Lexicon, read_lexicon
 from gewu.importers.phonetics.headwords import HeadwordTranscriber
-from gewu.importers.phonetics.words import PronunciationRules
+from gewu.importers.phonetics.words import PronunciationRules, WordTranscriber
 from gewu.importers.references import locate_sense
 from gewu.importers.scientists import read_scientists
 from gewu.importers.senses import NAER_SOURCE_ID, TATOEBA_SOURCE_ID, Sense
@@ -27,6 +27,7 @@ def _pause_cycle_collection() -> Iterator[None]:
     try:
         yield
     finally:
+        gc.freeze()
         gc.enable()
 
 
@@ -48,10 +49,11 @@ def read_content(paths: SourcePaths) -> Content:
 
     lexicon = read_lexicon(paths, glossary_senses, Classifier(rules), field_ids)
     examples = read_tatoeba(paths.tatoeba_file) if paths.tatoeba_file else {}
+    words = WordTranscriber(lexicon.ecdict_phonetics, lexicon.cmudict, pronunciation_rules)
     builder = EntryBuilder(
         lexicon,
-        HeadwordTranscriber(lexicon.ecdict_phonetics, lexicon.cmudict, pronunciation_rules),
-        SenseAnnotator(lexicon, field_ids, rules.wordnet_topics, examples),
+        HeadwordTranscriber(words, pronunciation_rules),
+        SenseAnnotator(lexicon.wordnet, field_ids, rules.wordnet_topics, examples),
         field_ids,
         surnames={scientist.sense.headword: scientist.surname for scientist in scientists},
     )

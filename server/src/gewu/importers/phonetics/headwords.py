@@ -1,7 +1,7 @@
 """Transcribes headwords: a phrase from its words, an abbreviation from its letters."""
 
 import re
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 
 from gewu.importers.phonetics.notation import demote_stress, mark_stress, remove_stress
 from gewu.importers.phonetics.words import (
@@ -25,13 +25,8 @@ _US_LETTER_NAMES = {"r": "ɑːr", "z": "ziː"}
 
 
 class HeadwordTranscriber:
-    def __init__(
-        self,
-        ecdict_phonetics: Mapping[str, str],
-        cmudict: Mapping[str, str],
-        rules: PronunciationRules,
-    ) -> None:
-        self._words = WordTranscriber(ecdict_phonetics, cmudict, rules)
+    def __init__(self, words: WordTranscriber, rules: PronunciationRules) -> None:
+        self._words = words
         self._rules = rules
         self._token_cache: dict[str, Pronunciation | None] = {}
 
