@@ -15,7 +15,7 @@ export const DEVELOPMENT_PACK_DIRECTORY = ".data/development/packs";
 
 /** Opens the newest pack of each dictionary under `directory`, in catalogue order. */
 export async function openNewestPacks(directory: string): Promise<Pack[]> {
-  const openedPacks = await Promise.all(listPackPaths(directory).map(openSupportedPack));
+  const openedPacks = await Promise.all(listPackPaths(directory).map(openReadablePack));
   const packs = openedPacks.filter((pack) => pack !== null);
   if (packs.length === 0) {
     throw new Error(`No current packs in ${directory}. Run "npm run dev" once to build them.`);
@@ -27,17 +27,17 @@ export async function openNewestPacks(directory: string): Promise<Pack[]> {
   return sortPacks(newestPacks, []);
 }
 
-/** The server keeps superseded packs for a while, and they may have an earlier format. */
-async function openSupportedPack(packPath: string): Promise<Pack | null> {
+async function openReadablePack(packPath: string): Promise<Pack | null> {
   const database = openLibsqlDatabase(packPath);
   try {
     return await openPack(database);
   } catch (error) {
     await database.close();
-    if (error instanceof UnsupportedPackFormatError) {
-      return null;
+    // The server keeps superseded packs for a while, and they may have an earlier format.
+    if (!(error instanceof UnsupportedPackFormatError)) {
+      console.error(`Skipping ${packPath}: ${String(error)}`);
     }
-    throw error;
+    return null;
   }
 }
 

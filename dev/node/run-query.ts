@@ -15,15 +15,37 @@ export interface QueryOutput {
 /** Searches all fields as the Results screen does. Lists are distinct and in display order. */
 export async function runQuery(packs: readonly Pack[], query: string): Promise<QueryOutput> {
   const startMs = performance.now();
-  const result = await searchPacks(packs, query, ALL_FIELDS);
-  const suggestions =
-    result.queryType === "plain" ? (await suggestWords(packs, query, ALL_FIELDS)).suggestions : [];
+  const result = await searchAllFields(packs, query);
+  const suggestions = result.queryType === "plain" ? await listSuggestions(packs, query) : [];
   return {
     queryType: result.queryType,
     headwords: listHeadwords(result),
-    suggestions: suggestions.map(({ text }) => text),
+    suggestions,
     elapsedMs: Number((performance.now() - startMs).toFixed(3)),
   };
+}
+
+export async function searchAllFields(
+  packs: readonly Pack[],
+  query: string,
+): Promise<SearchResult> {
+  const result = await searchPacks(packs, query, ALL_FIELDS);
+  reportFailures("failedDictionaryIds" in result ? result.failedDictionaryIds : []);
+  return result;
+}
+
+async function listSuggestions(packs: readonly Pack[], query: string): Promise<string[]> {
+  const { suggestions, failedDictionaryIds } = await suggestWords(packs, query, ALL_FIELDS);
+  reportFailures(failedDictionaryIds);
+  return suggestions.map(({ text }) => text);
+}
+
+/** Search skips unreadable packs, which would make a measurement look better than it is. */
+function reportFailures(dictionaryIds: readonly string[]): void {
+  if (dictionaryIds.length > 0) {
+    console.error(`Unreadable packs: ${dictionaryIds.join(", ")}`);
+    process.exitCode = 1;
+  }
 }
 
 export function listHeadwords(result: SearchResult): string[] {

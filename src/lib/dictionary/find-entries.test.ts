@@ -48,6 +48,15 @@ test("an entry comes back as it was written", async () => {
   });
 });
 
+test("a separator character in a gloss does not shift the other fields", async () => {
+  const entries = [{ headword: "tort", glossZh: "侵权\x1f行为", glossEn: "A civil wrong." }];
+  const lawPacks = await openFixturePacks([{ id: "law", fieldId: "law", entries }]);
+
+  const entry = await findEntryById(lawPacks, "law:tort");
+
+  expect(entry?.senses).toMatchObject([{ glossZh: "侵权 行为", glossEn: "A civil wrong." }]);
+});
+
 test("a headword's entries come from every dictionary, in pack order", async () => {
   expect(await findEntryIds("cell")).toEqual([
     "networks:cell",

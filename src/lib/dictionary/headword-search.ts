@@ -23,8 +23,13 @@ export async function searchHeadwords(
   const index = new FormIndex(packSet);
   await index.loadForms([query, ...words]);
 
-  const directRows = await findDirectRows(index, query);
-  const isExact = directRows.length > 0;
+  const recordedRows = await findRecordedRows(index, query);
+  const directRows =
+    recordedRows.length > 0
+      ? recordedRows
+      : await findLemmaRows(index, index.listBasePhrases(query));
+  // One word that only looks like a plural may as well be misspelt, so it gets suggestions too.
+  const isExact = (words.length > 1 ? directRows : recordedRows).length > 0;
   const groups = await buildGroups(packSet, buildSearchKey(query), directRows, getRowLimit);
   return {
     queryType: isExact ? "exact" : "plain",
@@ -37,17 +42,17 @@ export async function searchHeadwords(
   };
 }
 
-async function findDirectRows(index: FormIndex, query: string): Promise<ResultRow[]> {
-  const namedRows = [
+async function findRecordedRows(index: FormIndex, query: string): Promise<ResultRow[]> {
+  return [
     ...buildRows(index.getEntries(query, "headword"), "exact"),
     ...buildRows(index.getEntries(query, "alias"), "alias"),
+    ...(await findLemmaRows(index, index.getLemmas(query))),
   ];
-  const recordedLemmas = index.getLemmas(query);
-  const isKnown = namedRows.length > 0 || recordedLemmas.length > 0;
-  const lemmas = isKnown ? recordedLemmas : index.listBasePhrases(query);
+}
+
+async function findLemmaRows(index: FormIndex, lemmas: readonly string[]): Promise<ResultRow[]> {
   await index.loadForms(lemmas);
-  const lemmaEntries = lemmas.flatMap((lemma) => index.getEntries(lemma, "headword"));
-  return uniqueBy([...namedRows, ...buildRows(lemmaEntries, "lemma")], (row) => row.entryId);
+  return lemmas.flatMap((lemma) => buildRows(index.getEntries(lemma, "headword"), "lemma"));
 }
 
 function buildRows(entries: readonly Entry[], matchKind: MatchKind): ResultRow[] {
@@ -66,7 +71,8 @@ async function buildGroups(
   if (searchKey === "") {
     return [];
   }
-  const rowsByDictionaryId = groupBy(directRows, (row) => row.dictionaryId);
+  const distinctRows = uniqueBy(directRows, (row) => row.entryId);
+  const rowsByDictionaryId = groupBy(distinctRows, (row) => row.dictionaryId);
   return packSet.collectResults(async (pack) => {
     const packRows = rowsByDictionaryId.get(pack.metadata.dictionaryId) ?? [];
     const group = await buildGroup(pack, searchKey, packRows, getRowLimit(pack));

@@ -1,9 +1,9 @@
 import { getFrequency, type Pack } from "./pack";
 
 /** Some entries of one pack, by ascending rank and so by descending frequency. */
-export interface RankList {
+export interface RankList<Ranks = number[]> {
   pack: Pack;
-  ranks: number[];
+  ranks: Ranks;
 }
 
 /** Reads `columns` of those entries of `pack` that `lists` name, by ascending rank. */
@@ -24,27 +24,37 @@ export async function readListedRows<Row>(
 
 /**
  * Cuts `lists` to `limit` entries in all: the first of each list, then the most frequent ones.
- * Lists take turns among entries of equal frequency.
+ * Lists take turns among entries of equal frequency, and are read no further than needed.
  */
-export function takeMostFrequent(lists: readonly RankList[], limit: number): RankList[] {
+export function takeMostFrequent(
+  lists: readonly RankList<Iterable<number, undefined>>[],
+  limit: number,
+): { lists: RankList[]; isCapped: boolean } {
   const cursors = lists
-    .filter((list) => list.ranks.length > 0)
-    .map(({ pack, ranks }) => ({ pack, ranks, takenCount: 0, priority: Infinity }));
-  const totalCount = Math.min(limit, countRanks(lists));
+    .map(({ pack, ranks }) => {
+      const iterator = ranks[Symbol.iterator]();
+      const taken: RankList = { pack, ranks: [] };
+      return { iterator, taken, nextRank: iterator.next().value, priority: Infinity };
+    })
+    .filter(({ nextRank }) => nextRank !== undefined);
 
-  for (let count = 0; count < totalCount; count++) {
+  for (let count = 0; count < limit && cursors.length > 0; count++) {
     const best = cursors.reduce((left, right) => (right.priority > left.priority ? right : left));
-    best.takenCount++;
-    const nextRank = best.ranks[best.takenCount];
+    if (best.nextRank === undefined) {
+      break;
+    }
+    const takenCount = best.taken.ranks.push(best.nextRank);
+    best.nextRank = best.iterator.next().value;
+    // The fraction is at most one step of frequency, so it only breaks ties.
     best.priority =
-      nextRank === undefined
+      best.nextRank === undefined
         ? -Infinity
-        : getFrequency(best.pack, nextRank) - best.takenCount / limit;
+        : getFrequency(best.taken.pack, best.nextRank) - takenCount / limit;
   }
-  return cursors.map(({ pack, ranks, takenCount }) => ({
-    pack,
-    ranks: ranks.slice(0, takenCount),
-  }));
+  return {
+    lists: cursors.map(({ taken }) => taken),
+    isCapped: cursors.some(({ nextRank }) => nextRank !== undefined),
+  };
 }
 
 export function countRanks(lists: readonly RankList[]): number {

@@ -30,6 +30,24 @@ test("a long list keeps its order, with null for unknown words", async () => {
   ]);
 });
 
+test.each([
+  ["results", "result"],
+  ["damages", "damages"],
+])(
+  "a plural headword keeps its own entry only if it is common: %s is %s",
+  async (word, headword) => {
+    const entries = [
+      { headword: "result", glossZh: "结果", frequency: 50 },
+      { headword: "results", glossZh: "结果；成绩", frequency: 12, lemma: "result" },
+      { headword: "damage", glossZh: "损害", frequency: 45 },
+      { headword: "damages", glossZh: "损害赔偿金", frequency: 33, lemma: "damage" },
+    ];
+    const lawPacks = await openFixturePacks([{ id: "law", fieldId: "law", entries }]);
+
+    expect(await resolveWords(lawPacks, [word])).toMatchObject([{ entry: { headword } }]);
+  },
+);
+
 test("a plural resolves to its lemma, not to an abbreviation with the same letters", async () => {
   const entries = [
     { headword: "bit", glossZh: "比特", inflections: { plural: "bits" } },

@@ -10,6 +10,9 @@ import { PackSet } from "./pack-set";
 
 // Bounds the rows in memory and the time between two yields of the JavaScript thread.
 const BATCH_SIZE = 500;
+// Sources repeat a lemma's senses under its plural ("matrices"). A plural that is a word of its own
+// ("damages", "means") has a frequency of its own too.
+const MIN_INDEPENDENT_PLURAL_FREQUENCY = 23;
 
 export interface ResolvedWord {
   /** The word's own entry, or its lemma's if the word is nothing but an inflected form. */
@@ -60,7 +63,7 @@ function chooseEntry(index: FormIndex, form: string, lemmas: string[]): Resolved
     .flatMap((lemma) => index.getEntries(lemma, "headword"))
     .find((entry) => !entry.isSuspectedMisspelling);
   const entry =
-    listOwnEntries(index, form).find(hasIndependentSense) ??
+    listOwnEntries(index, form).find((ownEntry) => !isMereInflection(ownEntry, lemmaEntry)) ??
     lemmaEntry ??
     index.getEntries(form, "headword")[0] ??
     index.getEntries(form, "alias")[0];
@@ -75,6 +78,10 @@ function listOwnEntries(index: FormIndex, form: string): Entry[] {
     .filter(({ headword }) => headword === form || headword === spelling);
 }
 
-function hasIndependentSense(entry: Entry): boolean {
-  return entry.senses.some((sense) => !isInflectionNote(sense.glossZh));
+function isMereInflection(entry: Entry, lemmaEntry: Entry | undefined): boolean {
+  const isRarePlural =
+    entry.headword.endsWith("s") &&
+    entry.headword === entry.headwordNorm &&
+    entry.frequency < Math.min(MIN_INDEPENDENT_PLURAL_FREQUENCY, lemmaEntry?.frequency ?? 0);
+  return isRarePlural || entry.senses.every((sense) => isInflectionNote(sense.glossZh));
 }

@@ -86,7 +86,7 @@ function readCandidates(packSet: PackSet, tiers: CandidateTier[]): Promise<Gloss
   for (const listTier of tiers) {
     const remainingCount = MAX_CHECKED_ENTRIES - countRanks(candidates);
     if (remainingCount > 0) {
-      candidates.push(...takeMostFrequent(listTier(), remainingCount));
+      candidates.push(...takeMostFrequent(listTier(), remainingCount).lists);
     }
   }
   return packSet.collectResults(async (pack) => {

@@ -6,51 +6,21 @@ import type { Pack } from "./pack";
 import { decodeRanks } from "./rank-encoding";
 
 const SELECT_BLOCKS = `
-  SELECT length, kind, spellings, ranks, signatures FROM spelling_blocks
+  SELECT length AS spellingLength, kind, spellings, ranks, signatures FROM spelling_blocks
   WHERE non_letter_count = ?1`;
 
-const SIGNATURE_BITS = 32;
-
-interface BlockRow {
-  length: number;
+/** Spellings of one length and kind, concatenated in rank order. */
+export interface SpellingBlock {
+  spellingLength: number;
   kind: FormKind;
   spellings: string;
-  ranks: Uint8Array;
-  signatures: Uint8Array;
+  ranks: Uint32Array;
+  /** For each spelling, which characters it has an odd number of. */
+  signatures: Int32Array;
 }
 
-/** Spellings of one length and kind, concatenated in rank order. */
-export class SpellingBlock {
-  readonly spellingLength: number;
-  readonly kind: FormKind;
-  readonly spellings: string;
-  /** The `buildSignature` of each spelling. */
-  readonly signatures: Int32Array;
-  private readonly encodedRanks: Uint8Array;
-  private ranks: Uint32Array | undefined;
-
-  constructor(row: BlockRow) {
-    this.spellingLength = row.length;
-    this.kind = row.kind;
-    this.spellings = row.spellings;
-    // The copy is aligned to four bytes, which a driver's buffer need not be.
-    this.signatures = new Int32Array(new Uint8Array(row.signatures).buffer);
-    this.encodedRanks = row.ranks;
-  }
-
-  getSpelling(index: number): string {
-    return this.spellings.slice(index * this.spellingLength, (index + 1) * this.spellingLength);
-  }
-
-  getRank(index: number): number {
-    this.ranks ??= new Uint32Array(decodeRanks(this.encodedRanks));
-    const rank = this.ranks[index];
-    if (rank === undefined) {
-      throw new RangeError(`index ${index} is outside a block of ${this.ranks.length} spellings`);
-    }
-    return rank;
-  }
-}
+type BlockRow = Omit<SpellingBlock, "ranks" | "signatures"> &
+  Record<"ranks" | "signatures", Uint8Array>;
 
 const blocksByPack = new WeakMap<Pack, Map<number, SpellingBlock[]>>();
 
@@ -67,20 +37,24 @@ export async function loadSpellingBlocks(
     return cachedBlocks;
   }
   const rows = await pack.database.selectRows<BlockRow>(SELECT_BLOCKS, [nonLetterCount]);
-  const blocks = rows.map((row) => new SpellingBlock(row));
+  const blocks = rows.map((row) => ({
+    ...row,
+    ranks: new Uint32Array(decodeRanks(row.ranks)),
+    // The copy is aligned to four bytes, which a driver's buffer need not be.
+    signatures: new Int32Array(new Uint8Array(row.signatures).buffer),
+  }));
   blocksByCount.set(nonLetterCount, blocks);
   return blocks;
 }
 
-export function countNonLetters(spelling: string): number {
-  return spelling.match(/\P{L}/gu)?.length ?? 0;
+export function getSpelling({ spellings, spellingLength }: SpellingBlock, index: number): string {
+  return spellings.slice(index * spellingLength, (index + 1) * spellingLength);
 }
 
-/** Flips one bit for each character, so that an edit changes at most two bits. */
-export function buildSignature(spelling: string): number {
-  let signature = 0;
-  for (let index = 0; index < spelling.length; index++) {
-    signature ^= 1 << (spelling.charCodeAt(index) % SIGNATURE_BITS);
-  }
-  return signature;
+export function getRank({ ranks }: SpellingBlock, index: number): number {
+  return ranks[index] ?? 0;
+}
+
+export function countNonLetters(spelling: string): number {
+  return spelling.match(/\P{L}/gu)?.length ?? 0;
 }

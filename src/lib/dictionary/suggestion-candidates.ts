@@ -1,126 +1,137 @@
+import { isWithinEditCount } from "@/src/lib/text/edit-distance";
 import { buildSpelling } from "@/src/lib/text/normalization";
 import { buildPhoneticKey } from "@/src/lib/text/phonetic-key";
+import { addSuffix } from "@/src/lib/text/suffixes";
 
-import { FORM_KIND, type FormKind } from "./form-kind";
-import type { Pack } from "./pack";
+import { FormIndex } from "./form-index";
+import { FORM_KIND } from "./form-kind";
+import { getFrequency, type Pack } from "./pack";
 import type { PackSet } from "./pack-set";
 import { decodeRanks } from "./rank-encoding";
-import { readListedRows, takeMostFrequent } from "./ranked-entries";
+import { readListedRows, sortRanks, takeMostFrequent } from "./ranked-entries";
+import { type EditCount, findSimilarIndexes } from "./similar-spellings";
 import {
-  buildSignature,
   countNonLetters,
+  getRank,
+  getSpelling,
   loadSpellingBlocks,
   type SpellingBlock,
 } from "./spelling-blocks";
-import { MAX_EDIT_COUNT } from "./suggestion-ranking";
+import { MAX_EDIT_COUNT, type SpellingEvidence } from "./suggestion-ranking";
 
-const MAX_HOMOPHONES = 60;
+const MAX_HOMOPHONES = 100;
+// The key reads "ch" as in "chip", so a typed /k/ is also tried as "ch": "kemistry".
+const FIRST_K_SOUND = /ck|k|c(?![ehiy])/;
+const STEM_AND_SUFFIX = /^([a-z]{5,}?)(s|ed|ing)$/;
 
-const SELECT_HOMOPHONE_RANKS = "SELECT ranks FROM phonetic_keys WHERE phonetic_key = ?1";
+const SELECT_HOMOPHONE_RANKS = "SELECT ranks FROM phonetic_keys WHERE phonetic_key IN (?1, ?2)";
 
-export interface SuggestionCandidate {
+export interface SuggestionCandidate extends SpellingEvidence {
   pack: Pack;
   rank: number;
-  spelling: string;
-  kind: FormKind;
 }
 
-/** Returns a superset of the forms within `MAX_EDIT_COUNT` edits of `typed`. */
-export function findSimilarSpellings(
-  packSet: PackSet,
-  typed: string,
-): Promise<SuggestionCandidate[]> {
-  const nonLetterCount = countNonLetters(typed);
-  const signature = buildSignature(typed);
-  const { start, middle, end } = splitIntoThirds(typed);
-
-  function scanBlock(pack: Pack, block: SpellingBlock): SuggestionCandidate[] {
-    // A substitution flips two bits. An insertion or an omission flips one.
-    const maxBitCount = 2 * MAX_EDIT_COUNT - Math.abs(block.spellingLength - typed.length);
-    const candidates: SuggestionCandidate[] = [];
-    for (const index of findCloseSignatures(block.signatures, signature, maxBitCount)) {
-      const spelling = block.getSpelling(index);
-      if (spelling.startsWith(start) || spelling.includes(middle) || spelling.endsWith(end)) {
-        candidates.push({ pack, rank: block.getRank(index), spelling, kind: block.kind });
-      }
-    }
-    return candidates;
-  }
-
+/** Returns the headwords, aliases and inflections within `MAX_EDIT_COUNT` edits of `typed`. */
+export function findSimilarForms(packSet: PackSet, typed: string): Promise<SuggestionCandidate[]> {
+  // One of the edits may be a missing or an extra space.
+  const nonLetterCounts = [-1, 0, 1].map((difference) => countNonLetters(typed) + difference);
   return packSet.collectResults(async (pack) => {
     const blocks = await Promise.all(
-      [-1, 0, 1].map((difference) => loadSpellingBlocks(pack, nonLetterCount + difference)),
+      nonLetterCounts.map((count) => loadSpellingBlocks(pack, count)),
     );
-    return blocks
-      .flat()
-      .filter((block) => Math.abs(block.spellingLength - typed.length) <= MAX_EDIT_COUNT)
-      .flatMap((block) => scanBlock(pack, block))
-      .filter(({ rank }) => rank < pack.firstSuspectedRank);
+    return blocks.flatMap((group) => scanBlocks(pack, group, typed, MAX_EDIT_COUNT));
   });
 }
 
-/** Returns the most frequent single-word headwords with the phonetic key of `typed`. */
+/** Returns the most frequent single-word headwords that sound like `typed`. */
 export async function findHomophones(
   packSet: PackSet,
   typed: string,
 ): Promise<SuggestionCandidate[]> {
-  const parameters = [buildPhoneticKey(typed)];
+  const keys = [typed, typed.replace(FIRST_K_SOUND, "ch")].map(buildPhoneticKey);
   const homophones = await packSet.collectResults(async (pack) => {
     const rows = await pack.database.selectRows<{ ranks: Uint8Array }>(
       SELECT_HOMOPHONE_RANKS,
-      parameters,
+      keys,
     );
-    const ranks = rows.flatMap((row) => decodeRanks(row.ranks));
+    const ranks = sortRanks(rows.flatMap((row) => decodeRanks(row.ranks)));
     return [{ pack, ranks: ranks.filter((rank) => rank < pack.firstSuspectedRank) }];
   });
-  const keptHomophones = takeMostFrequent(homophones, MAX_HOMOPHONES);
+  const { lists } = takeMostFrequent(homophones, MAX_HOMOPHONES);
   return packSet.collectResults(async (pack) => {
     const rows = await readListedRows<{ rank: number; headword: string }>(
       pack,
-      keptHomophones,
+      lists,
       "rank, headword",
     );
-    return rows.map(({ rank, headword }) => ({
-      pack,
-      rank,
-      spelling: buildSpelling(headword),
-      kind: FORM_KIND.headword,
-    }));
+    return rows.map(({ rank, headword }) =>
+      buildCandidate(pack, rank, buildSpelling(headword), { isHomophone: true }),
+    );
   });
 }
 
-/** Returns the indexes of the `signatures` that differ from `target` in at most `maxBitCount` bits. */
-function findCloseSignatures(
-  signatures: Int32Array,
-  target: number,
-  maxBitCount: number,
-): number[] {
-  const indexes: number[] = [];
-  const signatureCount = signatures.length;
-  for (let index = 0; index < signatureCount; index++) {
-    let difference = (signatures[index] ?? 0) ^ target;
-    // Each step clears the lowest bit. Unrolled, because this loop is most of a search's time.
-    difference &= difference - 1;
-    difference &= difference - 1;
-    if (maxBitCount > 2) difference &= difference - 1;
-    if (maxBitCount > 3) difference &= difference - 1;
-    if (difference === 0) {
-      indexes.push(index);
-    }
+/** Corrects the stem of `typed` and restores its suffix: packs lack many rare words' inflections. */
+export async function deriveInflections(
+  packSet: PackSet,
+  typed: string,
+): Promise<SuggestionCandidate[]> {
+  const [, stem, suffix] = STEM_AND_SUFFIX.exec(typed) ?? [];
+  if (!stem || !suffix) {
+    return [];
   }
-  return indexes;
+  // A suffix may have added an e to the stem ("boxes") or taken one from it ("coding").
+  const otherStem = stem.endsWith("e") ? stem.slice(0, -1) : `${stem}e`;
+  const lemmas = await packSet.collectResults(async (pack) => {
+    const blocks = await loadSpellingBlocks(pack, 0);
+    const headwordBlocks = blocks.filter(({ kind }) => kind === FORM_KIND.headword);
+    return [stem, otherStem].flatMap((text) => scanBlocks(pack, headwordBlocks, text, 1));
+  });
+  const closeLemmas = lemmas.filter(({ spelling }) =>
+    isWithinEditCount(typed, addSuffix(spelling, suffix), 1),
+  );
+
+  const index = new FormIndex(packSet);
+  await index.loadForms(closeLemmas.map(({ spelling }) => spelling));
+  return closeLemmas
+    .filter(({ spelling }) => lacksInflection(index, spelling, suffix))
+    .map((lemma) => ({
+      ...lemma,
+      spelling: addSuffix(lemma.spelling, suffix),
+      isInflection: true,
+    }));
 }
 
-/**
- * Two edits leave one of three pieces intact. One character is skipped between pieces, so that no
- * transposition touches two of them.
- */
-function splitIntoThirds(text: string): { start: string; middle: string; end: string } {
-  const firstGap = Math.floor((text.length - 2) / 3);
-  const secondGap = firstGap + 1 + Math.floor(text.length / 3);
-  return {
-    start: text.slice(0, firstGap),
-    middle: text.slice(firstGap + 1, secondGap),
-    end: text.slice(secondGap + 1),
-  };
+/** Where packs record the form ("debugging"), a derived one ("debuging") can only be wrong. */
+function lacksInflection(index: FormIndex, word: string, suffix: string): boolean {
+  const derivedKind = suffix === "s" ? "plural" : "past";
+  const inflections = index.getEntries(word, "headword").flatMap((entry) => entry.inflections);
+  return (
+    index.getLemmas(word).length === 0 && inflections.every(({ kind }) => kind !== derivedKind)
+  );
+}
+
+function scanBlocks(
+  pack: Pack,
+  blocks: readonly SpellingBlock[],
+  typed: string,
+  maxEditCount: EditCount,
+): SuggestionCandidate[] {
+  const candidates: SuggestionCandidate[] = [];
+  for (const block of blocks) {
+    const isInflection = block.kind === FORM_KIND.inflection;
+    for (const index of findSimilarIndexes(block, typed, maxEditCount)) {
+      const spelling = getSpelling(block, index);
+      candidates.push(buildCandidate(pack, getRank(block, index), spelling, { isInflection }));
+    }
+  }
+  return candidates.filter(({ rank }) => rank < pack.firstSuspectedRank);
+}
+
+function buildCandidate(
+  pack: Pack,
+  rank: number,
+  spelling: string,
+  { isInflection = false, isHomophone = false },
+): SuggestionCandidate {
+  return { pack, rank, spelling, frequency: getFrequency(pack, rank), isInflection, isHomophone };
 }

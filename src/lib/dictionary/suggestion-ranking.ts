@@ -7,10 +7,10 @@ export const MAX_EDIT_COUNT = 2;
 
 // All in the units of computeTypoCost.
 const COSTS = {
-  distantHomophone: 7,
-  perLengthDifference: 0.4,
-  homophoneDiscount: 0.6,
-  frequencyDiscount: 0.05,
+  distantHomophone: 4.6,
+  perUnsharedLetter: 0.6,
+  homophoneDiscount: 0.8,
+  frequencyDiscount: 0.055,
   inflection: 0.4,
   unattested: 0.3,
 };
@@ -43,8 +43,14 @@ function computeErrorCost(typed: string, intended: string, isHomophone: boolean)
   if (!isHomophone) {
     return typoCost;
   }
-  const lengthCost = COSTS.perLengthDifference * Math.abs(typed.length - intended.length);
-  return Math.min(typoCost, COSTS.distantHomophone + lengthCost) - COSTS.homophoneDiscount;
+  const letterCost = COSTS.perUnsharedLetter * countUnsharedLetters(typed, intended);
+  return Math.min(typoCost, COSTS.distantHomophone + letterCost) - COSTS.homophoneDiscount;
+}
+
+function countUnsharedLetters(first: string, second: string): number {
+  const onlyInSecond = Array.from(first).reduce((rest, letter) => rest.replace(letter, ""), second);
+  const sharedCount = second.length - onlyInSecond.length;
+  return first.length - sharedCount + onlyInSecond.length;
 }
 
 function computeRarityCost({ frequency, isInflection }: SpellingEvidence): number {

@@ -41,6 +41,14 @@ test("an inflected form is suggested with its lemma's entry", async () => {
   });
 });
 
+test("a regular inflection that no pack records is derived", async () => {
+  expect((await findSuggestedTexts("fuslages"))[0]).toBe("fuselages");
+});
+
+test("no inflection is derived against a recorded one", async () => {
+  expect(await findSuggestedTexts("mtarixes")).not.toContain("matrixes");
+});
+
 test("a word in several dictionaries is suggested once", async () => {
   const texts = await findSuggestedTexts("celll");
 

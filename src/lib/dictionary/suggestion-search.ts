@@ -1,21 +1,22 @@
+import { isWithinEditCount } from "@/src/lib/text/edit-distance";
 import { buildSpelling } from "@/src/lib/text/normalization";
 import { listWords, trimPunctuation } from "@/src/lib/text/tokenizer";
 
 import { uniqueBy } from "./collections";
 import { decodeEntry, ENTRY_COLUMNS, type EntryRow } from "./entry-rows";
 import { summarizeEntry } from "./entry-summary";
+import type { Entry } from "./entry-types";
 import { getCaseDistance } from "./form-index";
-import { FORM_KIND } from "./form-kind";
-import { getFrequency } from "./pack";
 import type { PackSet } from "./pack-set";
 import { readListedRows } from "./ranked-entries";
 import type { Suggestion } from "./search-types";
 import {
+  deriveInflections,
   findHomophones,
-  findSimilarSpellings,
+  findSimilarForms,
   type SuggestionCandidate,
 } from "./suggestion-candidates";
-import { rankSpellings, type SpellingEvidence } from "./suggestion-ranking";
+import { rankSpellings } from "./suggestion-ranking";
 
 /** Finds the words that are spelt or pronounced like `query`, the likeliest first. */
 export async function searchSuggestions(packSet: PackSet, query: string): Promise<Suggestion[]> {
@@ -23,18 +24,10 @@ export async function searchSuggestions(packSet: PackSet, query: string): Promis
   if (listWords(typed).length === 0) {
     return [];
   }
-  const [similarSpellings, homophones] = await Promise.all([
-    findSimilarSpellings(packSet, typed),
-    findHomophones(packSet, typed),
-  ]);
-  const spellings = rankSpellings(typed, [
-    ...similarSpellings.map((candidate) => buildEvidence(candidate, false)),
-    ...homophones.map((candidate) => buildEvidence(candidate, true)),
-  ]);
+  const candidates = await findCandidates(packSet, typed);
+  const spellings = rankSpellings(typed, candidates);
 
-  const chosenCandidates = [...similarSpellings, ...homophones].filter(({ spelling }) =>
-    spellings.includes(spelling),
-  );
+  const chosenCandidates = candidates.filter(({ spelling }) => spellings.includes(spelling));
   const options = await readSuggestions(packSet, chosenCandidates);
   options.sort(
     (left, right) =>
@@ -49,13 +42,15 @@ export async function searchSuggestions(packSet: PackSet, query: string): Promis
   );
 }
 
-function buildEvidence(candidate: SuggestionCandidate, isHomophone: boolean): SpellingEvidence {
-  return {
-    spelling: candidate.spelling,
-    frequency: getFrequency(candidate.pack, candidate.rank),
-    isInflection: candidate.kind === FORM_KIND.inflection,
-    isHomophone,
-  };
+async function findCandidates(packSet: PackSet, typed: string): Promise<SuggestionCandidate[]> {
+  const [similarForms, homophones] = await Promise.all([
+    findSimilarForms(packSet, typed),
+    findHomophones(packSet, typed),
+  ]);
+  // A derived form may not be a real word, so it is a last resort.
+  const hasCloseForm = similarForms.some(({ spelling }) => isWithinEditCount(typed, spelling, 1));
+  const derivedForms = hasCloseForm ? [] : await deriveInflections(packSet, typed);
+  return [...similarForms, ...homophones, ...derivedForms];
 }
 
 function readSuggestions(
@@ -69,11 +64,15 @@ function readSuggestions(
       const entry = decodeEntry(pack, row);
       return candidates
         .filter((candidate) => candidate.pack === pack && candidate.rank === row.rank)
-        .map(({ spelling }) => {
-          const inflection = entry.inflections.find(({ form }) => buildSpelling(form) === spelling);
-          const text = inflection?.form ?? entry.headword;
+        .map(({ spelling, isInflection }) => {
+          const text = isInflection ? findWrittenForm(entry, spelling) : entry.headword;
           return { spelling, suggestion: { ...summarizeEntry(entry), text } };
         });
     });
   });
+}
+
+/** A spelling has lost the case and the hyphens of the inflected form. */
+function findWrittenForm(entry: Entry, spelling: string): string {
+  return entry.inflections.find(({ form }) => buildSpelling(form) === spelling)?.form ?? spelling;
 }
