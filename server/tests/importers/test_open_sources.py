@@ -50,6 +50,7 @@ def test_a_noise_row_gives_no_entry(paths, translation):
     ("word", "translation", "expected"),
     [
         ("gpu", "abbr. 地面动力装置（ground power unit）", "GPU"),
+        ("bsa", "[=bovine serum albumin]牛血清白蛋白", "BSA"),
         ("approx", "abbr. 大约（Approximate）", "approx"),
         ("CORE", "n. 核心", "core"),
         ("london", "n. 伦敦", "London"),

@@ -28,6 +28,8 @@ _NOTED_LEMMA = re.compile(rf"\b([a-z][a-z -]*?)\s*{_FORM_NAME}")
 _COPIED_ROW = re.compile(rf"\s*\([^()]+{_FORM_NAME}")
 _PARENTHESIZED_INFLECTION_NOTE = re.compile(rf"[(（][^()（）]*{_FORM_NAME}[^()（）]*[)）]")
 _NAME_NOTE = re.compile(r"[)）(（\[]\s*[人地]名|[(（①]姓氏|[男女]子名")
+# "[=bovine serum albumin]牛血清白蛋白"
+_BRACKETED_EXPANSION = re.compile(r"\s*\[=\s*([^\] ]+ [^\]]+)\]\s*")
 # "ground power unit 地面动力装置"
 _LEADING_EXPANSION = re.compile(
     r"(^|[;；])\s*([A-Za-z][A-Za-z ,.'&/-]{5,}) ([^\x00-\x7f][^;；,，]*)"
@@ -76,6 +78,8 @@ def _parse_line(text: str, subject_labels: Collection[str]) -> TranslationLine:
     pos = _POS_BY_MARKER.get(match["marker"], "")
     has_subject = match["label"] in subject_labels
     gloss = match["gloss"] if has_subject else match["body"]
+    if expansion := _BRACKETED_EXPANSION.match(gloss):
+        pos, gloss = "abbr.", f"{expansion[1]} {gloss[expansion.end() :]}"
     if pos == "abbr.":
         gloss = _LEADING_EXPANSION.sub(r"\1\3（\2）", gloss)
     return TranslationLine(match["label"] if has_subject else "", pos, parse_raw_gloss(gloss))
