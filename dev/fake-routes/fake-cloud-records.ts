@@ -15,11 +15,12 @@ export class FakeCloudRecords {
   private lastSyncedAt = 0;
 
   syncRecords({ since, changes }: ApiSchemas["SyncRequest"]): ApiSchemas["SyncResponse"] {
+    const earlierChanges = this.listRecords(Number(since));
     const winners = createRecordSet();
     COLLECTION_NAMES.forEach((name) => this.storeRecords(name, changes, winners));
     return {
       winners,
-      changes: this.listRecords(Number(since)),
+      changes: earlierChanges,
       nextSince: String(this.lastSyncedAt),
       hasMore: false,
       serverTime: new Date().toISOString(),

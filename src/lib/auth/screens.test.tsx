@@ -1,0 +1,147 @@
+import { onlineManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+
+import { FAKE_SIGN_IN_CODE } from "@/dev/fake-routes/fake-accounts";
+import { buildCards, buildPlan } from "@/dev/fixtures/study-records";
+import { loadTestApp, loadTestAppWithPacks, renderApp } from "@/dev/testing/render-app";
+import {
+  EMAIL,
+  launchSignedInDevice,
+  listFavourites,
+  saveFavourites,
+  signInAndSync,
+  syncDevices,
+} from "@/dev/testing/sync-device";
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function submitEmail() {
+  fireEvent.changeText(await screen.findByLabelText("E-mail address"), EMAIL);
+  await pressButton("Send code");
+}
+
+async function typeCode(code) {
+  fireEvent.changeText(await screen.findByLabelText("6-digit code"), code);
+}
+
+async function openAccount() {
+  const app = await loadTestApp();
+  await signInAndSync(app);
+  renderApp(app, "/account");
+  await screen.findByText("Everything is synced");
+  return app;
+}
+
+test("the sixth digit signs in and returns to the previous screen", async () => {
+  renderApp(await loadTestApp(), "/account");
+  await pressButton("Sign in");
+  await submitEmail();
+
+  await typeCode(FAKE_SIGN_IN_CODE);
+
+  expect(await screen.findByText(EMAIL)).toBeOnTheScreen();
+  expect(screen).toHavePathname("/account");
+});
+
+test("a wrong code shows an inline error", async () => {
+  renderApp(await loadTestApp(), "/sign-in");
+  await submitEmail();
+
+  await typeCode("000000");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent("That code is wrong or has expired.");
+});
+
+test("a new code is offered after the countdown", async () => {
+  renderApp(await loadTestApp(), "/sign-in");
+  await submitEmail();
+  await screen.findByText("New code in 60 s");
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(await screen.findByRole("button", { name: "Send a new code" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["offline", "Needs connection"],
+  ["timeout", "That took too long. Try again."],
+  ["serverError", "The server failed. Try again."],
+])("a code request that fails with %s says so and keeps the address", async (mode, message) => {
+  const app = await loadTestApp();
+  app.services.server.mode = mode;
+  renderApp(app, "/sign-in");
+
+  await submitEmail();
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(EMAIL);
+});
+
+test("a 401 opens sign-in and keeps the local data", async () => {
+  const app = await openAccount();
+  app.services.server.mode = "unauthorized";
+
+  await act(() => saveFavourites(app, ["router"]));
+
+  await waitFor(() => expect(screen).toHavePathname("/sign-in"));
+  expect(listFavourites(app)).toEqual(["router"]);
+});
+
+test("signing out warns about changes that could not be sent", async () => {
+  const app = await openAccount();
+  app.services.server.mode = "offline";
+  await act(() => saveFavourites(app, ["router", "enzyme"]));
+
+  await pressButton("Sign out");
+
+  expect(await screen.findByText(/^2 changes haven’t synced yet/)).toBeOnTheScreen();
+});
+
+test("a confirmed deletion leaves the user signed out", async () => {
+  await openAccount();
+
+  await pressButton("Delete account");
+  await pressButton("Delete for good");
+
+  expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
+  expect(screen.getByText("You’re not signed in")).toBeOnTheScreen();
+});
+
+test("reconnecting pulls another device's changes", async () => {
+  const app = await openAccount();
+  await act(async () => onlineManager.setOnline(false));
+  const otherDevice = await launchSignedInDevice({ server: app.services.server });
+  await saveFavourites(otherDevice, ["router"]);
+  await syncDevices(otherDevice);
+
+  await act(async () => onlineManager.setOnline(true));
+
+  await waitFor(() => expect(listFavourites(app)).toEqual(["router"]));
+});
+
+test("a content notification marks the published content as stale", async () => {
+  const app = await loadTestAppWithPacks([]);
+  renderApp(app, "/account");
+  await screen.findByText("You’re not signed in");
+
+  await act(async () =>
+    app.services.server.accounts.sockets.at(-1).emitMessage({ type: "content" }),
+  );
+
+  expect(app.queryClient.getQueryState(["content", "catalogue"]).isInvalidated).toBe(true);
+});
+
+test("of two plans for one book, the chosen one stays", async () => {
+  const { userData } = (await openAccount()).session;
+  await act(() => userData.cards.edit(() => buildCards(3)));
+  await act(() => userData.plans.edit(() => [buildPlan(), buildPlan({ id: "unstudied" })]));
+
+  fireEvent.press(await screen.findByRole("radio", { name: /Learned 0/ }));
+  await pressButton("Keep this plan");
+
+  await waitFor(() =>
+    expect(userData.plans.list()).toMatchObject([{ deleted: true }, { deleted: false }]),
+  );
+});
