@@ -51,6 +51,7 @@ ACCENT_PAIRS = [
     ("server", "ˈsɜːvə", "ˈsɜːrvər"),
     ("protocol", "ˈprəʊtəkɒl", "ˈproʊtəkɑːl"),
     ("carbon", "ˈkɑːbən", "ˈkɑːrbən"),
+    ("wireless", "ˈwaɪələs", "ˈwaɪərləs"),
     ("gear", "ɡɪə", "ɡɪr"),
 ]
 

@@ -21,7 +21,7 @@ _UK_TO_US = compile_rewrites(
 _LOT_SPELLING = re.compile("o|wa|qua")
 _LOT_VOWEL = re.compile("ɑː(?![ˈˌ]?r)|ɔː(?=[ŋfsɡ])")
 # An r that British English drops, and the letter that follows it.
-_SILENT_R = re.compile(r"[aeiouy]r+(?:e?$|e(?=[ds]$)(.)|([^aeiouyrh]))")
+_SILENT_R = re.compile(r"[aeiouy]r+(?:e?$|e(?=[ds]$|w|less|ful|ly|ment)(.)|([^aeiouyrh]))")
 _SOUNDS_BY_LETTER = {
     "c": "kstʃ",
     "g": "ɡd",

@@ -13,6 +13,7 @@ from gewu.importers.phonetics.words import (
 from gewu.text.normalization import normalize_headword
 
 _TOKEN = re.compile(r"[^\W\d_]+(?:'[^\W\d_]+)?|\d+|[+&#*]|(?<=\d)\.(?=\d)")
+_LEADING_DOT = re.compile(r"^\.")
 # "WebSocket" and "OpenGL" are read part by part; "IoT" and "mRNA" letter by letter.
 _CAMEL_CASE_WORD = re.compile(r"([A-Z]?[a-z]{3,}|(?:Net|Web)(?![a-z]))")
 _SYMBOL_NAMES = {"+": "plus", "&": "and", "#": "sharp", "*": "star", ".": "point"}
@@ -40,7 +41,7 @@ class HeadwordTranscriber:
 
     def compose_headword(self, headword: str) -> Pronunciation | None:
         """Transcribe any headword, or return None if one of its words cannot be transcribed."""
-        tokens = _TOKEN.findall(headword)
+        tokens = _TOKEN.findall(_LEADING_DOT.sub("dot ", headword))
         for token in tokens:
             if token not in self._token_cache:
                 self._token_cache[token] = self._transcribe_token(token)
