@@ -11,7 +11,7 @@ _PLACEHOLDER = re.compile(r"(…|\{\w+\})")
 def join_texts(*texts: str) -> str:
     """Concatenate `texts`, with a space next to Latin text unless punctuation separates it."""
     result = ""
-    for text in filter(None, texts):
+    for text in filter(None, map(str.strip, texts)):
         needs_space = result and not _UNSPACED_BOUNDARY.search(result[-1] + text[0])
         result += f" {text}" if needs_space else text
     return result

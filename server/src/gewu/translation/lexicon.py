@@ -20,7 +20,7 @@ _COSTS_BY_TRANSITION_COLUMN = {"usual": 0.0, "possible": 1.5, "rare": 3.5}
 
 @dataclass(frozen=True)
 class Frame:
-    """How a word and its collocate translate together.
+    """How a word and its preposition translate together.
 
     In a template, `{head}` is the word's meaning, `{object}` a verb's object and `…` the phrase
     after the preposition.
@@ -38,7 +38,9 @@ class Lexicon:
     # The lemma and tag of each irregular form.
     irregular_forms: dict[str, list[tuple[str, Tag]]]
     transition_costs: dict[tuple[Tag, Tag], float]
-    # By headword, tag and collocate.
+    # By headword, tag and the noun that it governs or modifies.
+    collocation_meanings: dict[tuple[str, Tag, str], str]
+    # By headword, tag and preposition.
     frames: dict[tuple[str, Tag, str], Frame]
     measure_words_by_noun_ending: dict[str, str]
 
@@ -57,6 +59,7 @@ def load_lexicon(directory: Path) -> Lexicon:
         _read_subject_meanings(directory / "subject-meanings.tsv"),
         _read_irregular_forms(directory / "irregular-forms.tsv"),
         _read_transition_costs(directory / "transitions.tsv"),
+        _read_collocations(directory / "collocations.tsv"),
         _read_frames(directory / "frames.tsv"),
         {row["noun_ending"]: row["measure_word"] for row in measure_words},
     )
@@ -96,10 +99,17 @@ def _read_transition_costs(path: Path) -> dict[tuple[Tag, Tag], float]:
     }
 
 
+def _read_collocations(path: Path) -> dict[tuple[str, Tag, str], str]:
+    return {
+        (row["headword"], Tag[row["tag"]], row["collocate"]): row["meaning_zh"]
+        for row in read_tsv(path, ("headword", "tag", "collocate", "meaning_zh"))
+    }
+
+
 def _read_frames(path: Path) -> dict[tuple[str, Tag, str], Frame]:
-    columns = ("headword", "tag", "collocate", "template", "passive_template")
+    columns = ("headword", "tag", "preposition", "template", "passive_template")
     frames = {}
     for row in read_tsv(path, columns, {"passive_template"}):
-        key = (row["headword"], Tag[row["tag"]], row["collocate"])
+        key = (row["headword"], Tag[row["tag"]], row["preposition"])
         frames[key] = Frame(row["template"], row["passive_template"])
     return frames

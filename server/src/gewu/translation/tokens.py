@@ -72,11 +72,13 @@ Feature = Literal[
     "negative",
     "nominal",  # A preposition that modifies the noun before it: between.
     "numeric",  # An adverb that modifies a number: about.
+    "participial",  # An adjective made from a participle, or a preposition that needs one.
     "plain",  # A word that never takes a glossary's specialist sense.
     "purpose",  # An infinitive marker that always states a purpose.
     "quantity",  # A number that includes its unit: 5%.
     "reporting",  # A verb whose passive subject follows it in Chinese: propose.
-    "sentential",  # An adverb that precedes modals and prepositional phrases: usually.
+    "scalar",  # An adjective that takes 很 as a predicate, and not 是…的.
+    "sentential",  # Modifies a whole clause: usually, compared with.
     "stative",  # A verb that takes no 了.
     "trailing",  # A preposition or subordinator whose phrase stays after the verb.
     "unit",  # A noun that follows a number without a measure word.

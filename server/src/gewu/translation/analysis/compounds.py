@@ -9,8 +9,8 @@ from gewu.translation.chinese import fill_template, join_texts
 from gewu.translation.tokens import Reading, Tag
 
 _HYPHEN = re.compile("[-–‐]")
-_TRANSLATABLE_PART = re.compile("[A-Za-z][a-z]{2,}( [a-z]+)*")
-_PREFERRED_TAGS = (Tag.NUMBER, Tag.ADJECTIVE, Tag.NOUN, Tag.PLURAL)
+_TRANSLATABLE_PART = re.compile("[A-Za-z][a-z]{2,}( [a-z]+)*|to")
+_PREFERRED_TAGS = (Tag.NUMBER, Tag.ADJECTIVE, Tag.NOUN, Tag.PLURAL, Tag.PREPOSITION)
 
 
 def split_compound(text: str) -> list[str]:

@@ -12,7 +12,7 @@ from gewu.translation.tokens import (
     Tag,
 )
 
-UNLISTED_TRANSITION_COST = 8.0
+UNLISTED_TRANSITION_COST = 11.0
 MISSING_VERB_COST = 7.0
 SURPLUS_VERB_COST = 6.0
 DISAGREEMENT_COST = 5.0
@@ -20,12 +20,16 @@ NONPARALLEL_VERB_COST = 2.5
 COORDINATED_CLAUSE_COST = 1.0
 PARALLEL_VERB_BONUS = 1.0
 ADVERB_COST = 0.7
-MISPLACED_MODIFIER_COST = 4.0
+EXPECTED_TAG_BONUS = 1.0
+UNEXPECTED_TAG_COST = 6.0
 MAX_OPEN_CLAUSE_COUNT = 3
 
-_TRANSPARENT_TAGS = (Tag.NOT, Tag.CITATION, Tag.QUOTE)
-_GRADABLE_TAGS = (Tag.ADJECTIVE, Tag.ADVERB, Tag.PARTICIPLE)
-_COUNTABLE_TAGS = (Tag.NUMBER,)
+_TAGS_AFTER_PARTICIPIAL = {
+    Tag.ADJECTIVE: (*NOUN_TAGS, Tag.ADJECTIVE),
+    Tag.PREPOSITION: (Tag.GERUND, Tag.PARTICIPLE, Tag.ADVERB),
+}
+# A coordinated or inverted subject agrees with either form of a verb.
+_ANY_SUBJECT = Tag.AND
 _DISAGREEING_SUBJECTS = {Tag.VERB: Tag.NOUN, Tag.VERB_S: Tag.PLURAL}
 
 TransitionCosts = Mapping[tuple[Tag, Tag], float]
@@ -41,7 +45,7 @@ class State(NamedTuple):
     last_verb_tag: Tag | None = None
     # A comma or a conjunction since the last finite verb allows a further clause.
     is_coordinated: bool = False
-    # The tags that the preceding adverb can modify, if it is restricted.
+    # The tags that the preceding word needs after it, if it is restricted.
     expected_tags: tuple[Tag, ...] = ()
     # The state to return to after a closing bracket.
     outer_state: "State | None" = None
@@ -58,35 +62,59 @@ def advance_state(
     state: State, reading: Reading, transition_costs: TransitionCosts
 ) -> tuple[State, float]:
     """Return the state after `reading`, and the cost of `reading` in `state`."""
-    tag = reading.tag
-    cost = 0.0
+    next_state, cost = _skip_word(state, reading.tag) or _consume_word(
+        state, reading, transition_costs
+    )
     if state.expected_tags:
-        cost = -ADVERB_COST * 2 if tag in state.expected_tags else MISPLACED_MODIFIER_COST
-        state = state._replace(expected_tags=())
-    if tag in _TRANSPARENT_TAGS:
-        return state, cost
-    if tag is Tag.ADVERB:
-        return state._replace(expected_tags=_get_modified_tags(reading)), cost + ADVERB_COST
-    if tag is Tag.OPEN:
-        outer_state = state.outer_state or state
-        return State(Tag.COMMA, 0, is_coordinated=True, outer_state=outer_state), cost
-    if tag is Tag.CLOSE:
-        return state.outer_state or state, cost
+        is_expected = reading.tag in state.expected_tags
+        cost += -EXPECTED_TAG_BONUS if is_expected else UNEXPECTED_TAG_COST
+    return next_state._replace(expected_tags=_get_expected_tags(reading)), cost
 
-    cost += transition_costs.get((state.previous_tag, tag), UNLISTED_TRANSITION_COST)
+
+def _skip_word(state: State, tag: Tag) -> tuple[State, float] | None:
+    """Pass over a word that does not separate its neighbors grammatically, if `tag` is one."""
+    match tag:
+        case Tag.CITATION | Tag.QUOTE:
+            return state, 0
+        case Tag.ADVERB:
+            return state, ADVERB_COST
+        case Tag.NOT:
+            return state, UNEXPECTED_TAG_COST if state.previous_tag in VERB_TAGS else 0
+        case Tag.DO | Tag.MODAL if state.previous_tag in (Tag.STOP, Tag.QUESTION):
+            return state._replace(subject_tag=_ANY_SUBJECT), 0  # It opens a question or an order.
+        case Tag.OPEN:
+            outer_state = state.outer_state or state
+            return State(Tag.COMMA, 0, is_coordinated=True, outer_state=outer_state), 0
+        case Tag.CLOSE:
+            return state.outer_state or state, 0
+    return None
+
+
+def _consume_word(
+    state: State, reading: Reading, transition_costs: TransitionCosts
+) -> tuple[State, float]:
+    tag = reading.tag
+    cost = transition_costs.get((state.previous_tag, tag), UNLISTED_TRANSITION_COST)
     if tag is Tag.STOP:
-        return State(open_clause_count=0, is_coordinated=True), (
-            cost + MISSING_VERB_COST * state.open_clause_count
-        )
-    if tag in VERB_TAGS | AUXILIARY_TAGS:
+        cost += MISSING_VERB_COST * state.open_clause_count
+        return State(open_clause_count=0, is_coordinated=True), cost
+    if tag is Tag.PREPOSITION and "sentential" in reading.features and state.previous_tag is Tag.BE:
+        cost += UNLISTED_TRANSITION_COST  # "Is compared with" is a passive.
+    if tag in VERB_TAGS or tag in AUXILIARY_TAGS:
         return _advance_past_verb(state, reading), cost + _compute_verb_cost(state, reading)
     return _advance_past_word(state, tag), cost
 
 
-def _get_modified_tags(adverb: Reading) -> tuple[Tag, ...]:
-    if "degree" in adverb.features:
-        return _GRADABLE_TAGS
-    return _COUNTABLE_TAGS if "numeric" in adverb.features else ()
+def _get_expected_tags(reading: Reading) -> tuple[Tag, ...]:
+    if "degree" in reading.features:
+        return (Tag.ADJECTIVE, Tag.ADVERB, Tag.PARTICIPLE)
+    if reading.tag is Tag.TO:
+        return (Tag.VERB, Tag.BE, Tag.HAVE, Tag.ADVERB)
+    if "numeric" in reading.features and "sentential" not in reading.features:
+        return (Tag.NUMBER,)
+    if "participial" in reading.features:
+        return _TAGS_AFTER_PARTICIPIAL.get(reading.tag, ())
+    return ()
 
 
 def _compute_verb_cost(state: State, verb: Reading) -> float:
@@ -123,13 +151,16 @@ def _advance_past_verb(state: State, verb: Reading) -> State:
 def _advance_past_word(state: State, tag: Tag) -> State:
     is_predicative = tag is Tag.ADJECTIVE and state.previous_tag is Tag.BE
     next_state = state._replace(previous_tag=Tag.PREDICATIVE if is_predicative else tag)
+    if tag in (Tag.QUESTION, Tag.THAT) and state.previous_tag in (Tag.STOP, Tag.COMMA, Tag.THAT):
+        # "Why" or "it follows that" needs one verb.
+        return next_state._replace(is_coordinated=True)
     if tag in CLAUSE_OPENER_TAGS:
         count = min(state.open_clause_count + 1, MAX_OPEN_CLAUSE_COUNT)
         subject_tag = state.previous_tag if tag is Tag.RELATIVE else None
         return next_state._replace(open_clause_count=count, subject_tag=subject_tag)
     if tag in (Tag.AND, Tag.COMMA):
         joins_subjects = tag is Tag.AND and state.open_clause_count > 0
-        subject_tag = Tag.AND if joins_subjects else None
+        subject_tag = _ANY_SUBJECT if joins_subjects else None
         return next_state._replace(is_coordinated=True, subject_tag=subject_tag)
     if not state.subject_tag and state.previous_tag in NOUN_TAGS and tag is Tag.PREPOSITION:
         return next_state._replace(subject_tag=state.previous_tag)

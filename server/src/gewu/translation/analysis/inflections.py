@@ -6,10 +6,11 @@ from gewu.translation.analysis.morphology import COMPARATIVE_PREFIX, Analysis, l
 from gewu.translation.analysis.senses import SenseSelector
 from gewu.translation.tokens import Reading, Tag
 
-# For a part of speech that neither the lexicon nor the subject's glossary gives a known word.
-UNTRUSTED_COST = 3.0
+# For a part of speech that neither the lexicon nor the subject's glossary gives a word.
+FALLBACK_COST = 0.7
+COMMON_WORD_FALLBACK_COST = 3.0
 # For a participle or a gerund that serves as an adjective or a noun.
-CONVERSION_COST = 1.0
+CONVERSION_COST = 2.2
 
 _OPEN_TAGS = (Tag.NOUN, Tag.VERB, Tag.ADJECTIVE, Tag.ADVERB)
 _CONVERSIONS = (
@@ -21,7 +22,7 @@ _CONVERSIONS = (
 def read_inflections(spelling: str, selector: SenseSelector) -> dict[Reading, float]:
     """Return at most one reading of `spelling` for each tag, with its cost."""
     function_words = [
-        selector.link_entry(reading)
+        selector.select_trusted(spelling, reading.tag) or reading
         for reading in selector.lexicon.readings_by_lemma.get(spelling, [])
         if reading.tag not in (*_OPEN_TAGS, Tag.PREFIX, Tag.SUFFIX)
     ]
@@ -33,9 +34,11 @@ def read_inflections(spelling: str, selector: SenseSelector) -> dict[Reading, fl
         elif reading := selector.select_fallback(analysis.lemma, analysis.lemma_tag):
             fallbacks.setdefault(analysis.tag, _inflect_reading(reading, analysis))
 
-    costs = {tag: (reading, UNTRUSTED_COST if trusted else 0) for tag, reading in fallbacks.items()}
     if function_words:
-        costs.clear()
+        fallbacks.clear()
+    is_common = any(r.lemma in selector.lexicon.readings_by_lemma for r in trusted.values())
+    fallback_cost = COMMON_WORD_FALLBACK_COST if is_common else FALLBACK_COST
+    costs = {tag: (reading, fallback_cost) for tag, reading in fallbacks.items()}
     costs |= _convert_verb_forms(fallbacks | trusted)
     costs |= {tag: (reading, 0) for tag, reading in trusted.items()}
     return dict(_merge_plural_headword(costs).values())
@@ -50,11 +53,13 @@ def _inflect_reading(reading: Reading, analysis: Analysis) -> Reading:
 
 
 def _convert_verb_forms(readings: dict[Tag, Reading]) -> dict[Tag, tuple[Reading, float]]:
-    """Read "the filtered signal" and "after filtering" from the verb, unless a glossary has them."""
+    """Read "the filtered signal" and "after filtering" from the verb, unless they are terms."""
     conversions = {}
     for verb_tag, tag, suffix in _CONVERSIONS:
         if verb := readings.get(verb_tag):
-            converted = replace(verb, tag=tag, meaning=verb.meaning + suffix)
+            converted = Reading(
+                tag, verb.lemma, verb.meaning + suffix, frozenset({"participial"}), verb.entry_id
+            )
             is_term = tag in readings and readings[tag].glossary_terms
             conversions[tag] = (readings[tag] if is_term else converted, CONVERSION_COST)
     return conversions

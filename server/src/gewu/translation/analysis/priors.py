@@ -1,11 +1,10 @@
 """How often a word has each tag in general English, from HanTa's model."""
 
-from collections.abc import Collection
 from functools import cache
 
-from HanTa.HanoverTagger import HanoverTagger
+from HanTa.HanoverTagger import HanoverTagger  # type: ignore[import-untyped]  # It has no types.
 
-from gewu.translation.tokens import Tag
+from gewu.translation.tokens import Reading, Tag
 
 # Technical English differs from the model's corpus, so a prior only breaks near ties.
 PRIOR_WEIGHT = 0.6
@@ -30,17 +29,23 @@ def load_tagger() -> HanoverTagger:
     return HanoverTagger("morphmodel_en.pgz")
 
 
-def compute_prior_costs(word: str, tags: Collection[Tag]) -> dict[Tag, float]:
-    costs = dict.fromkeys(tags, 0.0)
-    if len(tags) == 1 or not word.isalpha():
+def add_prior_costs(word: str, costs: dict[Reading, float]) -> dict[Reading, float]:
+    if len(costs) == 1 or not word.isalpha():
         return costs
-    log_probabilities: dict[str, float] = dict(load_tagger().tag_word(word))
-    best = max(log_probabilities.values(), default=0)
-    for tag in costs.keys() & _CORPUS_TAGS.keys():
-        observed_costs = [
-            PRIOR_WEIGHT * (best - log_probabilities[corpus_tag])
-            for corpus_tag in _CORPUS_TAGS[tag]
-            if corpus_tag in log_probabilities
-        ]
-        costs[tag] = min([MAX_PRIOR_COST, *observed_costs])
-    return costs
+    log_probabilities = dict(load_tagger().tag_word(word))
+    return {
+        reading: cost + _compute_prior_cost(reading, log_probabilities)
+        for reading, cost in costs.items()
+    }
+
+
+def _compute_prior_cost(reading: Reading, log_probabilities: dict[str, float]) -> float:
+    # The next word decides these: "about 5", "filtered water".
+    if reading.tag not in _CORPUS_TAGS or reading.features & {"numeric", "participial"}:
+        return 0
+    observed_costs = [
+        PRIOR_WEIGHT * (max(log_probabilities.values()) - log_probabilities[corpus_tag])
+        for corpus_tag in _CORPUS_TAGS[reading.tag]
+        if corpus_tag in log_probabilities
+    ]
+    return min([MAX_PRIOR_COST, *observed_costs])

@@ -1,18 +1,20 @@
 """What the analysis reads from the catalogue."""
 
 from collections.abc import Collection, Iterator
+from functools import cache
 
 from sqlalchemy import Text, any_, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from gewu.catalogue.models import Dictionary, Entry, Example, Sense
-from gewu.translation.analysis.senses import CatalogueSense
+from gewu.translation.analysis.senses import GENERAL_FIELD_ID, CatalogueSense
 from gewu.translation.analysis.subjects import Glossary
 
 # Senses written for one subject, unlike those imported from open dictionaries.
 _IS_CURATED = Sense.source_id.in_(("glossary", "editor"))
 _SUBJECT_ID = func.coalesce(Dictionary.subject_id, Dictionary.id)
+_FIELDS_WITHOUT_SUBJECT = (GENERAL_FIELD_ID, "scientists")
 _BATCH_SIZE = 2000
 
 
@@ -47,8 +49,14 @@ def iterate_glossary_texts(session: Session) -> Iterator[tuple[Glossary, str]]:
         .join_from(Entry, Dictionary)
         .join(Sense)
         .outerjoin(Example)
-        .where(Dictionary.is_published, Dictionary.subject_id.is_not(None), _IS_CURATED)
+        .where(
+            Dictionary.is_published,
+            Dictionary.field_id.not_in(_FIELDS_WITHOUT_SUBJECT),
+            _IS_CURATED,
+        )
         .execution_options(yield_per=_BATCH_SIZE)
     )
+    # The index keeps these, so equal ones share an object.
+    get_glossary = cache(Glossary)
     for dictionary_id, subject_id, field_id, sense_text in rows:
-        yield Glossary(dictionary_id, subject_id, field_id), sense_text
+        yield get_glossary(dictionary_id, subject_id, field_id), sense_text

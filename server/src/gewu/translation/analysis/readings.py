@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from gewu.translation.analysis.compounds import read_compound
 from gewu.translation.analysis.inflections import read_inflections
-from gewu.translation.analysis.priors import compute_prior_costs
+from gewu.translation.analysis.priors import add_prior_costs
 from gewu.translation.analysis.segmentation import Word
 from gewu.translation.analysis.senses import SenseSelector
 from gewu.translation.tokens import Reading, Tag
@@ -52,12 +52,22 @@ def list_candidates(words: Sequence[Word], selector: SenseSelector) -> list[Cand
         for index in range(len(words))
         for reading, cost in _read_word(words, index, selector).items()
     ]
+    is_title = _is_title(words)
     for start, end, spelling in iterate_spans(words):
         if end - start > 1:
             bonus = TERM_BONUS * (end - start - 1)
-            for reading, cost in read_inflections(spelling, selector).items():
-                candidates.append(Candidate(start, end, reading, cost - bonus))
+            is_name = all(word.text.istitle() for word in words[start:end]) and not is_title
+            candidates += [
+                Candidate(start, end, reading, cost - bonus)
+                for reading, cost in read_inflections(spelling, selector).items()
+                if is_name or _is_curated(reading, selector)
+            ]
     return candidates
+
+
+def _is_curated(reading: Reading, selector: SenseSelector) -> bool:
+    """Tell a written reading from an imported one, whose phrases are too noisy to be terms."""
+    return bool(reading.glossary_terms) or reading.lemma in selector.lexicon.readings_by_lemma
 
 
 def _read_word(words: Sequence[Word], index: int, selector: SenseSelector) -> dict[Reading, float]:
@@ -75,8 +85,7 @@ def _read_word(words: Sequence[Word], index: int, selector: SenseSelector) -> di
     if len(word.text) == 1 and word.text.isalpha():
         is_variable = index > 0 and word.text == "A"
         return costs | {Reading(Tag.SYMBOL): -TERM_BONUS if is_variable else TERM_BONUS}
-    priors = compute_prior_costs(word.spelling, {reading.tag for reading in costs})
-    return {reading: cost + priors[reading.tag] for reading, cost in costs.items()}
+    return add_prior_costs(word.spelling, costs)
 
 
 def _is_ordinary_word(words: Sequence[Word], index: int, selector: SenseSelector) -> bool:
@@ -103,8 +112,7 @@ def _is_unlisted_name(words: Sequence[Word], index: int, selector: SenseSelector
     if index == 0 or words[index - 1].tag in (Tag.STOP, Tag.QUOTE) or _is_title(words):
         return False
     return not selector.select_name(word.text) and not any(
-        reading.glossary_terms or reading.lemma in selector.lexicon.readings_by_lemma
-        for reading in read_inflections(word.spelling, selector)
+        _is_curated(reading, selector) for reading in read_inflections(word.spelling, selector)
     )
 
 

@@ -32,6 +32,10 @@ class CatalogueSense:
     def tag(self) -> Tag:
         return _TAGS_BY_POS.get(self.pos, Tag.NOUN)
 
+    @property
+    def is_abbreviation(self) -> bool:
+        return self.pos == "abbr." or self.headword.isupper()
+
     @cached_property
     def terms(self) -> tuple[str, ...]:
         terms = (term.strip() for term in _NOTE.sub("", self.gloss_zh).split("；"))
@@ -54,7 +58,7 @@ class SenseSelector:
         subject_meanings = self.lexicon.subject_meanings.get((lemma, tag), {})
         for subject_id in self._topic.subject_ids:
             if subject_id in subject_meanings:
-                return self.link_entry(replace(reading, meaning=subject_meanings[subject_id]))
+                return self._link_entry(replace(reading, meaning=subject_meanings[subject_id]))
             candidates = [
                 sense
                 for sense in senses
@@ -62,15 +66,11 @@ class SenseSelector:
             ]
             if candidates and "plain" not in reading.features:
                 return self._apply_best_sense(reading, candidates)
-        return common and self.link_entry(common)
+        return common and self._link_entry(common)
 
     def select_fallback(self, lemma: str, tag: Tag) -> Reading | None:
-        """Select from every dictionary. Open sources' phrases are too noisy to be terms."""
-        candidates = [
-            sense
-            for sense in self._list_word_senses(lemma)
-            if sense.tag is tag and (sense.is_curated or not _is_common_phrase(sense.headword))
-        ]
+        """Select from every dictionary."""
+        candidates = [sense for sense in self._list_word_senses(lemma) if sense.tag is tag]
         return self._apply_best_sense(Reading(tag, lemma), candidates) if candidates else None
 
     def select_name(self, text: str) -> Reading | None:
@@ -79,7 +79,7 @@ class SenseSelector:
         candidates = [s for s in self._senses_by_lemma.get(lemma, []) if s.headword == text]
         return self._apply_best_sense(Reading(Tag.NAME, lemma), candidates) if candidates else None
 
-    def link_entry(self, reading: Reading) -> Reading:
+    def _link_entry(self, reading: Reading) -> Reading:
         """Give a reading from the lexicon the entry that explains it best."""
 
         def rank_entry(sense: CatalogueSense) -> tuple[bool, ...]:
@@ -92,7 +92,7 @@ class SenseSelector:
 
     def _list_word_senses(self, lemma: str) -> list[CatalogueSense]:
         """Leave out abbreviations, so that "led" is not LED."""
-        return [s for s in self._senses_by_lemma.get(lemma, []) if not s.headword.isupper()]
+        return [s for s in self._senses_by_lemma.get(lemma, []) if not s.is_abbreviation]
 
     def _apply_best_sense(self, reading: Reading, senses: Sequence[CatalogueSense]) -> Reading:
         best = max(senses, key=lambda sense: self._rank_sense(sense, senses))
@@ -108,14 +108,11 @@ class SenseSelector:
         agreement_count = sum(sense.terms[0] in other.terms for other in candidates)
         return (
             sense.is_curated and sense.field_id == topic.field_id,
-            sense.is_curated and (topic.field_id is not None or agreement_count > 1),
-            sense.field_id == GENERAL_FIELD_ID,
             sense.is_curated,
-            topic.subject_scores.get(sense.subject_id, 0) * agreement_count,
+            topic.subject_scores.get(sense.subject_id, 0) * agreement_count * sense.is_curated,
             topic.dictionary_scores.get(sense.dictionary_id, 0),
+            sense.field_id == topic.field_id,
+            agreement_count,
+            sense.field_id == GENERAL_FIELD_ID,
             sense.headword.islower(),
         )
-
-
-def _is_common_phrase(headword: str) -> bool:
-    return " " in headword and not headword.istitle()

@@ -2,15 +2,19 @@
 
 import re
 from collections import Counter, defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Callable, Collection, Iterable
 from dataclasses import dataclass
+from operator import attrgetter
 from typing import NamedTuple
 
 # One word that only one subject uses scores up to 1.
-MIN_SUBJECT_SCORE = 0.35
+MIN_SUBJECT_SCORE = 0.33
 # Everyday words add a little to every subject, so a longer text must score more.
-MIN_SCORE_PER_WORD = 0.025
-MIN_SHARE_OF_TOP_SCORE = 0.6
+MIN_SCORE_PER_WORD = 0.03
+MIN_SHARE_OF_TOP_SCORE = 0.75
+MAX_SUBJECT_COUNT = 2
+# A word that several subjects of one field share counts for each of them.
+FIELD_WEIGHT = 0.4
 HINT_FACTOR = 2.0
 HINT_BONUS = 0.15
 # Keeps a word that the glossaries use once from being decisive.
@@ -41,41 +45,58 @@ class SubjectIndex:
     def __init__(self, texts: Iterable[tuple[Glossary, str]]) -> None:
         self._counts_by_stem: dict[str, Counter[Glossary]] = defaultdict(Counter)
         self._field_ids_by_subject: dict[str, str] = {}
+        self._counts_by_field: Counter[str] = Counter()
         for glossary, text in texts:
             self._field_ids_by_subject[glossary.subject_id] = glossary.field_id
+            self._counts_by_field[glossary.field_id] += 1
             for stem in _list_stems(text):
                 self._counts_by_stem[stem][glossary] += 1
 
     def detect_topic(self, text: str, hinted_field_ids: Collection[str]) -> Topic:
         stems = _list_stems(text)
-        scores, dictionary_scores = self._score_stems(stems)
-        for subject_id, field_id in self._field_ids_by_subject.items():
-            if field_id in hinted_field_ids:
-                scores[subject_id] = scores.get(subject_id, 0) * HINT_FACTOR + HINT_BONUS
-
+        usages = [self._counts_by_stem[stem] for stem in stems if stem in self._counts_by_stem]
+        scores = self._score_subjects(usages, hinted_field_ids)
         min_score = max(
             MIN_SUBJECT_SCORE,
             MIN_SCORE_PER_WORD * len(stems),
             MIN_SHARE_OF_TOP_SCORE * max(scores.values(), default=0),
         )
-        ranked_ids = sorted(scores, key=lambda subject_id: -scores[subject_id])
-        subject_ids = [subject_id for subject_id in ranked_ids if scores[subject_id] >= min_score]
-        top_field_id = self._field_ids_by_subject[subject_ids[0]] if subject_ids else None
-        return Topic(scores, dictionary_scores, subject_ids, top_field_id)
+        best_ids = sorted(scores, key=lambda subject_id: -scores[subject_id])[:MAX_SUBJECT_COUNT]
+        subject_ids = [subject_id for subject_id in best_ids if scores[subject_id] >= min_score]
+        field_id = self._field_ids_by_subject[subject_ids[0]] if subject_ids else None
+        dictionary_scores = _sum_squared_shares(usages, attrgetter("dictionary_id"), {})
+        return Topic(scores, dictionary_scores, subject_ids, field_id)
 
-    def _score_stems(self, stems: list[str]) -> tuple[dict[str, float], dict[str, float]]:
-        """Sum the squared share that each subject, and each dictionary, has of each stem's uses."""
-        subject_scores: dict[str, float] = defaultdict(float)
-        dictionary_scores: dict[str, float] = defaultdict(float)
-        for counts in filter(None, map(self._counts_by_stem.get, stems)):
-            total = counts.total() + COUNT_SMOOTHING
-            subject_counts: Counter[str] = Counter()
-            for glossary, count in counts.items():
-                dictionary_scores[glossary.dictionary_id] += (count / total) ** 2
-                subject_counts[glossary.subject_id] += count
-            for subject_id, count in subject_counts.items():
-                subject_scores[subject_id] += (count / total) ** 2
-        return dict(subject_scores), dict(dictionary_scores)
+    def _score_subjects(
+        self, usages: list[Counter[Glossary]], hinted_field_ids: Collection[str]
+    ) -> dict[str, float]:
+        text_count = self._counts_by_field.total() + COUNT_SMOOTHING
+        chance_shares = {key: count / text_count for key, count in self._counts_by_field.items()}
+        field_scores = _sum_squared_shares(usages, attrgetter("field_id"), chance_shares)
+        subject_scores = _sum_squared_shares(usages, attrgetter("subject_id"), {})
+        for subject_id, field_id in self._field_ids_by_subject.items():
+            score = subject_scores.get(subject_id, 0) + FIELD_WEIGHT * field_scores.get(field_id, 0)
+            is_hinted = field_id in hinted_field_ids
+            subject_scores[subject_id] = score * HINT_FACTOR + HINT_BONUS if is_hinted else score
+        return subject_scores
+
+
+def _sum_squared_shares(
+    usages: list[Counter[Glossary]],
+    get_group_id: Callable[[Glossary], str],
+    chance_shares: dict[str, float],
+) -> dict[str, float]:
+    """Score each group by how far its share of each word's uses exceeds its share by chance."""
+    scores: dict[str, float] = defaultdict(float)
+    for usage in usages:
+        counts: Counter[str] = Counter()
+        for glossary, count in usage.items():
+            counts[get_group_id(glossary)] += count
+        total = usage.total() + COUNT_SMOOTHING
+        for group_id, count in counts.items():
+            chance_share = chance_shares.get(group_id, 0)
+            scores[group_id] += (max(count / total - chance_share, 0) / (1 - chance_share)) ** 2
+    return dict(scores)
 
 
 def _list_stems(text: str) -> list[str]:

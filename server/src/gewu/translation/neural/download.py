@@ -1,7 +1,7 @@
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-import pooch
+import pooch  # type: ignore[import-untyped]  # It has no types.
 
 from gewu.settings import Settings
 

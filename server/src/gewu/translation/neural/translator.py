@@ -1,7 +1,7 @@
 import textwrap
 from pathlib import Path
 
-import ctranslate2
+import ctranslate2  # type: ignore[import-untyped]  # It has no types.
 from sentencepiece import SentencePieceProcessor
 
 from gewu.translation.chinese import join_texts

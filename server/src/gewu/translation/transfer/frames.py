@@ -5,9 +5,9 @@ from itertools import dropwhile
 
 from gewu.translation.lexicon import ANY_HEADWORD, Frame, Lexicon
 from gewu.translation.tokens import NOUN_PHRASE_TAGS, NOUN_TAGS, VERB_TAGS, Tag
-from gewu.translation.transfer.phrases import Phrase, PhraseFeature, Phrases
+from gewu.translation.transfer.phrases import Chunk, Phrase, PhraseFeature, Phrases
 
-INFINITIVE_COLLOCATE = "to do"
+INFINITIVE_KEY = "to do"
 
 
 def bind_frames(phrases: Phrases, lexicon: Lexicon) -> Phrases:
@@ -29,28 +29,36 @@ class _FrameBinder:
         self._marker = marker
         self._preceding = preceding
         self._lexicon = lexicon
-        self._collocate = INFINITIVE_COLLOCATE if marker.category is Tag.TO else marker.lemma
+        self._frame_key = INFINITIVE_KEY if marker.category is Tag.TO else marker.lemma
         self._governor = next(dropwhile(_is_in_complement, preceding), None)
 
     def bind_marker(self) -> Phrase:
         if not self._preceding:
             return self._marker
+        if self._is_existential() and self._marker.body.startswith("在"):
+            return replace(self._marker, features=frozenset())  # 在两组之间存在差异
         return (
             self._bind_to_adjective()
+            or self._bind_to_remote_noun()
             or self._bind_to_verb(is_generic=False)
             or self._bind_to_noun(self._preceding[0], "nominal")
-            or self._bind_to_remote_noun()
             or self._bind_to_verb(is_generic=True)
             or self._bind_to_verbless_noun()
             or self._marker
         )
+
+    def _is_existential(self) -> bool:
+        verb_group = list(dropwhile(_is_in_complement, self._preceding))[:2]
+        return [phrase.category for phrase in verb_group] == [Tag.BE, Tag.THERE]
 
     def _bind_to_adjective(self) -> Phrase | None:
         adjective = self._preceding[0]
         if adjective.category is not Tag.ADJECTIVE:
             return None
         frame = self._find_frame(adjective.lemma, Tag.ADJECTIVE)
-        return self._attach_frame(frame or self._find_frame(ANY_HEADWORD, Tag.ADJECTIVE), "bound")
+        return self._attach_frame(
+            frame or self._find_frame(ANY_HEADWORD, Tag.ADJECTIVE), "adjectival"
+        )
 
     def _bind_to_verb(self, *, is_generic: bool) -> Phrase | None:
         verb = self._governor
@@ -69,8 +77,7 @@ class _FrameBinder:
 
     def _bind_to_remote_noun(self) -> Phrase | None:
         """Bind "on" to "effect" in "the effect of heat on steel"."""
-        noun_phrase_tags = NOUN_PHRASE_TAGS | {Tag.AND}
-        match list(dropwhile(lambda phrase: phrase.category in noun_phrase_tags, self._preceding)):
+        match list(dropwhile(_is_in_noun_list, self._preceding)):
             case [Phrase(lemma="of"), noun, *_]:
                 marker = self._bind_to_noun(noun, "remote")
                 return marker if marker and not marker.body.startswith("…") else None
@@ -88,20 +95,22 @@ class _FrameBinder:
     def _find_frame(self, lemma: str, tag: Tag) -> Frame | None:
         frames = self._lexicon.frames
         head = lemma if tag is Tag.VERB else lemma.rpartition(" ")[2]
-        return frames.get((lemma, tag, self._collocate)) or frames.get((head, tag, self._collocate))
+        return frames.get((lemma, tag, self._frame_key)) or frames.get((head, tag, self._frame_key))
 
     def _attach_frame(self, frame: Frame | None, feature: PhraseFeature) -> Phrase | None:
         if not frame:
             return None
         marker = self._marker.add_features(feature)
-        return (
-            replace(marker, frame=frame)
-            if feature == "bound"
-            else replace(marker, body=frame.template)
-        )
+        if feature in ("nominal", "remote"):
+            return replace(marker, body=frame.template)
+        return replace(marker, frame=frame)
+
+
+def _is_in_noun_list(phrase: Phrase) -> bool:
+    is_separator = phrase.category in (Tag.AND, Tag.COMMA) and "clausal" not in phrase.features
+    return is_separator or phrase.category in NOUN_PHRASE_TAGS
 
 
 def _is_in_complement(phrase: Phrase) -> bool:
     """Tell whether `phrase` can stand between a verb and the preposition of its frame."""
-    tags = NOUN_PHRASE_TAGS | {Tag.AND, Tag.COMMA, Tag.PREPOSITION}
-    return phrase.category in tags and "clausal" not in phrase.features
+    return _is_in_noun_list(phrase) or phrase.category in (Tag.PREPOSITION, Chunk.PP)

@@ -1,6 +1,7 @@
 """Rules that form noun phrases and move their modifiers in front of them."""
 
 from dataclasses import replace
+from itertools import takewhile
 
 from gewu.translation.chinese import fill_template, join_texts
 from gewu.translation.tokens import NOUN_TAGS, Tag
@@ -12,6 +13,9 @@ from gewu.translation.transfer.phrases import (
     join_phrases,
 )
 from gewu.translation.transfer.rules import Rule, use_template
+
+# What a prepositional phrase takes over from its object.
+_INHERITED_FEATURES = {"quantity", "duration", "agentive", "determined"}
 
 
 def _build_noun_phrase(determiners: Phrases, words: Phrases) -> Phrase:
@@ -28,8 +32,8 @@ def _build_noun_phrase(determiners: Phrases, words: Phrases) -> Phrase:
 
     phrase = replace(head, category=Chunk.NP, prefix=prefix.rstrip(), body=body)
     for word in determiners:
-        phrase = phrase.add_features("determined", *word.features)
-    return phrase
+        phrase = phrase.add_features("determined", "agentive", *word.features)
+    return phrase.add_features("counted") if count else phrase
 
 
 def _is_count(word: Phrase, words: Phrases) -> bool:
@@ -40,19 +44,36 @@ def _is_count(word: Phrase, words: Phrases) -> bool:
 
 
 def _join_modifiers(words: Phrases) -> str:
-    """Join `words`, keeping only the last 的 of consecutive adjectives."""
-    texts = [word.text for word in words]
-    for index, next_text in enumerate(texts[1:]):
-        if next_text.endswith("的"):
-            texts[index] = texts[index].removesuffix("的")
-    return join_texts(*texts)
+    """Put the leading adjectives that need 的 first, and let them share one: 基于图的新方法."""
+    adjectives = list(takewhile(lambda word: word.category is Tag.ADJECTIVE, words))
+    noun = join_phrases(words[len(adjectives) :])
+    detached = [word for word in adjectives if _needs_particle(word, noun)]
+    attached = [word for word in adjectives if word not in detached]
+    return join_texts(
+        "、".join(word.text.removesuffix("的") for word in detached),
+        "的" if detached else "",
+        *(word.text.removesuffix("的") for word in attached),
+        noun,
+    )
+
+
+def _needs_particle(adjective: Phrase, noun: str) -> bool:
+    """Tell whether 的 is needed. Two syllables join a longer noun directly: 显著差异."""
+    if adjective.features & {"comparative", "graded"}:
+        return True
+    stem = adjective.text.removesuffix("的")
+    joins_directly = len(stem) == 2 and len(noun) > 1 and "participial" not in adjective.features
+    return stem != adjective.text and not joins_directly
 
 
 def _build_prepositional_phrase(prepositions: Phrases, objects: Phrases) -> Phrase:
-    preposition, complement = prepositions[0], objects[0]
-    body = fill_template(preposition.body, complement.text)
-    phrase = replace(preposition, category=Chunk.PP, body=body, dependent=complement.text)
-    return phrase.add_features(*complement.features & {"quantity", "duration", "gerund"})
+    preposition, object_text = prepositions[0], join_phrases(objects)
+    body = fill_template(preposition.body, object_text)
+    phrase = replace(preposition, category=Chunk.PP, body=body, dependent=object_text)
+    if preposition.lemma == "for" and "duration" in objects[-1].features:
+        # It says how long, not what for.
+        phrase = replace(phrase, frame=None, features=frozenset())
+    return phrase.add_features(*objects[-1].features & _INHERITED_FEATURES)
 
 
 def _prepend_owner(nouns: Phrases, modifiers: Phrases) -> Phrase:
@@ -66,7 +87,7 @@ def _prepend_owner(nouns: Phrases, modifiers: Phrases) -> Phrase:
 
 def _insert_description(nouns: Phrases, modifiers: Phrases) -> Phrase:
     """Put a modifier after the determiner: 每个转发分组的节点."""
-    modifier = join_phrases(modifiers).removesuffix("的").removeprefix("是")
+    modifier = join_phrases(modifiers).removesuffix("的").removeprefix("是").replace("，以", "以")
     return replace(nouns[0], body=join_texts(modifier, "的", nouns[0].body))
 
 
@@ -90,8 +111,13 @@ _NOUN_LIST = Rule(
 # "The size and shape of the wing" shares its modifier; "the pump and the size of it" does not.
 NOUN_COORDINATION_RULES = (
     Rule(
+        "parallel of-phrases",
+        "(PREPOSITION=of) (NP) (?=AND NP:determined PREPOSITION/PP=of)",
+        _build_prepositional_phrase,
+    ),
+    Rule(
         "coordinated nouns",
-        f"(NP) {_CONJUNCTION} (?!NP:determined PREPOSITION=of) (NP)",
+        f"(NP) {_CONJUNCTION} (?!NP:determined PREPOSITION/PP=of) (NP)",
         _JOIN_NOUNS,
     ),
     _NOUN_LIST,
@@ -100,7 +126,7 @@ NOUN_COORDINATION_RULES = (
 NOUN_ATTACHMENT_RULES = (
     Rule(
         "prepositional phrase",
-        "(PREPOSITION) (NP | VP:gerund/participle | ADJECTIVE)",
+        "(PREPOSITION) (ADVERB? NP | VP:gerund/participle | ADJECTIVE)",
         _build_prepositional_phrase,
     ),
     Rule(
@@ -111,30 +137,25 @@ NOUN_ATTACHMENT_RULES = (
     Rule(
         "one of",
         "(NP=one) (PP=of)",
-        lambda ones, groups: replace(ones[0], body=join_texts(groups[0].dependent, "之一")),
+        use_template("{1_dependent}之一"),
     ),
     Rule(
         "quantity of",
-        "(NP:quantity) (PP=of)",
-        lambda amounts, wholes: Phrase(
-            Chunk.NP, join_texts(amounts[0].text, "的", wholes[0].dependent)
-        ),
+        "(NP:quantity | NP=type/kind/class/category/set/group/pair:counted)"
+        " (?!PP:determined) (PP=of)",
+        use_template("{0}的{1_dependent}", Chunk.NP, head=1),
     ),
-    Rule("that of", "NP=that/those (PP=of)", lambda owners: Phrase(Chunk.NP, owners[0].dependent)),
+    Rule("that of", "NP=that/those (PP=of)", use_template("{0_dependent}", Chunk.NP)),
     Rule("rate", "(NP) (PP=per)", use_template("{1}{0}")),
     Rule(
         "of-phrase with a second modifier",
         "(NP) (PP=of) (PP:remote | VP:remote)",
-        lambda nouns, owners, others: _prepend_owner(
-            nouns, [Phrase(Chunk.PP, join_texts(owners[0].dependent, others[0].text))]
-        ),
+        use_template("{1_dependent}{2}的{0}"),
     ),
     Rule(
         "examples",
         "(NP) COMMA? (PP=such_as) (?:COMMA (?=VP:finite))?",
-        lambda nouns, examples: replace(
-            nouns[0], prefix="", body=join_texts(examples[0].dependent, "等", nouns[0].text)
-        ),
+        use_template("{1_dependent}等{0}"),
     ),
     Rule("of-phrase", "(NP) (?!PP:bound) (PP=of)", _prepend_owner),
     Rule(
@@ -144,21 +165,26 @@ NOUN_ATTACHMENT_RULES = (
     ),
     Rule("locative modifier", "(NP) (PP:nominal)", _prepend_owner),
     Rule("infinitive modifier", "(NP) (VP:nominal)", _insert_description),
-    Rule("participle clause", "(NP) (VP:participle/gerund)", _insert_description),
+    Rule("participle clause", "(NP) (?!VP=be) (VP:participle/gerund)", _insert_description),
     Rule(
         "relative clause",
         "(NP) RELATIVE (?!VP:long (?!VP:finite)) (NP? VP:finite)",
         _insert_description,
     ),
     Rule(
-        "inserted relative clause",
-        "(NP) COMMA RELATIVE (VP:finite) COMMA (?=VP:finite)",
+        "inserted modifier",
+        "(NP) (?!COMMA:clausal) COMMA RELATIVE? (VP | NP | PP:trailing) COMMA (?=VP:finite)",
         use_template("{0}（{1}）"),
     ),
     Rule(
         "indirect question",
-        "(QUESTION=whether/whether_or_not/how/why) (NP) (VP:finite)",
+        "(QUESTION=whether/whether_or_not/how/why) DO/MODAL? (NP) (VP:finite)",
         use_template("{1}{0}{2}", Chunk.NP),
+    ),
+    Rule(
+        "adverbial relative clause",
+        "(NP) SUBORDINATOR:nominal (NP (?!VP:long (?!VP:finite)) VP:finite)",
+        _insert_description,
     ),
     Rule("how to", "(QUESTION) (VP:infinitive)", use_template("{0}{1}", Chunk.NP)),
     Rule("coordinated noun phrases", f"(NP) {_CONJUNCTION} (NP)", _JOIN_NOUNS),

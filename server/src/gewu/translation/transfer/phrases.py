@@ -27,9 +27,12 @@ class Chunk(StrEnum):
 PhraseFeature = (
     Feature
     | Literal[
-        "bound",  # Belongs to the frame of a verb or an adjective.
+        "adjectival",  # Belongs to the frame of an adjective.
+        "agentive",  # Determined, plural or a name, so "by" gives an agent and not a means.
+        "bound",  # Belongs to the frame of a verb.
         "clausal",  # A comma or a conjunction between clauses.
         "completed",  # In the past or the perfect tense.
+        "counted",
         "determined",  # Has an article or a determiner.
         "fronting",  # A passive that ends with its reporting verb, so its subject can follow.
         "gerund",
@@ -56,7 +59,7 @@ class Phrase:
     features: frozenset[PhraseFeature] = frozenset()
     # What stays in front of later modifiers: a noun's determiner, or a verb's modal and negation.
     prefix: str = ""
-    # A verb group's adverbs of manner, or a prepositional phrase's object.
+    # A verb group's adverbs of manner, or the text after a preposition or a subordinator.
     dependent: str = ""
     frame: Frame | None = None
     measure_word: str = DEFAULT_MEASURE_WORD

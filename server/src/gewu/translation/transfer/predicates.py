@@ -1,6 +1,7 @@
 """Orders a verb, its object and its modifiers."""
 
 from dataclasses import replace
+from operator import attrgetter
 
 from gewu.translation.chinese import fill_template, join_texts
 from gewu.translation.tokens import Tag
@@ -9,20 +10,25 @@ from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases, join_phras
 MAX_ATTRIBUTIVE_LENGTH = 20
 
 
-def build_predicate(verbs: Phrases, objects: Phrases, modifiers: Phrases) -> Phrase:
+def build_predicate(
+    verbs: Phrases, adverbs: Phrases, objects: Phrases, modifiers: Phrases
+) -> Phrase:
     """Put prepositional phrases and adverbs before the verb, and results and purposes after it."""
-    verb = verbs[0]
+    verb = replace(verbs[0], prefix=join_texts(join_phrases(adverbs), verbs[0].prefix))
     if objects and "negative" in objects[0].features:
         negation = "未" if "completed" in verb.features else "不"
         verb = replace(verb, prefix=negation + verb.prefix).add_features("negative")
         objects = [replace(objects[0], prefix=""), *objects[1:]]
     object_text = join_texts(*(render_object(verb, phrase) for phrase in objects))
 
-    framed = next((phrase for phrase in reversed(modifiers) if phrase.frame), None)
+    # In "from A to B", the frame of "to" shapes the verb.
+    framed = min(
+        filter(attrgetter("frame"), modifiers), key=lambda p: p.lemma == "from", default=None
+    )
     extents = [phrase for phrase in modifiers if _is_extent(phrase) and phrase is not framed]
     others = [phrase for phrase in modifiers if phrase is not framed and phrase not in extents]
     if "passive" in verb.features:
-        others = [_mark_agent(phrase) for phrase in others]
+        others = [_mark_agent(verb, phrase) for phrase in others]
 
     extent = join_texts(*(phrase.dependent for phrase in extents))
     if framed:
@@ -32,7 +38,7 @@ def build_predicate(verbs: Phrases, objects: Phrases, modifiers: Phrases) -> Phr
     else:
         core = join_texts(_inflect_verb(verb, objects, others), object_text)
     predicate = surround_core(verb, core, others)
-    is_fronting = verb.features >= {"passive", "reporting"} and predicate.body.endswith(verb.body)
+    is_fronting = verb.features >= {"passive", "reporting"} and core == verb.body
     return predicate.add_features("fronting") if is_fronting else predicate
 
 
@@ -40,14 +46,22 @@ def surround_core(verb: Phrase, core: str, modifiers: Phrases) -> Phrase:
     """Return the verb phrase that has `modifiers` around `core`, the verb with its object."""
     trailing = [p for p in modifiers if p.category is Chunk.VP or "trailing" in p.features]
     leading = [phrase for phrase in modifiers if phrase not in trailing]
+    prepositions = join_phrases(p for p in reversed(leading) if p.category is Chunk.PP)
+    prefix = verb.prefix
+    if "negative" in verb.features and prepositions.startswith("在"):
+        prefix, prepositions = join_texts(prepositions, prefix), ""  # 在高温下不稳定
     body = join_texts(
-        join_phrases(phrase for phrase in reversed(leading) if phrase.category is Chunk.PP),
+        prepositions,
         verb.dependent,
         join_phrases(phrase for phrase in leading if phrase.category is Tag.ADVERB),
         core,
         *(_render_trailing(verb, core, phrase) for phrase in trailing),
     )
-    phrase = replace(verb, category=Chunk.VP, body=body)
+    if body.startswith("是"):
+        prefix = prefix.removesuffix("是")  # 总是 and 是 share one.
+    if prefix.endswith("将") and body.startswith("将"):
+        prefix += "会"
+    phrase = replace(verb, category=Chunk.VP, prefix=prefix, body=body)
     return phrase.add_features("long") if len(body) > MAX_ATTRIBUTIVE_LENGTH else phrase
 
 
@@ -66,9 +80,10 @@ def _is_extent(phrase: Phrase) -> bool:
     return phrase.lemma == "by" or (phrase.lemma == "for" and "duration" in phrase.features)
 
 
-def _mark_agent(phrase: Phrase) -> Phrase:
-    if phrase.category is Chunk.PP and phrase.lemma == "by" and "gerund" not in phrase.features:
-        return replace(phrase, body=join_texts("由", phrase.dependent))
+def _mark_agent(verb: Phrase, phrase: Phrase) -> Phrase:
+    if phrase.category is Chunk.PP and phrase.lemma == "by" and "agentive" in phrase.features:
+        marker = "被" if "negative" in verb.features else "由"
+        return replace(phrase, body=join_texts(marker, phrase.dependent))
     return phrase
 
 
@@ -106,7 +121,5 @@ def _render_trailing(verb: Phrase, core: str, phrase: Phrase) -> str:
         return phrase.text
     if phrase.category is Chunk.PP:
         return join_texts("，", phrase.text)
-    is_complement = core == verb.body and not {"purpose", "passive"} & (
-        verb.features | phrase.features - {"passive"}
-    )
-    return phrase.text if is_complement else join_texts("，以", phrase.text)
+    is_purpose = core != verb.body or "passive" in verb.features or "purpose" in phrase.features
+    return join_texts("，以", phrase.text) if is_purpose else phrase.text

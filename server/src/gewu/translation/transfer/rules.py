@@ -13,6 +13,9 @@ from gewu.translation.chinese import fill_template
 from gewu.translation.tokens import Tag
 from gewu.translation.transfer.phrases import Chunk, Phrase, PhraseFeature, Phrases, join_phrases
 
+# In phrases. Keeps the time linear in the length of a sentence.
+MAX_MATCH_LENGTH = 60
+
 _ATOM = re.compile(r"([A-Z][A-Z_/]*)((?:[:=][a-z_/]+)*)")
 _CONDITION = re.compile(r"([:=])([a-z_/]+)")
 
@@ -49,11 +52,13 @@ def use_template(
 ) -> PhraseBuilder:
     """Build a phrase whose text is `template`, in which `{0}` is the pattern's first group.
 
-    It inherits the rest from the group at index `head`.
+    `{0_dependent}` is that group without its preposition or subordinator. The phrase inherits its
+    other attributes from the group at index `head`.
     """
 
     def build_phrase(*groups: Phrases) -> Phrase:
         texts = {str(index): join_phrases(group) for index, group in enumerate(groups)}
+        texts |= {f"{index}_dependent": g[0].dependent for index, g in enumerate(groups) if g}
         phrase = groups[head][0]
         body = fill_template(template, **texts)
         phrase = replace(phrase, category=category or phrase.category, prefix="", body=body)
@@ -82,7 +87,7 @@ def rewrite_backward(phrases: Phrases, rules: Sequence[Rule]) -> Phrases:
 def _rewrite_start(phrases: Phrases, rules: Sequence[Rule]) -> Phrases:
     """Apply the first rule that matches at the start of `phrases`, until none does."""
     while True:
-        labels = "".join(phrase.label for phrase in phrases)
+        labels = "".join(phrase.label for phrase in phrases[:MAX_MATCH_LENGTH])
         for rule in rules:
             if match := rule.regex.match(labels):
                 phrases = _replace_match(phrases, rule, match)

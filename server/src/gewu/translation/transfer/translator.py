@@ -1,4 +1,3 @@
-
 from gewu.translation.chinese import join_texts
 from gewu.translation.lexicon import Lexicon
 from gewu.translation.tokens import PUNCTUATION_TAGS, Sentence, Tag, Token
@@ -14,7 +13,7 @@ from gewu.translation.transfer.phrases import DEFAULT_MEASURE_WORD, Phrase, Phra
 from gewu.translation.transfer.rules import Rule, rewrite_backward, rewrite_forward, use_template
 from gewu.translation.transfer.verb_groups import VERB_GROUP_RULES
 from gewu.translation.transfer.verb_rules import VERB_ATTACHMENT_RULES
-from gewu.translation.transfer.word_rules import WORD_RULES
+from gewu.translation.transfer.word_rules import RANGE_RULES, WORD_RULES
 
 _FULL_WIDTH_PUNCTUATION = str.maketrans(",.;:!?()[]", "，。；：！？（）（）")
 _UNTRANSLATED_TAGS = (Tag.ARTICLE, Tag.DO, Tag.RELATIVE)
@@ -48,6 +47,7 @@ class DictionaryTranslator:
     def _translate_phrases(self, phrases: Phrases) -> str:
         phrases = mark_clause_boundaries(phrases)
         phrases = rewrite_backward(phrases, WORD_RULES)
+        phrases = rewrite_forward(phrases, RANGE_RULES)
         phrases = bind_frames(phrases, self._lexicon)
         phrases = rewrite_forward(phrases, NOUN_CHUNK_RULES + VERB_GROUP_RULES)
         phrases = rewrite_backward(phrases, NOUN_COORDINATION_RULES)
@@ -62,11 +62,14 @@ class DictionaryTranslator:
             text = token.text.replace("...", "……").translate(_FULL_WIDTH_PUNCTUATION)
         elif reading.tag is Tag.NAME:
             text = token.text
+        elif reading.tag is Tag.ADJECTIVE and reading.glossary_terms:
+            text = reading.meaning.removesuffix("的")  # It forms a term with its noun: 非线性方程.
         else:
             text = reading.meaning or token.text
         category = Tag.NOUN if reading.tag is Tag.PLURAL else reading.tag
         measure_word = self._find_measure_word(reading.meaning)
-        return Phrase(category, text, reading.lemma, reading.features, measure_word=measure_word)
+        phrase = Phrase(category, text, reading.lemma, reading.features, measure_word=measure_word)
+        return phrase.add_features("agentive") if reading.tag in (Tag.PLURAL, Tag.NAME) else phrase
 
     def _find_measure_word(self, noun: str) -> str:
         for start in range(len(noun)):

@@ -10,16 +10,15 @@ from gewu.translation.transfer.rules import Rule
 _AUXILIARIES = "TO? MODAL/DO/HAVE/BE/NOT/ADVERB*"
 
 
-def _build_verb_group(auxiliaries: Phrases, verbs: Phrases) -> Phrase:
-    verb = verbs[0]
+def _build_verb_group(preceding: Phrases, verbs: Phrases, following: Phrases) -> Phrase:
+    verb, auxiliaries = verbs[0], preceding + following
     features = _find_voice_and_aspect(auxiliaries, verb) | {_find_form(auxiliaries, verb)}
     adverbs = _select_words(auxiliaries, Tag.ADVERB)
     leading_adverbs = [word for word in adverbs if word.features & {"sentential", "numeric"}]
-    negation = join_phrases(_select_words(auxiliaries, Tag.NOT))
     is_progressive = verb.category is Tag.GERUND and _select_words(auxiliaries, Tag.BE)
     prefix = join_texts(
         join_phrases(leading_adverbs),
-        "未" if negation == "不" and "completed" in features else negation,
+        _render_negation(auxiliaries, verb, is_completed="completed" in features),
         join_phrases(_select_words(auxiliaries, Tag.MODAL)),
         "正在" if is_progressive else "",
     )
@@ -28,6 +27,15 @@ def _build_verb_group(auxiliaries: Phrases, verbs: Phrases) -> Phrase:
     for marker in _select_words(auxiliaries, Tag.TO):
         group = replace(group, frame=marker.frame).add_features(*marker.features)
     return group.add_features(*features)
+
+
+def _render_negation(auxiliaries: Phrases, verb: Phrase, *, is_completed: bool) -> str:
+    negation = join_phrases(_select_words(auxiliaries, Tag.NOT))
+    if negation != "不":
+        return negation
+    if "finite" in verb.features and _select_words(auxiliaries, Tag.DO):
+        return "不要"  # Only in an order is the verb after "do" finite.
+    return "未" if is_completed else negation
 
 
 def _find_form(auxiliaries: Phrases, verb: Phrase) -> PhraseFeature:
@@ -58,12 +66,12 @@ def _select_words(words: Phrases, tag: Tag) -> Phrases:
     return [word for word in words if word.category is tag]
 
 
-def _build_copula(auxiliaries: Phrases, verbs: Phrases, modifiers: Phrases) -> Phrase:
-    return replace(_build_verb_group(auxiliaries + modifiers, verbs), category=Chunk.COPULA)
+def _build_copula(preceding: Phrases, verbs: Phrases, following: Phrases) -> Phrase:
+    return replace(_build_verb_group(preceding, verbs, following), category=Chunk.COPULA)
 
 
-def _build_existential(auxiliaries: Phrases, verbs: Phrases, modifiers: Phrases) -> Phrase:
-    group = _build_verb_group(auxiliaries + modifiers, verbs)
+def _build_existential(preceding: Phrases, verbs: Phrases, following: Phrases) -> Phrase:
+    group = _build_verb_group(preceding, verbs, following)
     return replace(group, body="存在").add_features("stative")
 
 
@@ -73,6 +81,11 @@ VERB_GROUP_RULES = (
         f"THERE ({_AUXILIARIES}) (BE | VERB/VERB_S=exist) (NOT/ADVERB*)",
         _build_existential,
     ),
-    Rule("verb group", f"({_AUXILIARIES}) (VERB/VERB_S/PAST/PARTICIPLE/GERUND)", _build_verb_group),
+    Rule(
+        "verb group",
+        f"({_AUXILIARIES}) (VERB/VERB_S/PAST/PARTICIPLE/GERUND)"
+        " ((?: (?!ADVERB:sentential) ADVERB (?=BE/MODAL/HAVE) )?)",
+        _build_verb_group,
+    ),
     Rule("copula", f"({_AUXILIARIES}) (BE) (NOT/ADVERB*)", _build_copula),
 )

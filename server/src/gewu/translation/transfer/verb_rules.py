@@ -7,11 +7,12 @@ from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases, join_phras
 from gewu.translation.transfer.predicates import build_predicate, render_object, surround_core
 from gewu.translation.transfer.rules import Rule, use_template
 
+_OBJECTS = "((?: NP (?: NP (?!VP:finite) )? | VP:gerund )?)"
 _MODIFIERS = "((?: PP | ADVERB | VP:infinitive )*)"
 _VERB_CONJUNCTIONS = {"and": "并", "as well as": "并", "or": "或"}
 
 
-def _complete_adjective(amounts: Phrases, adjectives: Phrases, complements: Phrases) -> Phrase:
+def _complete_adjective(adjectives: Phrases, complements: Phrases) -> Phrase:
     adjective, complement = adjectives[0], complements[0]
     assert complement.frame
     is_infinitive = complement.category is Chunk.VP
@@ -19,21 +20,26 @@ def _complete_adjective(amounts: Phrases, adjectives: Phrases, complements: Phra
     template = complement.frame.template
     if is_infinitive and head.startswith("太"):
         template = "{head}而无法…"
-    text = fill_template(
-        template,
-        complement.text if is_infinitive else complement.dependent,
-        head=head.removeprefix("更") if amounts else head,
-    )
-    phrase = replace(adjective, body=join_texts(text, join_phrases(amounts)))
-    return phrase.add_features("graded", "impersonal" if is_infinitive else "bound")
+    complement_text = complement.text if is_infinitive else complement.dependent
+    # A template that replaces the adjective must not drop its "less" or its "-er".
+    degree = adjective.body[0] if adjective.body.startswith(("更", "最")) else ""
+    prefix = "" if "{head}" in template else adjective.prefix + degree
+    body = fill_template(template, complement_text, head=head)
+    phrase = replace(adjective, prefix=prefix, body=body)
+    return phrase.add_features("graded", "impersonal" if is_infinitive else "adjectival")
+
+
+def _measure_comparison(amounts: Phrases, adjectives: Phrases) -> Phrase:
+    body = join_texts(adjectives[0].text.replace("更", ""), amounts[0].text)
+    return replace(adjectives[0], prefix="", body=body)
 
 
 def _build_adjective_predicate(verbs: Phrases, adjectives: Phrases, modifiers: Phrases) -> Phrase:
     verb, adjective = verbs[0], adjectives[0]
     stem = adjective.text.removesuffix("的")
-    if adjective.features & {"graded", "comparative"} or verb.dependent:
+    if adjective.features & {"graded", "comparative", "list"} or verb.dependent:
         core = stem
-    elif len(stem) == 1:
+    elif "scalar" in adjective.features:
         core = stem if "negative" in verb.features else f"很{stem}"
     else:
         core = join_texts("是", stem, "的")
@@ -48,7 +54,8 @@ def _build_noun_predicate(verbs: Phrases, nouns: Phrases, modifiers: Phrases) ->
 
 def _build_location_predicate(verbs: Phrases, locations: Phrases, modifiers: Phrases) -> Phrase:
     location = join_phrases(locations)
-    core = location if location.startswith("在") else join_texts(verbs[0].body, location)
+    is_verbal = location.startswith("在") or any("stative" in p.features for p in locations)
+    core = location if is_verbal else join_texts(verbs[0].body, location)
     return surround_core(verbs[0], core, modifiers)
 
 
@@ -56,8 +63,17 @@ def _build_causative(
     verbs: Phrases, objects: Phrases, results: Phrases, modifiers: Phrases
 ) -> Phrase:
     link = "保持" if verbs[0].lemma == "keep" else "成为" if results[0].category is Chunk.NP else ""
-    core = join_texts("使", objects[0].text, link, results[0].text.removesuffix("的"))
+    causee = (
+        "得"
+        if "impersonal" in results[0].features and objects[0].lemma == "it"
+        else objects[0].text
+    )
+    core = join_texts("使", causee, link, results[0].text.removesuffix("的"))
     return surround_core(verbs[0], core, modifiers)
+
+
+def _build_ditransitive(verbs: Phrases, objects: Phrases, modifiers: Phrases) -> Phrase:
+    return surround_core(verbs[0], join_texts("给予", join_phrases(objects)), modifiers)
 
 
 def _build_linking_predicate(verbs: Phrases, adjectives: Phrases, modifiers: Phrases) -> Phrase:
@@ -76,17 +92,24 @@ def _coordinate_predicates(first: Phrases, conjunctions: Phrases, second: Phrase
 
 
 VERB_ATTACHMENT_RULES = (
-    Rule("adjective with complement", "() (ADJECTIVE) (PP:bound | VP:bound)", _complete_adjective),
-    Rule("measured comparison", "(NP:quantity) (ADJECTIVE:bound)", use_template("{1}{0}", head=1)),
+    Rule("let", "(VERB_GROUP=let) (NP) (VP=be)", use_template("设{1}{2}", Chunk.VP)),
+    Rule("adjective with complement", "(ADJECTIVE) (PP/VP:adjectival)", _complete_adjective),
+    Rule(
+        "measured comparison",
+        "(NP:quantity) (ADJECTIVE:adjectival/comparative)",
+        _measure_comparison,
+    ),
     Rule(
         "causative",
-        f"(?!VERB_GROUP:passive) (VERB_GROUP=make/keep/render/leave) (NP) (ADJECTIVE | NP (?!VP)) {_MODIFIERS}",
+        "(?!VERB_GROUP:passive) (VERB_GROUP=make/keep/render/leave)"
+        f" (NP) (ADJECTIVE | NP (?!VP)) {_MODIFIERS}",
         _build_causative,
     ),
+    Rule("give", f"(VERB_GROUP=give) (NP NP) (?!VP:finite) {_MODIFIERS}", _build_ditransitive),
     Rule("linking verb", f"(VERB_GROUP) (ADJECTIVE) {_MODIFIERS}", _build_linking_predicate),
     Rule(
         "verb phrase",
-        f"(VERB_GROUP) ((?: NP (?: NP (?!VP:finite) )? | VP:gerund )?) {_MODIFIERS}",
+        f"(VERB_GROUP) ((?: ADVERB (?=NP) )?) {_OBJECTS} {_MODIFIERS}",
         build_predicate,
     ),
     Rule("copula with adjective", f"(COPULA) (ADJECTIVE) {_MODIFIERS}", _build_adjective_predicate),

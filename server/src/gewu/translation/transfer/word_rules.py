@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from gewu.translation.chinese import join_texts
 from gewu.translation.tokens import Tag
-from gewu.translation.transfer.phrases import Phrase, Phrases
+from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases
 from gewu.translation.transfer.rules import Rule, use_template
 
 
@@ -16,21 +16,20 @@ def _build_quantity(numbers: Phrases, units: Phrases) -> Phrase:
 
 
 def _grade_adjective(adverbs: Phrases, adjectives: Phrases) -> Phrase:
-    adverb, adjective = adverbs[0], adjectives[0]
-    stem = adjective.text.removesuffix("的")
-    if adverb.lemma in ("much", "far"):
-        body = f"{stem.removeprefix('更')}得多的"
-    else:
-        body = join_texts(adverb.text.removesuffix("地"), stem, "的")
-    return replace(adjective, body=body).add_features("graded")
+    adverb, adjective = adverbs[0], adjectives[0].add_features("graded")
+    if adverb.lemma not in ("much", "far"):
+        return replace(adjective, prefix=adverb.text.removesuffix("地") + adjective.prefix)
+    return replace(adjective, body=f"{adjective.body.removeprefix('更').removesuffix('的')}得多")
 
 
 def _coordinate_adjectives(first: Phrases, conjunctions: Phrases, second: Phrases) -> Phrase:
     is_descriptive = first[0].text.endswith("的") or "comparative" in first[0].features
     conjunction = conjunctions[0]
     link = "且" if conjunction.lemma == "and" and is_descriptive else conjunction.text
-    body = join_texts(first[0].text.removesuffix("的"), link, second[0].text)
-    return replace(second[0], body=body).add_features("list")
+    prefix = join_texts(
+        first[0].text.removesuffix("的"), link.replace("，", "、"), second[0].prefix
+    )
+    return replace(second[0], prefix=prefix).add_features("list")
 
 
 WORD_RULES = (
@@ -40,9 +39,32 @@ WORD_RULES = (
         use_template("{0}{1}"),
     ),
     Rule("quantity", "(?!NUMBER:quantity) (NUMBER) (NOUN:unit/duration)", _build_quantity),
-    Rule("unit symbol", "(NUMBER) (SYMBOL)", use_template("{0}{1}", feature="quantity")),
+    Rule(
+        "unit symbol",
+        "(NUMBER) (SYMBOL)",
+        use_template("{0}{1}", Tag.NUMBER, head=1, feature="quantity"),
+    ),
+    Rule(
+        "numbered part",
+        "(NOUN=section/chapter/article/step/line/page) (NUMBER)",
+        use_template("第{1}{0}"),
+    ),
+    Rule(
+        "substitute one",
+        "(ADJECTIVE) NUMBER/PRONOUN=one/ones (?!NOUN/ADJECTIVE)",
+        use_template("{0}", Tag.NOUN),
+    ),
     Rule("formula", "(SYMBOL) (SYMBOL/NUMBER)", use_template("{0}{1}")),
-    Rule("approximation", "(ADVERB:numeric) (NUMBER/DETERMINER)", use_template("{0}{1}", head=1)),
+    Rule(
+        "approximation",
+        "(?!ADVERB=only/just) (ADVERB:numeric) (NUMBER/DETERMINER)",
+        use_template("{0}{1}", head=1),
+    ),
+    Rule(
+        "frequency",
+        "DETERMINER=every/each (NUMBER/NOUN:duration)",
+        use_template("每{0}", Tag.ADVERB),
+    ),
     Rule("graded adverb", "(ADVERB:degree) (ADVERB)", use_template("{0}{1}", head=1)),
     Rule(
         "correlative", "ADVERB=both (NOUN/NAME/ARTICLE/ADJECTIVE/PREPOSITION)", use_template("{0}")
@@ -53,16 +75,27 @@ WORD_RULES = (
         use_template("{0}"),
     ),
     Rule(
-        "graded adjective", "(?!ADVERB:sentential/numeric) (ADVERB) (ADJECTIVE)", _grade_adjective
+        "graded adjective",
+        "((?!ADVERB:sentential) ADVERB | ADVERB=almost/nearly) (ADJECTIVE)",
+        _grade_adjective,
     ),
     Rule(
         "coordinated adjectives",
-        "(ADJECTIVE) COMMA? (?!AND:clausal) (AND) (ADJECTIVE)",
+        "(ADJECTIVE) (?:COMMA (?=AND))? (?!AND/COMMA:clausal) (AND/COMMA) (ADJECTIVE)",
         _coordinate_adjectives,
     ),
+)
+
+RANGE_RULES = (
     Rule(
-        "adjective list",
-        "(ADJECTIVE) (?!COMMA:clausal) COMMA (ADJECTIVE)",
-        use_template("{0}、{1}", head=1),
+        "start of a change",
+        "(PREPOSITION=from) (NUMBER) (?=PREPOSITION=to)",
+        use_template("从{1}", Chunk.PP),
     ),
+    Rule(
+        "ranging from",
+        "PREPOSITION=ranging_from (NUMBER) PREPOSITION=to (NUMBER)",
+        use_template("{0}至{1}", Chunk.PP, feature="nominal"),
+    ),
+    Rule("range", "(NUMBER) PREPOSITION=to (NUMBER)", use_template("{0}至{1}", head=1)),
 )

@@ -1,0 +1,70 @@
+import pytest
+
+from tests.translation.factories import build_sense, read_tokens
+
+
+@pytest.mark.parametrize(
+    ("subject_id", "expected"), [("ships", "船宽"), ("law", "梁"), (None, "梁")]
+)
+def test_an_everyday_word_has_a_specialist_sense_only_in_its_subject(subject_id, expected):
+    readings = read_tokens("The beam is large.", [build_sense("beam", "船宽")], subject_id)
+
+    assert readings["beam"].meaning == expected
+
+
+def test_a_plain_word_never_has_a_specialist_sense():
+    readings = read_tokens("The result is good.", [build_sense("result", "战果")], "ships")
+
+    assert readings["result"].meaning == "结果"
+
+
+def test_the_lexicon_can_give_a_word_a_meaning_in_one_subject():
+    assert read_tokens("The buyer may sue.", subject_id="law")["may"].meaning == "可以"
+
+
+def test_a_glossary_outranks_an_open_dictionary():
+    senses = [
+        build_sense("keel", "平底船", subject_id="general", is_curated=False),
+        build_sense("keel", "龙骨（船体）；船脊"),
+    ]
+
+    assert read_tokens("The keel is long.", senses)["keel"].meaning == "龙骨"
+
+
+def test_a_common_word_links_to_its_general_entry():
+    senses = [
+        build_sense("beam", "船宽"),
+        build_sense("beam", "横梁", subject_id="general", is_curated=False),
+    ]
+
+    assert read_tokens("The beam is large.", senses)["beam"].entry_id == "general:beam"
+
+
+def test_a_capitalized_name_is_not_read_as_a_common_noun():
+    senses = [build_sense("smith", "铁匠", is_curated=False)]
+
+    assert read_tokens("It was proved by Smith.", senses)["Smith"].meaning == ""
+
+
+def test_a_unit_is_not_read_as_an_abbreviation():
+    senses = [build_sense("MW", "分子量", pos="abbr.")]
+
+    assert read_tokens("It produces 5 MW.", senses)["MW"].meaning == ""
+
+
+@pytest.mark.parametrize(
+    ("text", "word", "expected"),
+    [
+        ("It plays a key role.", "plays", "发挥"),
+        ("It plays the video.", "plays", "播放"),
+        ("Measures were taken.", "taken", "采取"),
+        ("It drops the packet.", "drops", "丢弃"),
+        ("The pressure drops.", "drops", "下降"),
+        ("It exceeds the critical value.", "critical", "临界"),
+        ("It runs at high speed.", "at", "以…"),
+        ("It is a graph-based method.", "graph-based", "基于图的"),
+        ("It is a multi-layer film.", "multi-layer", "多层"),
+    ],
+)
+def test_neighboring_words_decide_the_meaning(text, word, expected):
+    assert read_tokens(text)[word].meaning == expected

@@ -1,0 +1,23 @@
+from gewu.translation.analysis.subjects import Glossary, SubjectIndex
+
+HULLS = Glossary("naval-architecture", "ships", "ships")
+CONTRACTS = Glossary("civil-law", "law", "law")
+INDEX = SubjectIndex([(HULLS, "The order of the hull"), (CONTRACTS, "The order of the court")] * 4)
+
+
+def test_a_word_that_one_subject_uses_reveals_it():
+    assert INDEX.detect_topic("Hulls rust.", []).subject_ids == ["ships"]
+
+
+def test_a_word_that_all_subjects_use_reveals_none():
+    assert INDEX.detect_topic("In order.", []).field_id is None
+
+
+def test_one_term_does_not_decide_a_long_text():
+    other_words = " ".join(f"word{index}" for index in range(100))
+
+    assert INDEX.detect_topic(f"hull {other_words}", []).field_id is None
+
+
+def test_an_unknown_field_id_is_ignored():
+    assert INDEX.detect_topic("The court", ["astrology"]).field_id == "law"
