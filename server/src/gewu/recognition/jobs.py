@@ -9,6 +9,10 @@ from gewu.recognition.schemas import (
 from gewu.schemas import Schema
 
 
+SAMPLE_RATE = 16_000
+BYTES_PER_SECOND = 2 * SAMPLE_RATE
+
+
 class OcrRequest(Schema):
     image: bytes
     # In Unix time, so that the wait in the queue counts against it.
@@ -16,7 +20,7 @@ class OcrRequest(Schema):
 
 
 class AsrRequest(Schema):
-    # As `decode_audio` returns them.
+    # Mono, 16 bits each, at SAMPLE_RATE.
     samples: bytes
 
 

@@ -6,13 +6,12 @@ from io import BytesIO
 import av
 
 from gewu.recognition.errors import AudioTooLongError, UnreadableAudioError
+from gewu.recognition.jobs import BYTES_PER_SECOND, SAMPLE_RATE
 
 MAX_AUDIO_BYTES = 1024 * 1024
 MAX_DURATION_SECONDS = 15
 # A recorder stops slightly after its timer, and its encoder adds padding.
 DURATION_TOLERANCE_SECONDS = 1
-SAMPLE_RATE = 16_000
-BYTES_PER_SECOND = 2 * SAMPLE_RATE
 
 # FFmpeg would otherwise accept hundreds of formats, among them playlists that open files and URLs.
 _CONTAINER_OPTIONS = {
