@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from gewu.auth.errors import InvalidTokenError
@@ -14,6 +14,8 @@ from gewu.auth.models import AccessToken
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=180)
+
+_SELECT_USER_ID = select(AccessToken.user_id).where(AccessToken.id == bindparam("token_id"))
 
 
 @dataclass(frozen=True)
@@ -41,7 +43,7 @@ def verify_token(session: Session, token: str, secret: SecretStr) -> Identity:
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
     token_id = UUID(claims["jti"])
-    user_id = session.scalar(select(AccessToken.user_id).where(AccessToken.id == token_id))
+    user_id = session.connection().scalar(_SELECT_USER_ID, {"token_id": token_id})
     if user_id is None:
         raise InvalidTokenError
     return Identity(user_id, token_id)

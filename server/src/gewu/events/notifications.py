@@ -3,7 +3,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from gewu.schemas import Schema
@@ -11,6 +11,8 @@ from gewu.schemas import Schema
 # Triggers on the published tables notify this channel.
 CONTENT_CHANNEL = "content_changes"
 USER_CHANNEL = "user_changes"
+
+_NOTIFY_USER_CHANNEL = select(func.pg_notify(USER_CHANNEL, bindparam("payload")))
 
 
 class UserNotification(Schema):
@@ -22,4 +24,4 @@ class UserNotification(Schema):
 
 def notify_user(session: Session, notification: UserNotification) -> None:
     """Send `notification` when the transaction of `session` commits."""
-    session.execute(select(func.pg_notify(USER_CHANNEL, notification.model_dump_json())))
+    session.execute(_NOTIFY_USER_CHANNEL, {"payload": notification.model_dump_json()})

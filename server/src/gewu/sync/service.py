@@ -7,29 +7,17 @@ from uuid import UUID
 
 from pydantic import JsonValue
 from pydantic_core import to_json
-from sqlalchemy import func, select, text, update
 from sqlalchemy.orm import Session
 
 from gewu.auth.errors import InvalidTokenError
-from gewu.auth.models import User
 from gewu.auth.tokens import Identity
 from gewu.events.notifications import UserNotification, notify_user
-from gewu.sync.models import SyncRecord
+from gewu.sync import queries
 from gewu.sync.records import MIN_TIMESTAMP, Record
 from gewu.sync.schemas import PAGE_SIZE, RecordSet, SyncRequest, SyncResponse
 
 # The resolution of a PostgreSQL timestamp.
 SYNCED_AT_STEP = timedelta(microseconds=1)
-
-# The rows are one JSON parameter, so the statement is the same, and prepared, for any count.
-_UPSERT_NEWER_RECORDS = text("""
-    INSERT INTO sync_records (user_id, key, content, updated_at, synced_at)
-    SELECT :user_id, key, content, updated_at, synced_at
-    FROM jsonb_populate_recordset(NULL::sync_records, CAST(:rows AS jsonb))
-    ON CONFLICT (user_id, key) DO UPDATE
-    SET content = excluded.content, updated_at = excluded.updated_at, synced_at = excluded.synced_at
-    WHERE excluded.updated_at > sync_records.updated_at
-""")
 
 
 def sync_records(
@@ -44,13 +32,8 @@ def sync_records(
             UserNotification(kind="records_changed", user_id=user_id, token_id=identity.token_id),
         )
 
-    rows = session.execute(
-        select(SyncRecord.key, SyncRecord.content, SyncRecord.synced_at)
-        .where(SyncRecord.user_id == user_id)
-        .where(SyncRecord.synced_at > (request.since or MIN_TIMESTAMP))
-        .order_by(SyncRecord.synced_at)
-        .limit(PAGE_SIZE + 1)
-    ).all()
+    parameters = {"user_id": user_id, "since": request.since or MIN_TIMESTAMP}
+    rows = session.connection().execute(queries.SELECT_PAGE, parameters).all()
     page = rows[:PAGE_SIZE]
     changes = {row.key: row.content for row in page if row.key not in pushed_records}
     winners = {row.key: row.content for row in page if row.key in pushed_records}
@@ -94,7 +77,9 @@ def _store_records(
         rows.append(
             {"key": key, "content": content, "updated_at": updated_at, "synced_at": synced_at}
         )
-    session.execute(_UPSERT_NEWER_RECORDS, {"user_id": user_id, "rows": to_json(rows).decode()})
+    session.execute(
+        queries.UPSERT_NEWER_RECORDS, {"user_id": user_id, "rows": to_json(rows).decode()}
+    )
 
 
 def _allocate_timestamps(session: Session, user_id: UUID, count: int) -> list[datetime]:
@@ -103,13 +88,8 @@ def _allocate_timestamps(session: Session, user_id: UUID, count: int) -> list[da
     The update locks the user's row until the commit. So pushes commit in the order of their
     timestamps, and no record can appear behind a cursor that a reader already holds.
     """
-    previous = func.greatest(User.last_synced_at, func.clock_timestamp())
-    last = session.connection().scalar(
-        update(User)
-        .where(User.id == user_id)
-        .values(last_synced_at=previous + count * SYNCED_AT_STEP)
-        .returning(User.last_synced_at)
-    )
+    parameters = {"user_id": user_id, "duration": count * SYNCED_AT_STEP}
+    last = session.connection().scalar(queries.ADVANCE_LAST_SYNCED_AT, parameters)
     if last is None:  # The account was deleted after the token had been checked.
         raise InvalidTokenError
     return [last - offset * SYNCED_AT_STEP for offset in reversed(range(count))]
@@ -118,9 +98,5 @@ def _allocate_timestamps(session: Session, user_id: UUID, count: int) -> list[da
 def _read_contents(session: Session, user_id: UUID, keys: Collection[str]) -> dict[str, JsonValue]:
     if not keys:
         return {}
-    rows = session.execute(
-        select(SyncRecord.key, SyncRecord.content).where(
-            SyncRecord.user_id == user_id, SyncRecord.key.in_(keys)
-        )
-    )
+    rows = session.execute(queries.SELECT_RECORDS_BY_KEY, {"user_id": user_id, "keys": list(keys)})
     return {row.key: row.content for row in rows}
