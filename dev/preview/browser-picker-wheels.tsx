@@ -61,6 +61,7 @@ function Wheel({ column, onSelect }: WheelProps): ReactElement {
       role="listbox"
       aria-label={unit}
       style={wheelStyle}
+      // eslint-disable-next-line react/no-unknown-property -- The rule predates React 19's event.
       onScrollEnd={({ currentTarget }) => {
         const value = values[Math.round(currentTarget.scrollTop / ROW_HEIGHT)] ?? selectedValue;
         if (value !== selectedValue) onSelect(unit, value);

@@ -54,10 +54,18 @@ function useReminderRebuilds(plans: readonly PlanDeck[]): void {
       if (countDueCards(plans, getToday()) === 0) await notifications.dismissDelivered();
     }
 
-    const startRebuild = () => runInBackground("rebuild reminders", rebuildReminders());
+    let isUpToDate = false;
+    function startRebuild(): void {
+      isUpToDate = true;
+      runInBackground("rebuild reminders", rebuildReminders());
+    }
+
     // Every grade changes the counts, so a session waits until the user leaves it or the app.
     const timer = isStudying ? undefined : setTimeout(startRebuild, REBUILD_DEBOUNCE_MS);
-    const subscription = AppState.addEventListener("change", startRebuild);
+    const subscription = AppState.addEventListener("change", (state) => {
+      // The date or the time zone may have changed while the app was in the background.
+      if (state === "active" || !isUpToDate) startRebuild();
+    });
     return () => {
       clearTimeout(timer);
       subscription.remove();

@@ -5,12 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "@/src/lib/components/progress-bar";
 import { Text } from "@/src/lib/components/text";
 
-import type { PlanProgress } from "./rules/plan-progress";
+import type { PlanOverview } from "./plans/use-plans";
 
-/** The share of a plan's words that are learned. */
-export function PlanProgressBar({ progress }: { progress: PlanProgress }): ReactElement {
+/** The share of a plan's words that are learned. It is unknown without the plan's book. */
+export function PlanProgressBar({ overview }: { overview: PlanOverview }): ReactElement | null {
   const { t } = useTranslation();
-  const { learnedCount, wordCount } = progress;
+  const { learnedCount, wordCount, bookWords } = overview;
+  if (!bookWords) return null;
   const fraction = wordCount === 0 ? 0 : learnedCount / wordCount;
   return (
     <View style={styles.row}>

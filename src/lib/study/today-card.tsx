@@ -51,7 +51,7 @@ export function TodayCard({ overview, isPrimary }: TodayCardProps): ReactElement
         subtitle={describeToday()}
         trailing={<StatusAccessory overview={overview} />}
       />
-      <PlanProgressBar progress={overview} />
+      <PlanProgressBar overview={overview} />
       {hasCardsToday(overview) && (
         <Button
           variant={isPrimary ? "filled" : "tonal"}

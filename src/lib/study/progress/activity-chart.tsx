@@ -89,7 +89,7 @@ function Bars({ days }: { days: ChartDay[] }): ReactElement {
   const colors = useColors();
   const maxCount = Math.max(MIN_SCALE_COUNT, ...days.map((day) => day.newCount + day.reviewCount));
   const dayWidthPercent = 100 / (days.length - 1 + BAR_WIDTH_FRACTION);
-  const getTop = (count: number) => CHART_HEIGHT * (1 - count / maxCount);
+  const buildTransform = (count: number) => `translate(0 ${CHART_HEIGHT * (1 - count / maxCount)})`;
 
   return (
     <Svg width="100%" height={CHART_HEIGHT}>
@@ -105,11 +105,16 @@ function Bars({ days }: { days: ChartDay[] }): ReactElement {
           <Fragment key={date}>
             <Rect
               {...bar}
-              y={getTop(newCount + reviewCount)}
+              transform={buildTransform(newCount + reviewCount)}
               rx={BAR_RADIUS}
               fill={colors.accentMuted}
             />
-            <Rect {...bar} y={getTop(newCount)} rx={newBarRadius} fill={colors.accentFill} />
+            <Rect
+              {...bar}
+              transform={buildTransform(newCount)}
+              rx={newBarRadius}
+              fill={colors.accentFill}
+            />
           </Fragment>
         );
       })}

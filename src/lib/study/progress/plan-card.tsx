@@ -12,13 +12,14 @@ import { useToday } from "@/src/lib/dates/use-today";
 
 import { PlanMenu } from "./plan-menu";
 import { PlanProgressBar } from "../plan-progress-bar";
+import { describePlanCounts } from "../plans/describe-counts";
 import type { PlanOverview } from "../plans/use-plans";
 import { computeFinishDate } from "../rules/plan-settings";
 
 export function PlanCard({ overview }: { overview: PlanOverview }): ReactElement {
   const { t, i18n } = useTranslation();
   const today = useToday();
-  const { plan, title, book, status, wordCount, learnedCount, masteredCount, dueCount } = overview;
+  const { plan, title, book, status, wordCount, learnedCount } = overview;
   if (overview.isBookLoading) return <LoadingState rowCount={2} />;
 
   const details = [t("study.plan.quota", { newPerDay: plan.newPerDay })];
@@ -47,9 +48,9 @@ export function PlanCard({ overview }: { overview: PlanOverview }): ReactElement
         </View>
         <PlanMenu plan={plan} title={title} />
       </View>
-      <PlanProgressBar progress={overview} />
+      <PlanProgressBar overview={overview} />
       <Text variant="caption" color="secondaryText">
-        {t("study.plan.counts", { learnedCount, masteredCount, dueCount })}
+        {describePlanCounts(overview, t)}
       </Text>
     </Card>
   );

@@ -1,6 +1,12 @@
-import { type ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import { PhoneticPills } from "@/src/lib/audio/phonetic-pills";
 import { getBookFieldId } from "@/src/lib/books/book-tile";
@@ -36,6 +42,9 @@ const HEADWORD_SIZES: { variant: TextVariant; maxLength: number }[] = [
   { variant: "headword", maxLength: 14 },
   { variant: "heading", maxLength: 18 },
 ];
+/** Fractions of the window's height. */
+const QUESTION_HEIGHT_FRACTION = 0.22;
+const MAX_ANSWER_OFFSET_FRACTION = 0.32;
 
 export function StudyCard({
   card,
@@ -51,9 +60,18 @@ export function StudyCard({
   const entryState = useMergedEntry(headword);
   const word = entryState.entry ?? { headword, ipaUk: null, ipaUs: null };
   const size = HEADWORD_SIZES.find(({ maxLength }) => headword.length <= maxLength);
+  const { height } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  /** A long saved sentence or large text would leave the revealed answer out of view. */
+  function scrollToAnswer({ nativeEvent }: LayoutChangeEvent): void {
+    const y = Math.max(nativeEvent.layout.y - height * MAX_ANSWER_OFFSET_FRACTION, 0);
+    scrollViewRef.current?.scrollTo({ y });
+  }
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       alwaysBounceVertical={false}
       style={[styles.card, { backgroundColor: colors.surface }]}
       contentContainerStyle={styles.content}
@@ -68,7 +86,7 @@ export function StudyCard({
         </View>
         <CardMenu headword={headword} {...menuProps} />
       </View>
-      <View style={styles.question}>
+      <View style={[styles.question, { minHeight: height * QUESTION_HEIGHT_FRACTION }]}>
         <TappableText
           role="heading"
           text={headword}
@@ -79,7 +97,11 @@ export function StudyCard({
         <PhoneticPills entry={word} isCentered />
       </View>
       <SavedSentence word={word} />
-      <Divider />
+      {isRevealed && (
+        <View onLayout={scrollToAnswer}>
+          <Divider />
+        </View>
+      )}
       {isRevealed ? (
         <CardAnswer entryId={card.entryId} entryState={entryState} onSkip={menuProps.onSkip} />
       ) : (
@@ -105,6 +127,6 @@ const styles = StyleSheet.create({
     paddingLeft: MIN_TOUCH_TARGET,
   },
   tags: { flex: 1, flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 8 },
-  question: { justifyContent: "center", gap: 12, minHeight: 188, paddingBottom: 12 },
+  question: { justifyContent: "center", gap: 12, paddingBottom: 12 },
   hint: { flexGrow: 1, alignItems: "center", gap: 8 },
 });

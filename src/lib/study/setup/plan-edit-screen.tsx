@@ -8,6 +8,7 @@ import { useUserData } from "@/src/lib/user-data/use-user-data";
 
 import { PlanForm } from "./plan-form";
 import { ChooseBookState } from "../choose-book-state";
+import { describePlanCounts } from "../plans/describe-counts";
 import { updatePlan } from "../plans/plan-edits";
 import { usePlanOverviews } from "../plans/use-plans";
 import { StatusScreen } from "../status-screen";
@@ -27,7 +28,7 @@ export function PlanEditScreen({ planId }: { planId: string }): ReactElement {
     );
   }
 
-  const { title, book, wordCount, learnedCount, masteredCount, dueCount } = overview;
+  const { title, book, wordCount } = overview;
   const { newPerDay, reminderTime, startDate } = overview.plan;
   return (
     <PlanForm
@@ -42,7 +43,7 @@ export function PlanEditScreen({ planId }: { planId: string }): ReactElement {
       <ListRow
         leading={<BookTile book={book?.value} />}
         title={title}
-        subtitle={t("study.plan.counts", { learnedCount, masteredCount, dueCount })}
+        subtitle={describePlanCounts(overview, t)}
       />
     </PlanForm>
   );
