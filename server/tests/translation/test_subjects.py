@@ -1,8 +1,15 @@
-from gewu.translation.analysis.subjects import Glossary, SubjectIndex
+from gewu.translation.analysis.subjects import Glossary, GlossaryText, SubjectIndex
 
 HULLS = Glossary("naval-architecture", "ships", "ships")
 CONTRACTS = Glossary("civil-law", "law", "law")
-INDEX = SubjectIndex([(HULLS, "The order of the hull"), (CONTRACTS, "The order of the court")] * 4)
+INDEX = SubjectIndex(
+    [
+        *[GlossaryText(HULLS, "hull", "The order of the hull")] * 4,
+        *[GlossaryText(CONTRACTS, "court", "The order of the court")] * 4,
+        GlossaryText(HULLS, "free surface", "A free surface"),
+        GlossaryText(CONTRACTS, "easement", "The surface is free"),
+    ]
+)
 
 
 def test_a_word_that_one_subject_uses_reveals_it():
@@ -21,3 +28,7 @@ def test_one_term_does_not_decide_a_long_text():
 
 def test_an_unknown_field_id_is_ignored():
     assert INDEX.detect_topic("The court", ["astrology"]).field_id == "law"
+
+
+def test_a_term_of_common_words_reveals_its_subject():
+    assert INDEX.detect_topic("Free surfaces", []).field_id == "ships"

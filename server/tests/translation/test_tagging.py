@@ -17,6 +17,9 @@ from tests.translation.factories import build_sense, read_tokens
         ("We show that it works.", "that", Tag.THAT),
         ("A pump that leaks is unsafe.", "that", Tag.RELATIVE),
         ("It takes about 5 hours.", "about", Tag.ADVERB),
+        ("It falls as the load increases.", "increases", Tag.VERB_S),
+        ("They help to control floods.", "control", Tag.VERB),
+        ("It converges quadratically.", "quadratically", Tag.ADVERB),
         ("Then A is empty.", "A", Tag.SYMBOL),
     ],
 )

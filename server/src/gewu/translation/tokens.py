@@ -63,6 +63,7 @@ CLAUSE_OPENER_TAGS = frozenset({Tag.SUBORDINATOR, Tag.THAT, Tag.RELATIVE, Tag.QU
 PUNCTUATION_TAGS = frozenset({Tag.COMMA, Tag.STOP, Tag.OPEN, Tag.CLOSE, Tag.QUOTE})
 
 Feature = Literal[
+    "catenative",  # A verb after which "to" marks an infinitive: help.
     "comparative",
     "degree",  # An adverb that grades an adjective: very.
     "duration",  # A unit of time.

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from gewu.packs.service import get_catalogue_revision
 from gewu.translation.analysis.context import refine_meanings
-from gewu.translation.analysis.morphology import list_analyses
+from gewu.translation.analysis.morphology import list_adjectives_of_adverb, list_analyses
 from gewu.translation.analysis.priors import load_tagger
 from gewu.translation.analysis.queries import find_senses, iterate_glossary_texts
 from gewu.translation.analysis.readings import iterate_spans, list_candidates
@@ -85,9 +85,13 @@ def analyze_words(words: Sequence[Word], selector: SenseSelector) -> list[Senten
 
 
 def _collect_spellings(words: Sequence[Word]) -> set[str]:
-    """Return the spellings of the possible terms, and of the parts of hyphenated words."""
+    """Return the spellings of the possible terms, and of what the words are derived from."""
     spellings = {spelling for _, _, spelling in iterate_spans(words)}
     for word in words:
         parts = word.spelling.split()
-        spellings.update(parts, [" ".join(parts[1:]), " ".join(parts[:-1])])
+        spellings.update(
+            parts,
+            list_adjectives_of_adverb(word.spelling),
+            [" ".join(parts[1:]), " ".join(parts[:-1])],
+        )
     return spellings

@@ -13,28 +13,37 @@ _TRANSLATABLE_PART = re.compile("[A-Za-z][a-z]{2,}( [a-z]+)*|to")
 _PREFERRED_TAGS = (Tag.NUMBER, Tag.ADJECTIVE, Tag.NOUN, Tag.PLURAL, Tag.PREPOSITION)
 
 
-def split_compound(text: str) -> list[str]:
-    return _HYPHEN.split(text)
-
-
 def read_compound(text: str, selector: SenseSelector) -> list[Reading]:
     """Return no reading unless `text` is hyphenated and has a part to translate."""
-    parts = split_compound(text)
-    if len(parts) == 1 or not all(part.isalnum() for part in parts):
+    parts = _split_compound(text)
+    if not parts:
         return []
     if text[1:].islower() and (closed := read_inflections("".join(parts).lower(), selector)):
         return list(closed)  # pre-trained
+    if affixed := read_affixed_word(text, selector):
+        return affixed
+    meaning = _translate_parts(parts, selector)
+    return [] if meaning.isascii() else _read_as_modifier_or_noun(meaning)
 
-    lexicon = selector.lexicon
-    if suffix := lexicon.find_reading(parts[-1].lower(), Tag.SUFFIX):
+
+def read_affixed_word(text: str, selector: SenseSelector) -> list[Reading]:
+    """Read "graph-based" or "non-convex" from the lexicon's template for the affix."""
+    parts = _split_compound(text)
+    if parts and (suffix := selector.lexicon.find_reading(parts[-1].lower(), Tag.SUFFIX)):
         meaning = fill_template(suffix.meaning, _translate_parts(parts[:-1], selector))
         return [Reading(Tag.ADJECTIVE, meaning=meaning)]
-    if prefix := lexicon.find_reading(parts[0].lower(), Tag.PREFIX):
+    if parts and (prefix := selector.lexicon.find_reading(parts[0].lower(), Tag.PREFIX)):
         meaning = fill_template(prefix.meaning, _translate_parts(parts[1:], selector))
-    else:
-        meaning = _translate_parts(parts, selector)
-    if meaning.isascii():
-        return []
+        return _read_as_modifier_or_noun(meaning)
+    return []
+
+
+def _split_compound(text: str) -> list[str]:
+    parts = _HYPHEN.split(text)
+    return parts if len(parts) > 1 and all(part.isalnum() for part in parts) else []
+
+
+def _read_as_modifier_or_noun(meaning: str) -> list[Reading]:
     return [Reading(tag, meaning=meaning) for tag in (Tag.ADJECTIVE, Tag.NOUN)]
 
 

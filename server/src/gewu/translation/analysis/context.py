@@ -87,7 +87,8 @@ def _list_collocates(tokens: Tokens) -> list[str]:
     head = phrase[-1]
     if _YEAR.fullmatch(head.text):
         return ["(year)"]
-    collocates = head.reading.lemma.split()[-1:]
+    is_duration = len(phrase) > 1 and _DURATION_SYMBOL.fullmatch(head.text)
+    collocates = ["second"] if is_duration else head.reading.lemma.split()[-1:]
     if any(token.reading.tag is Tag.NUMBER for token in phrase):
         collocates.append("(number)")
     return collocates

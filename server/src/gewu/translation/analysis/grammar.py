@@ -20,6 +20,7 @@ NONPARALLEL_VERB_COST = 2.5
 COORDINATED_CLAUSE_COST = 1.0
 PARALLEL_VERB_BONUS = 1.0
 ADVERB_COST = 0.7
+AMBIGUOUS_AS_COST = 0.8
 EXPECTED_TAG_BONUS = 1.0
 UNEXPECTED_TAG_COST = 6.0
 MAX_OPEN_CLAUSE_COUNT = 3
@@ -43,6 +44,7 @@ class State(NamedTuple):
     # The tag of the head of the clause's first noun phrase.
     subject_tag: Tag | None = None
     last_verb_tag: Tag | None = None
+    is_last_verb_catenative: bool = False
     # A comma or a conjunction since the last finite verb allows a further clause.
     is_coordinated: bool = False
     # The tags that the preceding word needs after it, if it is restricted.
@@ -68,7 +70,7 @@ def advance_state(
     if state.expected_tags:
         is_expected = reading.tag in state.expected_tags
         cost += -EXPECTED_TAG_BONUS if is_expected else UNEXPECTED_TAG_COST
-    return next_state._replace(expected_tags=_get_expected_tags(reading)), cost
+    return next_state._replace(expected_tags=_get_expected_tags(state, reading)), cost
 
 
 def _skip_word(state: State, tag: Tag) -> tuple[State, float] | None:
@@ -98,15 +100,25 @@ def _consume_word(
     if tag is Tag.STOP:
         cost += MISSING_VERB_COST * state.open_clause_count
         return State(open_clause_count=0, is_coordinated=True), cost
-    if tag is Tag.PREPOSITION and "sentential" in reading.features and state.previous_tag is Tag.BE:
-        cost += UNLISTED_TRANSITION_COST  # "Is compared with" is a passive.
     if tag in VERB_TAGS or tag in AUXILIARY_TAGS:
         return _advance_past_verb(state, reading), cost + _compute_verb_cost(state, reading)
+    if tag is Tag.PREPOSITION:
+        cost += _compute_preposition_cost(state, reading)
     return _advance_past_word(state, tag), cost
 
 
-def _get_expected_tags(reading: Reading) -> tuple[Tag, ...]:
-    if "degree" in reading.features:
+def _compute_preposition_cost(state: State, preposition: Reading) -> float:
+    if "sentential" in preposition.features and state.previous_tag is Tag.BE:
+        return UNLISTED_TRANSITION_COST  # "Is compared with" is a passive.
+    if preposition.lemma == "to" and state.is_last_verb_catenative:
+        return UNEXPECTED_TAG_COST
+    # If "as the load increases" can be a clause, it is one.
+    return AMBIGUOUS_AS_COST if preposition.lemma == "as" else 0
+
+
+def _get_expected_tags(state: State, reading: Reading) -> tuple[Tag, ...]:
+    follows_article = reading.tag is Tag.ADVERB and state.previous_tag is Tag.ARTICLE
+    if "degree" in reading.features or follows_article:
         return (Tag.ADJECTIVE, Tag.ADVERB, Tag.PARTICIPLE)
     if reading.tag is Tag.TO:
         return (Tag.VERB, Tag.BE, Tag.HAVE, Tag.ADVERB)
@@ -139,7 +151,11 @@ def _advance_past_verb(state: State, verb: Reading) -> State:
     # A perfect takes an object as a past tense does, unlike a passive.
     is_perfect = verb.tag is Tag.PARTICIPLE and state.previous_tag is Tag.HAVE
     previous_tag = Tag.PAST if is_perfect else verb.tag
-    next_state = state._replace(previous_tag=previous_tag, last_verb_tag=verb.tag)
+    next_state = state._replace(
+        previous_tag=previous_tag,
+        last_verb_tag=verb.tag,
+        is_last_verb_catenative="catenative" in verb.features,
+    )
     if not is_finite(state, verb):
         return next_state
     closed_count = 0 if state.previous_tag is Tag.AND else 1

@@ -2,7 +2,12 @@
 
 from dataclasses import replace
 
-from gewu.translation.analysis.morphology import COMPARATIVE_PREFIX, Analysis, list_analyses
+from gewu.translation.analysis.morphology import (
+    COMPARATIVE_PREFIX,
+    Analysis,
+    list_adjectives_of_adverb,
+    list_analyses,
+)
 from gewu.translation.analysis.senses import SenseSelector
 from gewu.translation.tokens import Reading, Tag
 
@@ -39,6 +44,8 @@ def read_inflections(spelling: str, selector: SenseSelector) -> dict[Reading, fl
     is_common = any(r.lemma in selector.lexicon.readings_by_lemma for r in trusted.values())
     fallback_cost = COMMON_WORD_FALLBACK_COST if is_common else FALLBACK_COST
     costs = {tag: (reading, fallback_cost) for tag, reading in fallbacks.items()}
+    if adverb := _derive_adverb(spelling, selector):
+        costs[Tag.ADVERB] = (adverb, FALLBACK_COST)
     costs |= _convert_verb_forms(fallbacks | trusted)
     costs |= {tag: (reading, 0) for tag, reading in trusted.items()}
     return dict(_merge_plural_headword(costs).values())
@@ -50,6 +57,14 @@ def _inflect_reading(reading: Reading, analysis: Analysis) -> Reading:
         features |= {"comparative"}
     meaning = analysis.meaning_prefix + reading.meaning
     return replace(reading, tag=analysis.tag, meaning=meaning, features=features)
+
+
+def _derive_adverb(spelling: str, selector: SenseSelector) -> Reading | None:
+    for lemma in list_adjectives_of_adverb(spelling):
+        if adjective := selector.select_trusted(lemma, Tag.ADJECTIVE):
+            meaning = adjective.meaning.removesuffix("的") + "地"
+            return Reading(Tag.ADVERB, spelling, meaning, entry_id=adjective.entry_id)
+    return None
 
 
 def _convert_verb_forms(readings: dict[Tag, Reading]) -> dict[Tag, tuple[Reading, float]]:

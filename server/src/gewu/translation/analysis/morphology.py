@@ -17,6 +17,7 @@ _SUFFIXES = (
     ("er", (Tag.ADJECTIVE,), COMPARATIVE_PREFIX),
     ("est", (Tag.ADJECTIVE,), SUPERLATIVE_PREFIX),
 )
+_ADVERB_SUFFIXES = (("ly", ""), ("ally", ""), ("ily", "y"), ("bly", "ble"))
 _AMERICAN_ENDINGS = (
     (re.compile(r"(?<=\w{3}[iy])s(e|er|ation)$"), r"z\1"),
     (re.compile(r"(?<=\w{3})our$"), "or"),
@@ -54,6 +55,14 @@ def list_analyses(spelling: str, lexicon: Lexicon) -> list[Analysis]:
         for analysis in analyses
         for ending, replacement in _AMERICAN_ENDINGS
         if ending.search(analysis.lemma)
+    ]
+
+
+def list_adjectives_of_adverb(word: str) -> list[str]:
+    return [
+        word.removesuffix(suffix) + replacement
+        for suffix, replacement in _ADVERB_SUFFIXES
+        if word.endswith(suffix)
     ]
 
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from gewu.catalogue.models import Dictionary, Entry, Example, Sense
 from gewu.translation.analysis.senses import GENERAL_FIELD_ID, CatalogueSense
-from gewu.translation.analysis.subjects import Glossary
+from gewu.translation.analysis.subjects import Glossary, GlossaryText
 
 # Senses written for one subject, unlike those imported from open dictionaries.
 _IS_CURATED = Sense.source_id.in_(("glossary", "editor"))
@@ -41,11 +41,11 @@ def find_senses(session: Session, spellings: Collection[str]) -> list[CatalogueS
     return [CatalogueSense(*row) for row in rows]
 
 
-def iterate_glossary_texts(session: Session) -> Iterator[tuple[Glossary, str]]:
-    """Yield the headword, definition and example of each published glossary sense."""
+def iterate_glossary_texts(session: Session) -> Iterator[GlossaryText]:
+    """Yield the text of each published glossary sense."""
     text = func.concat_ws(" ", Entry.headword, Sense.gloss_en, Example.en)
     rows = session.execute(
-        select(Dictionary.id, _SUBJECT_ID, Dictionary.field_id, text)
+        select(Dictionary.id, _SUBJECT_ID, Dictionary.field_id, Entry.headword, text)
         .join_from(Entry, Dictionary)
         .join(Sense)
         .outerjoin(Example)
@@ -58,5 +58,5 @@ def iterate_glossary_texts(session: Session) -> Iterator[tuple[Glossary, str]]:
     )
     # The index keeps these, so equal ones share an object.
     get_glossary = cache(Glossary)
-    for dictionary_id, subject_id, field_id, sense_text in rows:
-        yield get_glossary(dictionary_id, subject_id, field_id), sense_text
+    for dictionary_id, subject_id, field_id, headword, sense_text in rows:
+        yield GlossaryText(get_glossary(dictionary_id, subject_id, field_id), headword, sense_text)

@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from typing import NamedTuple
 
-from gewu.translation.analysis.compounds import read_compound
+from gewu.translation.analysis.compounds import read_affixed_word, read_compound
 from gewu.translation.analysis.inflections import read_inflections
 from gewu.translation.analysis.priors import add_prior_costs
 from gewu.translation.analysis.segmentation import Word
@@ -82,6 +82,8 @@ def _read_word(words: Sequence[Word], index: int, selector: SenseSelector) -> di
         costs = read_inflections(word.spelling, selector)
     if not costs:
         return dict.fromkeys(_read_unlisted_word(word.text, selector), 0)
+    if not any(_is_curated(reading, selector) for reading in costs):
+        costs = dict.fromkeys(read_affixed_word(word.text, selector), 0) or costs
     if len(word.text) == 1 and word.text.isalpha():
         is_variable = index > 0 and word.text == "A"
         return costs | {Reading(Tag.SYMBOL): -TERM_BONUS if is_variable else TERM_BONUS}

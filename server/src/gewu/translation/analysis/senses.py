@@ -14,7 +14,8 @@ from gewu.translation.tokens import Reading, Tag
 GENERAL_FIELD_ID = "general"
 
 _TAGS_BY_POS = {"v.": Tag.VERB, "adj.": Tag.ADJECTIVE, "adv.": Tag.ADVERB}
-_NOTE = re.compile(r"（[^）]*）|\.{3}|…")
+_NOTE = re.compile(r"（[^）]*）")
+_GAP = re.compile(r"\.{3}|…")
 
 
 @dataclass(frozen=True)
@@ -38,7 +39,11 @@ class CatalogueSense:
 
     @cached_property
     def terms(self) -> tuple[str, ...]:
-        terms = (term.strip() for term in _NOTE.sub("", self.gloss_zh).split("；"))
+        """The gloss's terms without notes. Those with a gap, such as 给…涂漆, come last."""
+        patterns = sorted(
+            _NOTE.sub("", self.gloss_zh).split("；"), key=lambda term: bool(_GAP.search(term))
+        )
+        terms = (_GAP.sub("", pattern).strip() for pattern in patterns)
         return tuple(filter(None, terms)) or (self.gloss_zh,)
 
 

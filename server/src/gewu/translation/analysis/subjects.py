@@ -4,6 +4,7 @@ import re
 from collections import Counter, defaultdict
 from collections.abc import Callable, Collection, Iterable
 from dataclasses import dataclass
+from itertools import pairwise
 from operator import attrgetter
 from typing import NamedTuple
 
@@ -15,6 +16,8 @@ MIN_SHARE_OF_TOP_SCORE = 0.75
 MAX_SUBJECT_COUNT = 2
 # A word that several subjects of one field share counts for each of them.
 FIELD_WEIGHT = 0.4
+# Two adjacent words of a headword count as this many uses of one word.
+TERM_WEIGHT = 3
 HINT_FACTOR = 2.0
 HINT_BONUS = 0.15
 # Keeps a word that the glossaries use once from being decisive.
@@ -30,6 +33,13 @@ class Glossary(NamedTuple):
     field_id: str
 
 
+class GlossaryText(NamedTuple):
+    glossary: Glossary
+    headword: str
+    # The headword with its definition and example.
+    text: str
+
+
 @dataclass(frozen=True)
 class Topic:
     """How well a text fits each subject and each dictionary."""
@@ -42,19 +52,21 @@ class Topic:
 
 
 class SubjectIndex:
-    def __init__(self, texts: Iterable[tuple[Glossary, str]]) -> None:
+    def __init__(self, texts: Iterable[GlossaryText]) -> None:
         self._counts_by_stem: dict[str, Counter[Glossary]] = defaultdict(Counter)
         self._field_ids_by_subject: dict[str, str] = {}
         self._counts_by_field: Counter[str] = Counter()
-        for glossary, text in texts:
+        for glossary, headword, text in texts:
             self._field_ids_by_subject[glossary.subject_id] = glossary.field_id
             self._counts_by_field[glossary.field_id] += 1
             for stem in _list_stems(text):
                 self._counts_by_stem[stem][glossary] += 1
+            for pair in _list_stem_pairs(headword):
+                self._counts_by_stem[pair][glossary] += TERM_WEIGHT
 
     def detect_topic(self, text: str, hinted_field_ids: Collection[str]) -> Topic:
         stems = _list_stems(text)
-        usages = [self._counts_by_stem[stem] for stem in stems if stem in self._counts_by_stem]
+        usages = list(filter(None, map(self._counts_by_stem.get, stems + _list_stem_pairs(text))))
         scores = self._score_subjects(usages, hinted_field_ids)
         min_score = max(
             MIN_SUBJECT_SCORE,
@@ -100,4 +112,12 @@ def _sum_squared_shares(
 
 
 def _list_stems(text: str) -> list[str]:
-    return sorted({_INFLECTION.sub("", word) for word in _WORD.findall(text.lower())})
+    return sorted(set(_stem_words(text)))
+
+
+def _list_stem_pairs(text: str) -> list[str]:
+    return sorted({" ".join(pair) for pair in pairwise(_stem_words(text))})
+
+
+def _stem_words(text: str) -> list[str]:
+    return [_INFLECTION.sub("", word) for word in _WORD.findall(text.lower())]

@@ -51,6 +51,12 @@ class _FrameBinder:
         verb_group = list(dropwhile(_is_in_complement, self._preceding))[:2]
         return [phrase.category for phrase in verb_group] == [Tag.BE, Tag.THERE]
 
+    def _follows_attributive_participle(self) -> bool:
+        match self._preceding:
+            case [Phrase(category=Tag.PARTICIPLE), noun, *_]:
+                return noun.category in NOUN_TAGS
+        return False
+
     def _bind_to_adjective(self) -> Phrase | None:
         adjective = self._preceding[0]
         if adjective.category is not Tag.ADJECTIVE:
@@ -65,6 +71,8 @@ class _FrameBinder:
         if not verb or verb.category not in VERB_TAGS:
             return None
         frame = self._find_frame(ANY_HEADWORD if is_generic else verb.lemma, Tag.VERB)
+        if self._follows_attributive_participle():
+            frame = self._find_frame(verb.lemma, Tag.PARTICIPLE) or frame
         needs_object_slot = verb is not self._preceding[0]
         if frame and needs_object_slot and "{object}" not in frame.template:
             return None
@@ -87,7 +95,7 @@ class _FrameBinder:
         """Bind a preposition in a subject, in a title or after "is a" to the noun before it."""
         follows_verb = self._governor and self._governor.category in (*VERB_TAGS, Tag.PREPOSITION)
         follows_noun = self._preceding[0].category in NOUN_TAGS
-        if follows_verb or not follows_noun or self._marker.category is Tag.TO:
+        if follows_verb or not follows_noun or self._frame_key in (INFINITIVE_KEY, "than"):
             return None
         frame = self._find_frame(ANY_HEADWORD, Tag.NOUN)
         return self._attach_frame(frame, "nominal") or self._marker.add_features("nominal")

@@ -66,7 +66,7 @@ def _needs_particle(adjective: Phrase, noun: str) -> bool:
     return stem != adjective.text and not joins_directly
 
 
-def _build_prepositional_phrase(prepositions: Phrases, objects: Phrases) -> Phrase:
+def build_prepositional_phrase(prepositions: Phrases, objects: Phrases) -> Phrase:
     preposition, object_text = prepositions[0], join_phrases(objects)
     body = fill_template(preposition.body, object_text)
     phrase = replace(preposition, category=Chunk.PP, body=body, dependent=object_text)
@@ -113,7 +113,7 @@ NOUN_COORDINATION_RULES = (
     Rule(
         "parallel of-phrases",
         "(PREPOSITION=of) (NP) (?=AND NP:determined PREPOSITION/PP=of)",
-        _build_prepositional_phrase,
+        build_prepositional_phrase,
     ),
     Rule(
         "coordinated nouns",
@@ -127,7 +127,7 @@ NOUN_ATTACHMENT_RULES = (
     Rule(
         "prepositional phrase",
         "(PREPOSITION) (ADVERB? NP | VP:gerund/participle | ADJECTIVE)",
-        _build_prepositional_phrase,
+        build_prepositional_phrase,
     ),
     Rule(
         "coordinated prepositions",
@@ -164,6 +164,11 @@ NOUN_ATTACHMENT_RULES = (
         _insert_description,
     ),
     Rule("locative modifier", "(NP) (PP:nominal)", _prepend_owner),
+    Rule(
+        "postposed adjective",
+        "(?!NP:quantity) (NP) (ADJECTIVE:adjectival) (?=VP:finite)",
+        _insert_description,
+    ),
     Rule("infinitive modifier", "(NP) (VP:nominal)", _insert_description),
     Rule("participle clause", "(NP) (?!VP=be) (VP:participle/gerund)", _insert_description),
     Rule(

@@ -38,7 +38,8 @@ def build_predicate(
     else:
         core = join_texts(_inflect_verb(verb, objects, others), object_text)
     predicate = surround_core(verb, core, others)
-    is_fronting = verb.features >= {"passive", "reporting"} and core == verb.body
+    is_reported = verb.features >= {"passive", "reporting"} and not any(map(_is_agent, others))
+    is_fronting = is_reported and core == verb.body
     return predicate.add_features("fronting") if is_fronting else predicate
 
 
@@ -80,8 +81,12 @@ def _is_extent(phrase: Phrase) -> bool:
     return phrase.lemma == "by" or (phrase.lemma == "for" and "duration" in phrase.features)
 
 
+def _is_agent(phrase: Phrase) -> bool:
+    return phrase.lemma == "by" and "agentive" in phrase.features
+
+
 def _mark_agent(verb: Phrase, phrase: Phrase) -> Phrase:
-    if phrase.category is Chunk.PP and phrase.lemma == "by" and "agentive" in phrase.features:
+    if _is_agent(phrase):
         marker = "被" if "negative" in verb.features else "由"
         return replace(phrase, body=join_texts(marker, phrase.dependent))
     return phrase

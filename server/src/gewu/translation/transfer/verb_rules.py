@@ -78,7 +78,9 @@ def _build_ditransitive(verbs: Phrases, objects: Phrases, modifiers: Phrases) ->
 
 def _build_linking_predicate(verbs: Phrases, adjectives: Phrases, modifiers: Phrases) -> Phrase:
     verb = verbs[0]
-    link = "变得" if verb.lemma in ("become", "get", "grow", "turn", "go") else verb.body
+    link = (
+        "变得" if verb.lemma in ("become", "get", "grow", "turn") else verb.body.removesuffix("是")
+    )
     return surround_core(verb, join_texts(link, adjectives[0].text.removesuffix("的")), modifiers)
 
 
@@ -102,7 +104,8 @@ VERB_ATTACHMENT_RULES = (
     Rule(
         "causative",
         "(?!VERB_GROUP:passive) (VERB_GROUP=make/keep/render/leave)"
-        f" (NP) (ADJECTIVE | NP (?!VP)) {_MODIFIERS}",
+        f" (NP) (ADJECTIVE | NP (?!VP) | (?!VP:modal | VP=is/are/was/were) VP:finite)"
+        f" {_MODIFIERS}",
         _build_causative,
     ),
     Rule("give", f"(VERB_GROUP=give) (NP NP) (?!VP:finite) {_MODIFIERS}", _build_ditransitive),

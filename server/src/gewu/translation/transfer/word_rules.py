@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from gewu.translation.chinese import join_texts
 from gewu.translation.tokens import Tag
+from gewu.translation.transfer.noun_rules import build_prepositional_phrase
 from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases
 from gewu.translation.transfer.rules import Rule, use_template
 
@@ -30,6 +31,10 @@ def _coordinate_adjectives(first: Phrases, conjunctions: Phrases, second: Phrase
         first[0].text.removesuffix("的"), link.replace("，", "、"), second[0].prefix
     )
     return replace(second[0], prefix=prefix).add_features("list")
+
+
+def _append_duration(durations: Phrases, markers: Phrases) -> Phrase:
+    return replace(markers[0], body=join_texts(markers[0].body, durations[0].text))
 
 
 WORD_RULES = (
@@ -62,8 +67,18 @@ WORD_RULES = (
     ),
     Rule(
         "frequency",
-        "DETERMINER=every/each (NUMBER/NOUN:duration)",
+        "DETERMINER=every/each (NUMBER/NOUN:duration | NUMBER NOUN)",
         use_template("每{0}", Tag.ADVERB),
+    ),
+    Rule(
+        "as possible",
+        "ADVERB=as (ADJECTIVE/ADVERB) ADVERB=as_possible",
+        use_template("尽可能{0}", Tag.ADVERB),
+    ),
+    Rule(
+        "factor",
+        "PREPOSITION=by_a_factor_of (NUMBER)",
+        use_template("{0}倍", Tag.ADVERB, feature="trailing"),
     ),
     Rule("graded adverb", "(ADVERB:degree) (ADVERB)", use_template("{0}{1}", head=1)),
     Rule(
@@ -76,7 +91,7 @@ WORD_RULES = (
     ),
     Rule(
         "graded adjective",
-        "((?!ADVERB:sentential) ADVERB | ADVERB=almost/nearly) (ADJECTIVE)",
+        "((?!ADVERB:sentential) ADVERB | ADVERB=almost/nearly/previously/commonly) (ADJECTIVE)",
         _grade_adjective,
     ),
     Rule(
@@ -87,6 +102,16 @@ WORD_RULES = (
 )
 
 RANGE_RULES = (
+    Rule(
+        "length of time",
+        "(PREPOSITION=for/within/in) (NUMBER:duration) (?=PREPOSITION/SUBORDINATOR=after/before)",
+        build_prepositional_phrase,
+    ),
+    Rule(
+        "elapsed time",
+        "(NUMBER:duration) (PREPOSITION/SUBORDINATOR=after/before)",
+        _append_duration,
+    ),
     Rule(
         "start of a change",
         "(PREPOSITION=from) (NUMBER) (?=PREPOSITION=to)",
