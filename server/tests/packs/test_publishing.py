@@ -10,8 +10,8 @@ from sqlalchemy import select, text
 
 from gewu.app import create_app
 from gewu.database import open_session
-from gewu.packs import building
-from gewu.packs.format.writer import write_pack
+from gewu.packs import building, snapshot
+from gewu.packs.format.writer import PACK_FORMAT_VERSION, write_pack
 from gewu.packs.models import PackBuildFailure
 from gewu.packs.tasks import publish_changes
 from tests.factories import create_entry
@@ -170,6 +170,16 @@ def test_a_full_disk_is_recorded_and_raised(committing_settings, monkeypatch):
         publish_edit(committing_settings, CHANGE_GLOSS)
 
     assert get_failure_message(committing_settings) == "No space left"
+
+
+def test_a_pack_in_an_older_format_is_replaced(client, committing_settings, monkeypatch):
+    for module in (building, snapshot):
+        monkeypatch.setattr(module, "PACK_FORMAT_VERSION", PACK_FORMAT_VERSION + 1)
+
+    publish_changes(committing_settings)
+
+    assert get_listing(client)["packVersion"] == 2
+    assert client.get("/packs/networks?version=1").status_code == 404
 
 
 def test_only_the_last_three_versions_are_kept(client, committing_settings):

@@ -145,7 +145,8 @@ def _store_pack(
 def _delete_old_versions(session: Session, settings: Settings, current: Pack) -> None:
     old_packs = select(Pack).where(
         Pack.dictionary_id == current.dictionary_id,
-        Pack.version <= current.version - RETAINED_VERSION_COUNT,
+        (Pack.version <= current.version - RETAINED_VERSION_COUNT)
+        | (Pack.format_version != current.format_version),
     )
     for pack in session.scalars(old_packs):
         get_pack_path(settings, pack).unlink(missing_ok=True)
