@@ -6,8 +6,8 @@ import type { PackDatabase, SqlValue } from "@/src/lib/platform/pack-storage";
 /** Opens the SQLite file at `path` natively: `node --jitless` has no WebAssembly for sql.js. */
 export function openLibsqlDatabase(path: string): PackDatabase {
   const database = new Database(path);
-  // A pack never changes, so its read lock is kept, not taken again for each statement.
-  database.exec("PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE");
+  // The phone's settings, so that measurements apply to it.
+  database.exec("PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -256");
   const statementsBySql = new Map<string, Database.Statement>();
 
   function readRows<Row>(sql: string, parameters: readonly SqlValue[]): Row[] {

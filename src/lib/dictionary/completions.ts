@@ -5,14 +5,16 @@ import type { Pack } from "./pack";
 
 const LAST_CODE_POINT = "\u{10ffff}";
 
-const KEYS_IN_RANGE = "search_keys WHERE search_key > ?1 AND search_key < ?2";
-// An entry counts once even if both its headword and an alias complete the query. DISTINCT would
-// do the same at three times the cost.
-const COMPLETIONS = `${KEYS_IN_RANGE} AND rank < ?3 AND (
-  kind = ${FORM_KIND.headword}
-  OR kind = ${FORM_KIND.alias}
-    AND rank NOT IN (SELECT rank FROM ${KEYS_IN_RANGE} AND kind = ${FORM_KIND.headword})
-)`;
+// An alias is skipped if its headword completes the query too, so that the entry counts once.
+// DISTINCT would do that at twice the cost.
+const COMPLETIONS = `
+  search_keys AS form
+  WHERE search_key > ?1 AND search_key < ?2 AND rank < ?3 AND (
+    kind = ${FORM_KIND.headword} OR kind = ${FORM_KIND.alias} AND (
+      SELECT replace(replace(lower(headword), ' ', ''), '-', '') NOT BETWEEN ?1 AND ?2
+      FROM entries WHERE rank = form.rank
+    )
+  )`;
 const SELECT_COMPLETIONS = `
   SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM ${COMPLETIONS}) AS totalCount
   FROM (SELECT rank FROM ${COMPLETIONS} ORDER BY rank LIMIT ?4)

@@ -151,6 +151,15 @@ describe("grouping by dictionary", () => {
     expect(result).toMatchObject({ groups: [{ rows: [{ headword: "bite" }], totalCount: 1 }] });
   });
 
+  test.each(["col", "colou"])("an entry with an alias is one completion of %s", async (query) => {
+    const entries = [{ headword: "color", glossZh: "颜色", aliases: ["colour"] }];
+    const aliasPacks = await openFixturePacks([{ id: "general", fieldId: "general", entries }]);
+
+    expect(await searchPacks(aliasPacks, query, ALL_FIELDS)).toMatchObject({
+      groups: [{ rows: [{ headword: "color" }], totalCount: 1 }],
+    });
+  });
+
   test("the longer list of a dictionary has every counted row", async () => {
     expect(await listDictionaryMatches(packs, "network", "networks")).toHaveLength(6);
   });

@@ -1,9 +1,6 @@
-import { isWithinEditCount } from "@/src/lib/text/edit-distance";
 import { buildSpelling } from "@/src/lib/text/normalization";
 import { buildPhoneticKey } from "@/src/lib/text/phonetic-key";
-import { addSuffix } from "@/src/lib/text/suffixes";
 
-import { FormIndex } from "./form-index";
 import { FORM_KIND } from "./form-kind";
 import { getFrequency, type Pack } from "./pack";
 import type { PackSet } from "./pack-set";
@@ -22,7 +19,6 @@ import { MAX_EDIT_COUNT, type SpellingEvidence } from "./suggestion-ranking";
 const MAX_HOMOPHONES = 100;
 // The key reads "ch" as in "chip", so a typed /k/ is also tried as "ch": "kemistry".
 const FIRST_K_SOUND = /ck|k|c(?![ehiy])/;
-const STEM_AND_SUFFIX = /^([a-z]{5,}?)(s|ed|ing)$/;
 
 const SELECT_HOMOPHONE_RANKS = "SELECT ranks FROM phonetic_keys WHERE phonetic_key IN (?1, ?2)";
 
@@ -70,44 +66,13 @@ export async function findHomophones(
   });
 }
 
-/** Corrects the stem of `typed` and restores its suffix: packs lack many rare words' inflections. */
-export async function deriveInflections(
-  packSet: PackSet,
-  typed: string,
-): Promise<SuggestionCandidate[]> {
-  const [, stem, suffix] = STEM_AND_SUFFIX.exec(typed) ?? [];
-  if (!stem || !suffix) {
-    return [];
-  }
-  // A suffix may have added an e to the stem ("boxes") or taken one from it ("coding").
-  const otherStem = stem.endsWith("e") ? stem.slice(0, -1) : `${stem}e`;
-  const lemmas = await packSet.collectResults(async (pack) => {
+/** Returns the single-word headwords within one edit of `typed`. */
+export function findAdjacentWords(packSet: PackSet, typed: string): Promise<SuggestionCandidate[]> {
+  return packSet.collectResults(async (pack) => {
     const blocks = await loadSpellingBlocks(pack, 0);
     const headwordBlocks = blocks.filter(({ kind }) => kind === FORM_KIND.headword);
-    return [stem, otherStem].flatMap((text) => scanBlocks(pack, headwordBlocks, text, 1));
+    return scanBlocks(pack, headwordBlocks, typed, 1);
   });
-  const closeLemmas = lemmas.filter(({ spelling }) =>
-    isWithinEditCount(typed, addSuffix(spelling, suffix), 1),
-  );
-
-  const index = new FormIndex(packSet);
-  await index.loadForms(closeLemmas.map(({ spelling }) => spelling));
-  return closeLemmas
-    .filter(({ spelling }) => lacksInflection(index, spelling, suffix))
-    .map((lemma) => ({
-      ...lemma,
-      spelling: addSuffix(lemma.spelling, suffix),
-      isInflection: true,
-    }));
-}
-
-/** Where packs record the form ("debugging"), a derived one ("debuging") can only be wrong. */
-function lacksInflection(index: FormIndex, word: string, suffix: string): boolean {
-  const derivedKind = suffix === "s" ? "plural" : "past";
-  const inflections = index.getEntries(word, "headword").flatMap((entry) => entry.inflections);
-  return (
-    index.getLemmas(word).length === 0 && inflections.every(({ kind }) => kind !== derivedKind)
-  );
 }
 
 function scanBlocks(

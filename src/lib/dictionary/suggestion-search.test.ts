@@ -22,13 +22,16 @@ test.each([
   ["Ntework,", "network"],
   ["angel of atack", "angle of attack"],
   ["routingtabel", "routing table"],
-  ["Borh", "Niels Bohr"],
+  ["Borh", "Bohr"],
 ])("%s suggests %s first", async (query, expected) => {
   expect((await findSuggestedTexts(query))[0]).toBe(expected);
 });
 
-test("a word that only sounds like the query is suggested", async () => {
-  expect(await findSuggestedTexts("phyoozelaj")).toEqual(["fuselage"]);
+test.each([
+  ["phyoozelaj", "fuselage"],
+  ["pakkitts", "packets"],
+])("%s suggests %s, which only sounds like it", async (query, expected) => {
+  expect(await findSuggestedTexts(query)).toEqual([expected]);
 });
 
 test("an inflected form is suggested with its lemma's entry", async () => {

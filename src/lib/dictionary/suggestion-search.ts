@@ -10,8 +10,8 @@ import { getCaseDistance } from "./form-index";
 import type { PackSet } from "./pack-set";
 import { readListedRows } from "./ranked-entries";
 import type { Suggestion } from "./search-types";
+import { correctStem } from "./stem-correction";
 import {
-  deriveInflections,
   findHomophones,
   findSimilarForms,
   type SuggestionCandidate,
@@ -35,11 +35,7 @@ export async function searchSuggestions(packSet: PackSet, query: string): Promis
       getCaseDistance(left.spelling, left.suggestion.text) -
         getCaseDistance(right.spelling, right.suggestion.text),
   );
-  const bestOptions = uniqueBy(options, ({ spelling }) => spelling);
-  return uniqueBy(
-    bestOptions.map(({ suggestion }) => suggestion),
-    ({ text }) => text,
-  );
+  return uniqueBy(options, ({ spelling }) => spelling).map(({ suggestion }) => suggestion);
 }
 
 async function findCandidates(packSet: PackSet, typed: string): Promise<SuggestionCandidate[]> {
@@ -49,7 +45,7 @@ async function findCandidates(packSet: PackSet, typed: string): Promise<Suggesti
   ]);
   // A derived form may not be a real word, so it is a last resort.
   const hasCloseForm = similarForms.some(({ spelling }) => isWithinEditCount(typed, spelling, 1));
-  const derivedForms = hasCloseForm ? [] : await deriveInflections(packSet, typed);
+  const derivedForms = hasCloseForm ? [] : await correctStem(packSet, typed);
   return [...similarForms, ...homophones, ...derivedForms];
 }
 
@@ -64,15 +60,16 @@ function readSuggestions(
       const entry = decodeEntry(pack, row);
       return candidates
         .filter((candidate) => candidate.pack === pack && candidate.rank === row.rank)
-        .map(({ spelling, isInflection }) => {
-          const text = isInflection ? findWrittenForm(entry, spelling) : entry.headword;
-          return { spelling, suggestion: { ...summarizeEntry(entry), text } };
-        });
+        .map(({ spelling }) => ({
+          spelling,
+          suggestion: { ...summarizeEntry(entry), text: findWrittenForm(entry, spelling) },
+        }));
     });
   });
 }
 
-/** A spelling has lost the case and the hyphens of the inflected form. */
-function findWrittenForm(entry: Entry, spelling: string): string {
-  return entry.inflections.find(({ form }) => buildSpelling(form) === spelling)?.form ?? spelling;
+/** Restores the case and hyphens that `spelling` has lost: "Bohr" is a word of its headword. */
+function findWrittenForm({ headword, inflections }: Entry, spelling: string): string {
+  const forms = [headword, ...inflections.map(({ form }) => form), ...headword.split(" ")];
+  return forms.find((form) => buildSpelling(form) === spelling) ?? spelling;
 }

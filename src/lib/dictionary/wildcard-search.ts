@@ -48,12 +48,14 @@ export async function searchWildcard(packSet: PackSet, query: string): Promise<W
 function findMatchingRanks(packSet: PackSet, pattern: string): Promise<RankList<RankGenerator>[]> {
   // If a spelling has only the non-letters of the pattern's literals, wildcards matched only letters.
   const nonLetterCount = countNonLetters(pattern.replace(WILDCARDS, ""));
+  const minLength = pattern.replaceAll("*", "").length;
+  const maxLength = pattern.includes("*") ? Infinity : minLength;
   const literal = findRarestLiteral(pattern);
   return packSet.collectResults(async (pack) => {
     const blocks = await loadSpellingBlocks(pack, nonLetterCount);
     const scans = blocks
       .filter((block) => block.kind === FORM_KIND.headword)
-      .filter((block) => pattern.includes("*") || block.spellingLength === pattern.length)
+      .filter((block) => minLength <= block.spellingLength && block.spellingLength <= maxLength)
       .map((block) => scanBlock(block, pattern, literal));
     return [{ pack, ranks: mergeRanks(scans) }];
   });
