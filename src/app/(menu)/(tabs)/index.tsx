@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/src/lib/shell/not-found-screen";
+export { SearchScreen as default } from "@/src/lib/search/search-screen";

@@ -1,0 +1,1 @@
+"""Spelling suggestions and reverse lookup ranking."""

@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useCatalogueNames } from "@/src/lib/catalogue/use-catalogue";
+import { Banner } from "@/src/lib/components/banner";
+import { MAX_WILDCARD_RESULTS } from "@/src/lib/dictionary/wildcard-search";
+import { sendTextTo } from "@/src/lib/lookup/text-handoff";
+import { CorruptPackNotice } from "@/src/lib/search/pack-notices";
+import { useFieldFilter } from "@/src/lib/search/use-field-filter";
+import { listWords } from "@/src/lib/text/tokenizer";
+import { spacing } from "@/src/lib/theme/metrics";
+
+import type { LocalResults } from "./local-results";
+
+interface ResultNoticesProps {
+  local: LocalResults;
+  hasHeadwordMatch: boolean;
+}
+
+/** The banners above the result rows. */
+export function ResultNotices({
+  local: { query, result },
+  hasHeadwordMatch,
+}: ResultNoticesProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { getFieldName } = useCatalogueNames();
+  const { selectAllFields } = useFieldFilter();
+  if (!("otherFieldIds" in result)) return null;
+
+  const isUnmatchedPhrase =
+    result.queryType === "plain" && !hasHeadwordMatch && listWords(query).length > 1;
+  return (
+    <View style={styles.notices}>
+      <CorruptPackNotice failedDictionaryIds={result.failedDictionaryIds} />
+      {result.otherFieldIds.length > 0 && (
+        <Banner
+          icon="filter-outline"
+          message={t("search.otherFields.message")}
+          detail={result.otherFieldIds.map(getFieldName).join(t("search.listSeparator"))}
+          action={{ label: t("search.otherFields.show"), onPress: selectAllFields }}
+        />
+      )}
+      {result.queryType === "wildcard" && result.isCapped && (
+        <Banner
+          icon="information-outline"
+          message={t("search.wildcard.capped", { limit: MAX_WILDCARD_RESULTS })}
+          detail={t("search.narrowHint")}
+        />
+      )}
+      {isUnmatchedPhrase && (
+        <Banner
+          icon="translate"
+          message={t("search.unmatchedPhrase")}
+          action={{ label: t("search.translate"), onPress: () => sendTextTo("translate", query) }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.cardGap },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useCatalogueNames } from "@/src/lib/catalogue/use-catalogue";
+import { Icon } from "@/src/lib/components/icon";
+import { FieldTag, Tag } from "@/src/lib/components/tag";
+import { Text } from "@/src/lib/components/text";
+import { Touchable } from "@/src/lib/components/touchable";
+import type { TextVariant } from "@/src/lib/theme/metrics";
+
+import { splitAtMatches } from "./highlight";
+import type { SectionRow } from "./sections";
+
+interface ResultRowProps {
+  row: SectionRow;
+  query: string;
+  /** The part of the row in which `query` is highlighted. */
+  matchTarget: "headword" | "gloss";
+  onPress: () => void;
+}
+
+export function ResultRow({ row, query, matchTarget, onPress }: ResultRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { getFieldName } = useCatalogueNames();
+  const { headword, text = headword, pos, shortGloss, note, fieldId } = row;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="gloss" style={styles.title}>
+            {matchTarget === "headword" ? highlightMatches(text, query, "gloss") : text}
+          </Text>
+          {note && <Tag label={t(`search.notes.${note}`)} />}
+          {fieldId !== undefined && <FieldTag fieldId={fieldId} label={getFieldName(fieldId)} />}
+        </View>
+        <Text variant="label" color="secondaryText" numberOfLines={2}>
+          {pos !== "" && `${pos} `}
+          {matchTarget === "gloss" ? highlightMatches(shortGloss, query, "label") : shortGloss}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={22} color="secondaryText" />
+    </Touchable>
+  );
+}
+
+function highlightMatches(text: string, query: string, variant: TextVariant): ReactNode[] {
+  return splitAtMatches(text, query).map((segment, index) =>
+    segment.isMatched ? (
+      <Text key={index} variant={variant} color="accent" isBold>
+        {segment.text}
+      </Text>
+    ) : (
+      segment.text
+    ),
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 8, paddingVertical: 9 },
+  texts: { flex: 1 },
+  titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  title: { maxWidth: "100%" },
+});

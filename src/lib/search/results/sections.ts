@@ -1,0 +1,58 @@
+import type { EntrySummary } from "@/src/lib/dictionary/entry-types";
+
+export interface SectionRow extends EntrySummary {
+  /** Replaces `headword` as the title: "received" opens "receive". */
+  text?: string;
+  /** Why a row is listed that does not contain the query. */
+  note?: "lemma" | "synonym";
+  /** Shown as a tag, where the section's heading names no dictionary. */
+  fieldId?: string;
+}
+
+export interface TitledSection {
+  kind:
+    | "bestMatches"
+    | "parts"
+    | "suggestions"
+    | "moreSuggestions"
+    | "suspectedMisspellings"
+    | "candidates"
+    | "nearCandidates"
+    | "lateResults";
+  rows: SectionRow[];
+}
+
+export interface DictionarySection {
+  kind: "dictionary";
+  dictionaryId: string;
+  fieldId: string;
+  rows: SectionRow[];
+  /** Above `rows.length`, the section offers to show all. */
+  totalCount: number;
+  isInstalled: boolean;
+}
+
+export type ResultSection = TitledSection | DictionarySection;
+
+export function getSectionKey(section: ResultSection): string {
+  return section.kind === "dictionary" ? `dictionary:${section.dictionaryId}` : section.kind;
+}
+
+/** Keeps every row of `shown` at its position, and appends the rows that only `latest` has. */
+export function appendLateResults(
+  shown: readonly ResultSection[],
+  latest: readonly ResultSection[],
+): ResultSection[] {
+  const shownKeys = new Set(shown.map(getSectionKey));
+  const newSections = latest.filter(
+    (section) => section.kind === "dictionary" && !shownKeys.has(getSectionKey(section)),
+  );
+  const sections = [...shown, ...newSections];
+  const headwords = new Set(sections.flatMap(({ rows }) => rows.map((row) => row.headword)));
+  const rows = latest.flatMap(({ rows }) => rows.filter((row) => !headwords.has(row.headword)));
+  return rows.length > 0 ? [...sections, { kind: "lateResults", rows }] : sections;
+}
+
+export function hasHiddenRows(section: ResultSection): boolean {
+  return section.kind === "dictionary" && section.totalCount > section.rows.length;
+}

@@ -1,0 +1,72 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import type { ApiSchemas } from "@/src/lib/api/api-client";
+import { useApi } from "@/src/lib/api/use-api";
+import { useIsOnline } from "@/src/lib/hooks/use-is-online";
+import { classifyForm } from "@/src/lib/lookup/remote-entries";
+import { type LoadState, useRemoteEntries } from "@/src/lib/lookup/use-remote-entries";
+import { usePackState } from "@/src/lib/packs/use-packs";
+
+import type { EntryMatch } from "./best-matches";
+import type { DeferredResults } from "./build-sections";
+import type { LocalResults } from "./local-results";
+
+const MATCH_KINDS_BY_FORM = { headword: "exact", alias: "alias", inflection: "lemma" } as const;
+
+type RemoteResults = Omit<DeferredResults, "localSuggestions"> & LoadState;
+
+interface InferenceRoutes {
+  "/suggest": { request: ApiSchemas["SuggestRequest"]; response: ApiSchemas["SuggestResponse"] };
+  "/rerank": { request: ApiSchemas["RerankRequest"]; response: ApiSchemas["RerankResponse"] };
+}
+
+/** What the server adds to `local`. Offline, and when a request fails, it adds nothing. */
+export function useRemoteResults(local: LocalResults): RemoteResults {
+  const { query, options, result } = local;
+  const isOnline = useIsOnline();
+  const request = { query, fieldIds: [...options.selectedFieldIds] };
+  const isReverse = result.queryType === "reverse";
+  const candidateEntryIds = isReverse ? result.candidates.map(({ entryId }) => entryId) : [];
+
+  const { matches, isLoading, error, refresh } = useRemoteMatches(local);
+  const suggest = useInference("/suggest", request, isOnline && result.queryType === "plain");
+  const rerank = useInference("/rerank", { ...request, candidateEntryIds }, isOnline && isReverse);
+  return {
+    remoteMatches: matches,
+    remoteSuggestions: suggest.data?.suggestions ?? (suggest.isLoading ? [] : null),
+    rankedCandidates: rerank.data?.candidates ?? [],
+    isLoading: isLoading || suggest.isLoading || rerank.isLoading,
+    error: error ?? rerank.error,
+    refresh: isReverse ? () => void rerank.refetch() : refresh,
+  };
+}
+
+function useRemoteMatches({
+  query,
+  options: { selectedFieldIds },
+  result: { queryType },
+}: LocalResults): LoadState & { matches: EntryMatch[] } {
+  const installed = usePackState((state) => state.installed);
+  const isHeadwordQuery = queryType === "exact" || queryType === "plain";
+  const { entries, ...loadState } = useRemoteEntries(isHeadwordQuery ? query : "");
+  const matches = entries
+    .filter((entry) => !installed.has(entry.dictionaryId) && !entry.isSuspectedMisspelling)
+    .filter(({ fieldId }) => selectedFieldIds.length === 0 || selectedFieldIds.includes(fieldId))
+    .map((entry) => ({ entry, matchKind: MATCH_KINDS_BY_FORM[classifyForm(query, entry)] }));
+  return { matches, ...loadState };
+}
+
+function useInference<Path extends keyof InferenceRoutes>(
+  path: Path,
+  request: InferenceRoutes[Path]["request"],
+  isEnabled: boolean,
+): UseQueryResult<InferenceRoutes[Path]["response"]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [path, request],
+    queryFn: async ({ signal }) =>
+      (await api.post<InferenceRoutes[Path]["response"]>(path, request, { signal })).data,
+    enabled: isEnabled,
+    staleTime: Infinity,
+  });
+}
