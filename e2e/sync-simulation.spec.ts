@@ -1,7 +1,6 @@
 import { expect, test } from "@playwright/test";
 
 import { createEmailAddress, signInByMail } from "@/dev/node/sign-in-by-mail";
-import { createNodeApiClient } from "@/dev/node/sync-client";
 
 import { EditHistory } from "./simulation/edit-history";
 import { DEVICE_COUNT, type Fault, generateSchedules, type Step } from "./simulation/schedules";
@@ -16,8 +15,7 @@ async function signInDevices(): Promise<SimulatedDevice[]> {
   const email = createEmailAddress();
   const devices = [];
   while (devices.length < DEVICE_COUNT) {
-    const token = await signInByMail(createNodeApiClient(API_URL), email);
-    const device = new SimulatedDevice(createNodeApiClient(API_URL, token));
+    const device = new SimulatedDevice(await signInByMail(API_URL, email));
     await device.launchApp();
     devices.push(device);
   }

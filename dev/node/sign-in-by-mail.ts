@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 
-import type { ApiClient, ApiSchemas } from "@/src/lib/api/api-client";
+import { type ApiClient, type ApiSchemas, createApiClient } from "@/src/lib/api/api-client";
 
 /** The `--output-directory` that tests and benchmarks give to dev/smtp_server.py. */
 export const CODE_DIRECTORY = ".data/sign-in-codes";
@@ -25,9 +25,12 @@ export function readSignInCode(email: string): Promise<string> {
   return readFile(path.join(CODE_DIRECTORY, email), "utf8");
 }
 
-/** Signs in as a user does, and returns the token. */
-export async function signInByMail(api: ApiClient, email: string): Promise<string> {
+/** Signs in as a user does, and returns a client that sends the new token. */
+export async function signInByMail(baseUrl: string, email: string): Promise<ApiClient> {
+  const api = createApiClient({ baseUrl, adapter: "http" }, () => "en");
   await api.post("/auth/code", { email });
   const code = await readSignInCode(email);
-  return (await api.post<ApiSchemas["VerifyResponse"]>("/auth/verify", { email, code })).data.token;
+  const { data } = await api.post<ApiSchemas["VerifyResponse"]>("/auth/verify", { email, code });
+  api.defaults.headers.common.Authorization = `Bearer ${data.token}`;
+  return api;
 }

@@ -1,4 +1,4 @@
-import { type ApiClient, createApiClient } from "@/src/lib/api/api-client";
+import type { ApiClient } from "@/src/lib/api/api-client";
 import type { KeyValueStorage } from "@/src/lib/storage/key-value-storage";
 import { ServerClock } from "@/src/lib/sync/server-clock";
 import { Synchronizer } from "@/src/lib/sync/synchronizer";
@@ -7,12 +7,6 @@ import { loadUserData, type UserData } from "@/src/lib/user-data/user-data";
 export interface SyncClient {
   userData: UserData;
   synchronizer: Synchronizer;
-}
-
-export function createNodeApiClient(baseUrl: string, token?: string): ApiClient {
-  const api = createApiClient({ baseUrl, adapter: "http" }, () => "en");
-  if (token) api.defaults.headers.common.Authorization = `Bearer ${token}`;
-  return api;
 }
 
 /** Launches the app's sync code without its scheduler, so that the caller decides when it runs. */

@@ -29,10 +29,6 @@ def sync_changes(client, session):
     return lambda since=None, **changes: post_sync(client, token, since, **changes).json()
 
 
-def build_cards(count):
-    return [build_card(f"word {index}") for index in range(count)]
-
-
 @pytest.mark.parametrize(
     ("collection", "fields"),
     [
@@ -105,7 +101,7 @@ def test_two_plans_for_one_book_both_stay(sync_changes):
 
 
 def test_pages_hold_every_record_once_with_the_plan_first(sync_changes):
-    cards = build_cards(PAGE_SIZE)
+    cards = [build_card(f"word {index}") for index in range(PAGE_SIZE)]
     sync_changes(cards=cards, plans=[build_plan()])
 
     first = sync_changes()
@@ -134,8 +130,9 @@ def test_an_invalid_record_does_not_block_the_others(sync_changes, invalid_card)
     assert response["winners"]["cards"] == [build_card()]
 
 
-def test_a_push_of_more_than_a_page_is_refused(sync_changes):
-    assert sync_changes(cards=build_cards(PAGE_SIZE + 1))["code"] == "invalid_input"
+@pytest.mark.parametrize("card", [build_card(), None], ids=["valid", "invalid"])
+def test_a_push_of_more_than_a_page_is_refused(sync_changes, card):
+    assert sync_changes(cards=[card] * (PAGE_SIZE + 1))["code"] == "invalid_input"
 
 
 def test_an_oversized_body_is_refused(sync_changes):

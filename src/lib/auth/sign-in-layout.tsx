@@ -9,7 +9,7 @@ import { useKeyboardHeight } from "@/src/lib/hooks/use-keyboard-height";
 interface SignInLayoutProps {
   title: string;
   message: string;
-  note: string;
+  note?: string;
   children: ReactNode;
 }
 
@@ -18,7 +18,7 @@ export function SignInLayout({ title, message, note, children }: SignInLayoutPro
   return (
     <>
       <View style={styles.introduction}>
-        {!isKeyboardOpen && <Mascot size={112} mood="happy" />}
+        {!isKeyboardOpen && <Mascot size={112} />}
         <Text role="heading" variant="title" isBold isCentered>
           {title}
         </Text>

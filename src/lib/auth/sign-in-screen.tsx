@@ -16,7 +16,7 @@ export function SignInScreen(): ReactElement {
   const { account } = useSessionState();
   const [email, setEmail] = useState(account?.email ?? "");
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
-  const introduction = account?.token === null ? "expired" : "email";
+  const isExpired = account?.token === null;
 
   function finishSignIn(): void {
     showToast(t("auth.signedIn"));
@@ -42,9 +42,9 @@ export function SignInScreen(): ReactElement {
           </SignInLayout>
         ) : (
           <SignInLayout
-            title={t(`auth.${introduction}.title`)}
-            message={t(`auth.${introduction}.message`)}
-            note={t("auth.email.note")}
+            title={t(isExpired ? "auth.expired.title" : "auth.email.title")}
+            message={t(isExpired ? "auth.expired.message" : "auth.email.message")}
+            note={isExpired ? undefined : t("auth.email.note")}
           >
             <EmailForm email={email} onChangeEmail={setEmail} onCodeSent={setSentCode} />
           </SignInLayout>

@@ -1,16 +1,26 @@
 from datetime import datetime
 from typing import Annotated, TypeVar
 
-from pydantic import Field, OnErrorOmit
+from pydantic import BeforeValidator, Field, OnErrorOmit
 
 from gewu.schemas import Schema
 from gewu.sync import records
 
 PAGE_SIZE = 1000
 
+
+def _check_page_size(items: object) -> object:
+    # `max_length` does not count the items that OnErrorOmit drops, so it would validate them all.
+    if isinstance(items, list) and len(items) > PAGE_SIZE:
+        raise ValueError(f"The list has {len(items)} items, over PAGE_SIZE={PAGE_SIZE}")
+    return items
+
+
 RecordType = TypeVar("RecordType")
 # An invalid record is dropped, so that it cannot block the others.
-RecordList = Annotated[list[OnErrorOmit[RecordType]], Field(max_length=PAGE_SIZE)]
+RecordList = Annotated[
+    list[OnErrorOmit[RecordType]], Field(max_length=PAGE_SIZE), BeforeValidator(_check_page_size)
+]
 
 
 class RecordSet(Schema):
