@@ -51,6 +51,8 @@ VERB_CASES = {
     "copula with a noun": ("Steel is an alloy.", "钢是一种合金。"),
     "adjective frame": ("It is sensitive to noise.", "它对噪声敏感。"),
     "graded adjective frame": ("It is less prone to errors.", "它不太容易出现误差。"),
+    "adverb before a complement": ("It is suitable only for steel.", "它仅适用于钢。"),
+    "coordinated prepositions": ("It is sensitive to A1 and to B1.", "它对 A1 和 B1 敏感。"),
     "adjective list": ("A1 is small, cheap and easy to use.", "A1 小、便宜且易于使用。"),
     "comparative": ("Steel is heavier than wood.", "钢比木材更重。"),
     "measured comparison": ("It is 30% lighter than steel.", "它比钢轻 30%。"),

@@ -64,6 +64,7 @@ def test_a_unit_is_not_read_as_an_abbreviation():
         ("It runs at high speed.", "at", "以…"),
         ("It is a graph-based method.", "graph-based", "基于图的"),
         ("It is a multi-layer film.", "multi-layer", "多层"),
+        ("It was misconfigured.", "misconfigured", "错误配置"),
     ],
 )
 def test_neighboring_words_decide_the_meaning(text, word, expected):

@@ -20,6 +20,7 @@ from tests.translation.factories import build_sense, read_tokens
         ("It falls as the load increases.", "increases", Tag.VERB_S),
         ("They help to control floods.", "control", Tag.VERB),
         ("It converges quadratically.", "quadratically", Tag.ADVERB),
+        ("The rework is costly.", "rework", Tag.NOUN),
         ("Then A is empty.", "A", Tag.SYMBOL),
     ],
 )

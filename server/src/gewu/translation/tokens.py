@@ -73,7 +73,7 @@ Feature = Literal[
     "negative",
     "nominal",  # A preposition that modifies the noun before it: between.
     "numeric",  # An adverb that modifies a number: about.
-    "participial",  # An adjective made from a participle, or a preposition that needs one.
+    "participial",  # A word made from a verb, or a preposition that needs a participle.
     "plain",  # A word that never takes a glossary's specialist sense.
     "purpose",  # An infinitive marker that always states a purpose.
     "quantity",  # A number that includes its unit: 5%.

@@ -1,6 +1,7 @@
-"""Composes the meaning of a hyphenated word that no dictionary lists."""
+"""Composes the meaning of a hyphenated or prefixed word that no dictionary lists."""
 
 import re
+from dataclasses import replace
 
 from gewu.text.normalization import build_spelling
 from gewu.translation.analysis.inflections import read_inflections
@@ -9,15 +10,16 @@ from gewu.translation.chinese import fill_template, join_texts
 from gewu.translation.tokens import Reading, Tag
 
 _HYPHEN = re.compile("[-–‐]")
+_PREFIXED_WORD = re.compile("(mis|multi|non|over|pre|re|semi|sub|un)([a-z]{4,})")
 _TRANSLATABLE_PART = re.compile("[A-Za-z][a-z]{2,}( [a-z]+)*|to")
 _PREFERRED_TAGS = (Tag.NUMBER, Tag.ADJECTIVE, Tag.NOUN, Tag.PLURAL, Tag.PREPOSITION)
 
 
 def read_compound(text: str, selector: SenseSelector) -> list[Reading]:
-    """Return no reading unless `text` is hyphenated and has a part to translate."""
+    """Return no reading unless `text` has parts, and one of them can be translated."""
     parts = _split_compound(text)
     if not parts:
-        return []
+        return _read_prefixed_word(text, selector)
     if text[1:].islower() and (closed := read_inflections("".join(parts).lower(), selector)):
         return list(closed)  # pre-trained
     if affixed := read_affixed_word(text, selector):
@@ -36,6 +38,17 @@ def read_affixed_word(text: str, selector: SenseSelector) -> list[Reading]:
         meaning = fill_template(prefix.meaning, _translate_parts(parts[1:], selector))
         return _read_as_modifier_or_noun(meaning)
     return []
+
+
+def _read_prefixed_word(text: str, selector: SenseSelector) -> list[Reading]:
+    match = _PREFIXED_WORD.fullmatch(text)
+    prefix = match and selector.lexicon.find_reading(match[1], Tag.PREFIX)
+    if not match or not prefix:
+        return []
+    return [
+        replace(reading, lemma=text, meaning=fill_template(prefix.meaning, reading.meaning))
+        for reading in read_inflections(match[2], selector)
+    ]
 
 
 def _split_compound(text: str) -> list[str]:

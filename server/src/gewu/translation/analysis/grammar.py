@@ -20,7 +20,7 @@ NONPARALLEL_VERB_COST = 2.5
 COORDINATED_CLAUSE_COST = 1.0
 PARALLEL_VERB_BONUS = 1.0
 ADVERB_COST = 0.7
-AMBIGUOUS_AS_COST = 0.8
+AMBIGUOUS_PREPOSITION_COST = 0.8
 EXPECTED_TAG_BONUS = 1.0
 UNEXPECTED_TAG_COST = 6.0
 MAX_OPEN_CLAUSE_COUNT = 3
@@ -112,8 +112,8 @@ def _compute_preposition_cost(state: State, preposition: Reading) -> float:
         return UNLISTED_TRANSITION_COST  # "Is compared with" is a passive.
     if preposition.lemma == "to" and state.is_last_verb_catenative:
         return UNEXPECTED_TAG_COST
-    # If "as the load increases" can be a clause, it is one.
-    return AMBIGUOUS_AS_COST if preposition.lemma == "as" else 0
+    # If "as the load increases" or "to form acids" can have a verb, it usually does.
+    return AMBIGUOUS_PREPOSITION_COST if preposition.lemma in ("as", "to") else 0
 
 
 def _get_expected_tags(state: State, reading: Reading) -> tuple[Tag, ...]:

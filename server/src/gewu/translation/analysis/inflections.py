@@ -14,13 +14,14 @@ from gewu.translation.tokens import Reading, Tag
 # For a part of speech that neither the lexicon nor the subject's glossary gives a word.
 FALLBACK_COST = 0.7
 COMMON_WORD_FALLBACK_COST = 3.0
-# For a participle or a gerund that serves as an adjective or a noun.
-CONVERSION_COST = 2.2
 
 _OPEN_TAGS = (Tag.NOUN, Tag.VERB, Tag.ADJECTIVE, Tag.ADVERB)
+# The verb's tag, the tag that it can serve as, the suffix of its meaning, and the cost.
 _CONVERSIONS = (
-    (Tag.PARTICIPLE, Tag.ADJECTIVE, "的"),
-    (Tag.GERUND, Tag.NOUN, ""),
+    (Tag.PARTICIPLE, Tag.ADJECTIVE, "的", 2.2),
+    (Tag.GERUND, Tag.NOUN, "", 2.2),
+    (Tag.VERB, Tag.NOUN, "", 7.0),
+    (Tag.VERB_S, Tag.PLURAL, "", 7.0),
 )
 
 
@@ -41,6 +42,9 @@ def read_inflections(spelling: str, selector: SenseSelector) -> dict[Reading, fl
 
     if function_words:
         fallbacks.clear()
+    adjective = fallbacks.get(Tag.ADJECTIVE)
+    if adjective and "comparative" in adjective.features and Tag.NOUN in fallbacks | trusted:
+        del fallbacks[Tag.ADJECTIVE]  # A chiller is not "more chill".
     is_common = any(r.lemma in selector.lexicon.readings_by_lemma for r in trusted.values())
     fallback_cost = COMMON_WORD_FALLBACK_COST if is_common else FALLBACK_COST
     costs = {tag: (reading, fallback_cost) for tag, reading in fallbacks.items()}
@@ -68,15 +72,15 @@ def _derive_adverb(spelling: str, selector: SenseSelector) -> Reading | None:
 
 
 def _convert_verb_forms(readings: dict[Tag, Reading]) -> dict[Tag, tuple[Reading, float]]:
-    """Read "the filtered signal" and "after filtering" from the verb, unless they are terms."""
+    """Read "filtered water" and "the rework" from the verb, unless they are terms."""
     conversions = {}
-    for verb_tag, tag, suffix in _CONVERSIONS:
+    for verb_tag, tag, suffix, cost in _CONVERSIONS:
         if verb := readings.get(verb_tag):
             converted = Reading(
                 tag, verb.lemma, verb.meaning + suffix, frozenset({"participial"}), verb.entry_id
             )
             is_term = tag in readings and readings[tag].glossary_terms
-            conversions[tag] = (readings[tag] if is_term else converted, CONVERSION_COST)
+            conversions[tag] = (readings[tag] if is_term else converted, cost)
     return conversions
 
 

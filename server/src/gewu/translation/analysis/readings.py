@@ -10,7 +10,7 @@ from gewu.translation.analysis.inflections import read_inflections
 from gewu.translation.analysis.priors import add_prior_costs
 from gewu.translation.analysis.segmentation import Word
 from gewu.translation.analysis.senses import SenseSelector
-from gewu.translation.tokens import Reading, Tag
+from gewu.translation.tokens import NOUN_TAGS, Reading, Tag
 
 MAX_TERM_WORD_COUNT = 6
 # For each word after the first, so that the longest term wins unless the grammar forbids it.
@@ -57,10 +57,13 @@ def list_candidates(words: Sequence[Word], selector: SenseSelector) -> list[Cand
         if end - start > 1:
             bonus = TERM_BONUS * (end - start - 1)
             is_name = all(word.text.istitle() for word in words[start:end]) and not is_title
+            # A noun such as "running-in" is written with a hyphen.
+            is_phrasal = selector.lexicon.find_reading(words[end - 1].spelling, Tag.PREPOSITION)
             candidates += [
                 Candidate(start, end, reading, cost - bonus)
                 for reading, cost in read_inflections(spelling, selector).items()
                 if is_name or _is_curated(reading, selector)
+                if not (is_phrasal and reading.tag in NOUN_TAGS)
             ]
     return candidates
 

@@ -43,7 +43,7 @@ class _FrameBinder:
             or self._bind_to_verb(is_generic=False)
             or self._bind_to_noun(self._preceding[0], "nominal")
             or self._bind_to_verb(is_generic=True)
-            or self._bind_to_verbless_noun()
+            or self._bind_to_any_noun()
             or self._marker
         )
 
@@ -91,11 +91,13 @@ class _FrameBinder:
                 return marker if marker and not marker.body.startswith("…") else None
         return None
 
-    def _bind_to_verbless_noun(self) -> Phrase | None:
-        """Bind a preposition in a subject, in a title or after "is a" to the noun before it."""
+    def _bind_to_any_noun(self) -> Phrase | None:
+        """Bind "from", and a preposition in a subject, a title or after "is a", to its noun."""
         follows_verb = self._governor and self._governor.category in (*VERB_TAGS, Tag.PREPOSITION)
         follows_noun = self._preceding[0].category in NOUN_TAGS
-        if follows_verb or not follows_noun or self._frame_key in (INFINITIVE_KEY, "than"):
+        if follows_verb and self._frame_key != "from":
+            return None
+        if not follows_noun or self._frame_key in (INFINITIVE_KEY, "than"):
             return None
         frame = self._find_frame(ANY_HEADWORD, Tag.NOUN)
         return self._attach_frame(frame, "nominal") or self._marker.add_features("nominal")

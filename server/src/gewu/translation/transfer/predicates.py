@@ -58,8 +58,8 @@ def surround_core(verb: Phrase, core: str, modifiers: Phrases) -> Phrase:
         core,
         *(_render_trailing(verb, core, phrase) for phrase in trailing),
     )
-    if body.startswith("是"):
-        prefix = prefix.removesuffix("是")  # 总是 and 是 share one.
+    if body.startswith(("是", "在")):
+        prefix = prefix.removesuffix(body[0])  # 总是 and 是 share a character, as do 正在 and 在.
     if prefix.endswith("将") and body.startswith("将"):
         prefix += "会"
     phrase = replace(verb, category=Chunk.VP, prefix=prefix, body=body)

@@ -4,9 +4,9 @@ from gewu.translation.tokens import PUNCTUATION_TAGS, Sentence, Tag, Token
 from gewu.translation.transfer.boundaries import mark_clause_boundaries
 from gewu.translation.transfer.clause_rules import CLAUSE_RULES, SUBJECT_RULES
 from gewu.translation.transfer.frames import bind_frames
+from gewu.translation.transfer.noun_chunks import NOUN_CHUNK_RULES
 from gewu.translation.transfer.noun_rules import (
     NOUN_ATTACHMENT_RULES,
-    NOUN_CHUNK_RULES,
     NOUN_COORDINATION_RULES,
 )
 from gewu.translation.transfer.phrases import DEFAULT_MEASURE_WORD, Phrase, Phrases

@@ -29,6 +29,10 @@ def _complete_adjective(adjectives: Phrases, complements: Phrases) -> Phrase:
     return phrase.add_features("graded", "impersonal" if is_infinitive else "adjectival")
 
 
+def _move_adverb_forward(adjectives: Phrases, adverbs: Phrases) -> Phrase:
+    return replace(adjectives[0], prefix=adverbs[0].text + adjectives[0].prefix)
+
+
 def _measure_comparison(amounts: Phrases, adjectives: Phrases) -> Phrase:
     body = join_texts(adjectives[0].text.replace("更", ""), amounts[0].text)
     return replace(adjectives[0], prefix="", body=body)
@@ -95,6 +99,9 @@ def _coordinate_predicates(first: Phrases, conjunctions: Phrases, second: Phrase
 
 VERB_ATTACHMENT_RULES = (
     Rule("let", "(VERB_GROUP=let) (NP) (VP=be)", use_template("设{1}{2}", Chunk.VP)),
+    Rule(
+        "adverb before a complement", "(ADJECTIVE) (ADVERB) (?=PP:adjectival)", _move_adverb_forward
+    ),
     Rule("adjective with complement", "(ADJECTIVE) (PP/VP:adjectival)", _complete_adjective),
     Rule(
         "measured comparison",
@@ -120,7 +127,7 @@ VERB_ATTACHMENT_RULES = (
     Rule("copula with preposition", f"(COPULA) (PP?) {_MODIFIERS}", _build_location_predicate),
     Rule(
         "focused preposition",
-        "(ADVERB=only/even/mainly/especially/particularly) (?!PP:bound) (PP)",
+        "(ADVERB=only/even/mainly/especially/particularly) (?!PP:bound/adjectival) (PP)",
         use_template("{0}{1}", head=1),
     ),
     Rule(

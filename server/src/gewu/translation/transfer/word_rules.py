@@ -33,6 +33,10 @@ def _coordinate_adjectives(first: Phrases, conjunctions: Phrases, second: Phrase
     return replace(second[0], prefix=prefix).add_features("list")
 
 
+def _compare_with_phrase(markers: Phrases) -> Phrase:
+    return replace(markers[0], body="与…相比")
+
+
 def _append_duration(durations: Phrases, markers: Phrases) -> Phrase:
     return replace(markers[0], body=join_texts(markers[0].body, durations[0].text))
 
@@ -80,6 +84,7 @@ WORD_RULES = (
         "PREPOSITION=by_a_factor_of (NUMBER)",
         use_template("{0}倍", Tag.ADVERB, feature="trailing"),
     ),
+    Rule("than with a preposition", "(PREPOSITION=than) PREPOSITION", _compare_with_phrase),
     Rule("graded adverb", "(ADVERB:degree) (ADVERB)", use_template("{0}{1}", head=1)),
     Rule(
         "correlative", "ADVERB=both (NOUN/NAME/ARTICLE/ADJECTIVE/PREPOSITION)", use_template("{0}")
