@@ -7,7 +7,9 @@ import type { PackDatabase, SqlValue } from "@/src/lib/platform/pack-storage";
 export function openLibsqlDatabase(path: string): PackDatabase {
   const database = new Database(path);
   // The phone's settings, so that measurements apply to it.
-  database.exec("PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -256");
+  database.exec(
+    "PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -256",
+  );
   const statementsBySql = new Map<string, Database.Statement>();
 
   function readRows<Row>(sql: string, parameters: readonly SqlValue[]): Row[] {
