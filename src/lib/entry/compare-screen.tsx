@@ -56,13 +56,11 @@ function FieldRow({ headword, group }: { headword: string; group: FieldGroup }):
   const titles = entries.map(({ dictionaryId }) => getDictionaryTitle(dictionaryId));
   return (
     <Touchable onPress={() => openEntry(headword, fieldId)} style={styles.row}>
-      <View style={styles.field}>
-        <FieldTile fieldId={fieldId} />
-        <Text variant="caption" isCentered style={{ color }}>
+      <FieldTile fieldId={fieldId} />
+      <View style={styles.meanings}>
+        <Text variant="caption" style={{ color }}>
           {getFieldName(fieldId)}
         </Text>
-      </View>
-      <View style={styles.meanings}>
         <Text variant="gloss">{summarizeField(group)}</Text>
         <Text variant="caption" color="secondaryText">
           {titles.length > MAX_TITLE_COUNT
@@ -76,7 +74,6 @@ function FieldRow({ headword, group }: { headword: string; group: FieldGroup }):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 14 },
-  field: { width: 88, alignItems: "center", gap: 4, marginLeft: -6 },
-  meanings: { flex: 1, gap: 2 },
+  row: { flexDirection: "row", alignItems: "center", gap: 14, paddingVertical: 11 },
+  meanings: { flex: 1, gap: 1 },
 });

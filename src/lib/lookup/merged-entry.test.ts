@@ -12,6 +12,12 @@ test("another case of the headword is a link, not a sense", () => {
   });
 });
 
+test("a hyphenated copy of the headword is not linked", () => {
+  const matches = [buildEntry({ headword: "attack" }), buildEntry({ headword: "at-tack" })];
+
+  expect(mergeEntries("attack", matches)?.relatedHeadwords).toEqual([]);
+});
+
 test("an alias without an entry of its own opens the first match", () => {
   const matches = [buildEntry({ headword: "Niels Bohr" })];
 

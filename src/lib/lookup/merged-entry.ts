@@ -32,6 +32,8 @@ export function mergeEntries(headword: string, matches: readonly Entry[]): Merge
   const relatedHeadwords = matches
     .filter((entry) => !entry.isSuspectedMisspelling)
     .map((entry) => entry.headword)
+    // A hyphenated copy of the headword ("at-tack") is not worth a link.
+    .filter((other) => other.replaceAll("-", "") !== first.headword)
     .filter((other) => other !== first.headword && other !== lemma);
 
   return {

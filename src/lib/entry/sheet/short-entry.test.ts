@@ -28,7 +28,7 @@ test.each([
   [{ fieldId: "law" }, "监室"],
   [{ dictionaryId: "mobile" }, "小区"],
   [{ dictionaryId: "genetics", fieldId: "biochemistry" }, "细胞"],
-  [{ fieldId: "aerospace" }, "信元"],
+  [{ fieldId: "aerospace" }, "小房间"],
 ])("the subject %j leads with %s", (subject, expected) => {
   expect(listGlosses(ENTRIES, subject)[0]).toBe(expected);
 });

@@ -31,7 +31,9 @@ function sortBySubject(entries: readonly Entry[], subject: TextSubject): Entry[]
   const fieldId = subject.fieldId ?? subjectEntry?.fieldId;
   function getRank(entry: Entry): number {
     if (entry === subjectEntry) return 0;
-    return entry.fieldId === fieldId ? 1 : 2;
+    if (entry.fieldId === fieldId) return 1;
+    // In a text of a known field, the everyday sense is likelier than another field's.
+    return fieldId !== undefined && entry.fieldId === GENERAL_FIELD_ID ? 2 : 3;
   }
   return [...entries].sort((left, right) => getRank(left) - getRank(right));
 }
