@@ -11,7 +11,7 @@ MAX_CANDIDATE_COUNT = 50
 
 Identifier = Annotated[str, TrimmedText(max_length=MAX_ID_LENGTH)]
 # From the best match to the worst.
-MatchKind = Literal["whole", "synonym", "prefix", "substring", "near"]
+MatchKind = Literal["whole", "synonym", "prefix", "substring"]
 
 
 class SuggestRequest(Schema):

@@ -1,0 +1,95 @@
+"""Ranks English headwords as translations of a Chinese term."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from typing import NamedTuple, get_args
+
+from gewu.suggestions.glosses import list_term_keys
+from gewu.suggestions.records import SenseRow
+from gewu.suggestions.schemas import MatchKind
+
+MAX_SYNONYM_TERMS = 3
+# A single character has too many meanings to identify a synonym.
+MIN_SYNONYM_TERM_LENGTH = 2
+
+# A curated source gives today's standard term; the bulk sources list every variant.
+SOURCE_WEIGHTS = {"editor": 4.0, "glossary": 4.0, "cedict": 1.5}
+DEFAULT_SOURCE_WEIGHT = 1.0
+FREQUENCY_WEIGHT = 0.05
+ABBREVIATION_FACTOR = 0.5
+
+_MATCH_KINDS: tuple[MatchKind, ...] = get_args(MatchKind)
+
+
+class GlossMatch(NamedTuple):
+    sense: SenseRow
+    kind: MatchKind
+    term_index: int
+
+
+def match_glosses(senses: Iterable[SenseRow], queries: Sequence[str]) -> list[GlossMatch]:
+    """Return the best match of each sense that has a term containing one of `queries`."""
+    best_matches = []
+    for sense in senses:
+        matches = [
+            GlossMatch(sense, _classify_term(term, query), index)
+            for index, term in enumerate(list_term_keys(sense.gloss_zh))
+            for query in queries
+            if query in term
+        ]
+        if matches:
+            best_matches.append(min(matches, key=_get_kind_index))
+    return best_matches
+
+
+def rank_matches(matches: Iterable[GlossMatch]) -> list[GlossMatch]:
+    """Return the best match of each headword, by kind and then by the weight of evidence."""
+    groups: defaultdict[str, list[GlossMatch]] = defaultdict(list)
+    for match in sorted(matches, key=lambda match: (_get_kind_index(match), -_weigh_match(match))):
+        groups[match.sense.headword].append(match)
+
+    def is_covered_by_lemma(match: GlossMatch) -> bool:
+        # A gerund such as "routing" names a concept, so it stays beside its lemma.
+        headword, lemma = match.sense.headword, match.sense.lemma
+        if lemma is None or lemma not in groups or headword.endswith("ing"):
+            return False
+        return _get_sort_key(groups[lemma]) < _get_sort_key(groups[headword])
+
+    best_matches = [group[0] for group in sorted(groups.values(), key=_get_sort_key)]
+    return [match for match in best_matches if not is_covered_by_lemma(match)]
+
+
+def list_synonym_terms(best_match: GlossMatch) -> list[str]:
+    """Return the other terms of the sense that `best_match` belongs to."""
+    terms = list_term_keys(best_match.sense.gloss_zh)
+    del terms[best_match.term_index]
+    return [term for term in terms if len(term) >= MIN_SYNONYM_TERM_LENGTH][:MAX_SYNONYM_TERMS]
+
+
+def is_synonym(match: GlossMatch, best_match: GlossMatch) -> bool:
+    """Tell whether a synonym term is the main meaning of an attested word of the same class."""
+    is_main_meaning = match.kind == "whole" and match.term_index == 0
+    return is_main_meaning and match.sense.frequency > 0 and match.sense.pos == best_match.sense.pos
+
+
+def _classify_term(term: str, query: str) -> MatchKind:
+    if term == query:
+        return "whole"
+    return "prefix" if term.startswith(query) else "substring"
+
+
+def _get_kind_index(match: GlossMatch) -> int:
+    return _MATCH_KINDS.index(match.kind)
+
+
+def _weigh_match(match: GlossMatch) -> float:
+    weight = SOURCE_WEIGHTS.get(match.sense.source_id, DEFAULT_SOURCE_WEIGHT)
+    if match.sense.pos == "abbr.":
+        weight *= ABBREVIATION_FACTOR
+    return weight / (1 + match.term_index)
+
+
+def _get_sort_key(group: Sequence[GlossMatch]) -> tuple[int, float]:
+    best_match = group[0]
+    evidence = sum(_weigh_match(match) for match in group if match.kind == best_match.kind)
+    return _get_kind_index(best_match), -evidence - FREQUENCY_WEIGHT * best_match.sense.frequency

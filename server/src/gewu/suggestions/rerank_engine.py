@@ -1,0 +1,87 @@
+"""The engine of /rerank."""
+
+from collections.abc import Sequence
+
+from opencc import OpenCC
+from sqlalchemy.orm import Session
+
+from gewu.settings import Settings
+from gewu.suggestions.gloss_index import GlossIndex
+from gewu.suggestions.gloss_ranking import (
+    GlossMatch,
+    is_synonym,
+    list_synonym_terms,
+    match_glosses,
+    rank_matches,
+)
+from gewu.suggestions.glosses import shorten_gloss
+from gewu.suggestions.queries import find_senses, iterate_glosses
+from gewu.suggestions.query_key import build_query_key
+from gewu.suggestions.refreshing_index import RefreshingIndex
+from gewu.suggestions.schemas import (
+    MAX_CANDIDATE_COUNT,
+    RankedCandidate,
+    RerankRequest,
+    RerankResponse,
+)
+
+# How many entries one lookup reads. The index returns the most frequent ones.
+WHOLE_MATCH_LIMIT = 150
+SUBSTRING_MATCH_LIMIT = 100
+SYNONYM_MATCH_LIMIT = 20
+MAX_SYNONYMS = 5
+
+
+class RerankEngine:
+    name = "gloss-evidence"
+
+    def __init__(self, session: Session, settings: Settings) -> None:
+        self._index = RefreshingIndex(session, settings, _load_index)
+        self._simplifier = OpenCC("t2s")
+
+    def run(self, session: Session, request: RerankRequest) -> RerankResponse:
+        query_key = build_query_key(request.query)
+        if not query_key:
+            return RerankResponse(candidates=[])
+        queries = sorted({query_key, self._simplifier.convert(query_key)})
+        index = self._index.get_index(session)
+
+        entry_ids = set(request.candidate_entry_ids)
+        for query in queries:
+            entry_ids.update(index.find_by_term(query, WHOLE_MATCH_LIMIT))
+            entry_ids.update(index.find_by_substring(query, SUBSTRING_MATCH_LIMIT))
+        matches = match_glosses(find_senses(session, entry_ids, request.field_ids), queries)
+        synonyms = _find_synonyms(session, index, matches, request.field_ids)
+
+        ranked_matches = rank_matches(matches + synonyms)[:MAX_CANDIDATE_COUNT]
+        return RerankResponse(candidates=[_serialize_match(match) for match in ranked_matches])
+
+
+def _load_index(session: Session) -> GlossIndex:
+    return GlossIndex(iterate_glosses(session))
+
+
+def _find_synonyms(
+    session: Session, index: GlossIndex, matches: Sequence[GlossMatch], field_ids: Sequence[str]
+) -> list[GlossMatch]:
+    """Find the words that are glossed with another term of the best whole match."""
+    whole_matches = [match for match in matches if match.kind == "whole"]
+    if not whole_matches:
+        return []
+    best_match = rank_matches(whole_matches)[0]
+    terms = list_synonym_terms(best_match)
+    entry_ids = [
+        entry_id for term in terms for entry_id in index.find_by_term(term, SYNONYM_MATCH_LIMIT)
+    ]
+    matched_headwords = {match.sense.headword for match in whole_matches}
+    synonyms = [
+        match._replace(kind="synonym")
+        for match in match_glosses(find_senses(session, entry_ids, field_ids), terms)
+        if is_synonym(match, best_match) and match.sense.headword not in matched_headwords
+    ]
+    return rank_matches(synonyms)[:MAX_SYNONYMS]
+
+
+def _serialize_match(match: GlossMatch) -> RankedCandidate:
+    short_gloss = shorten_gloss(match.sense.gloss_zh, match.term_index)
+    return RankedCandidate(match_kind=match.kind, short_gloss=short_gloss, **match.sense._asdict())
