@@ -9,12 +9,15 @@ from gewu.database import Base, open_session
 from gewu.settings import Settings
 
 MODEL_MODULES = [
+    "gewu.auth.models",
     "gewu.books.models",
     "gewu.catalogue.models",
     "gewu.daily.models",
     "gewu.editing.models",
+    "gewu.feedback.models",
     "gewu.loading.models",
     "gewu.packs.models",
+    "gewu.sync.models",
 ]
 
 

@@ -12,14 +12,22 @@ from sqlalchemy.orm import sessionmaker
 from gewu.api.access_log import hide_query_strings
 from gewu.api.error_handling import ErrorResponse, install_error_handling
 from gewu.api.rate_limits import RateLimiter
+from gewu.auth.router import router as auth_router
 from gewu.books.router import router as books_router
 from gewu.catalogue.router import router as catalogue_router
 from gewu.daily.router import router as daily_router
 from gewu.database import POOL_SIZE, create_database_engine
+from gewu.events.router import router as events_router
+from gewu.feedback.router import router as feedback_router
 from gewu.health.router import router as health_router
 from gewu.inference.client import CeleryInferenceClient
 from gewu.packs.router import router as packs_router
+from gewu.recognition.router import router as recognition_router
 from gewu.settings import Settings
+from gewu.speech.router import router as speech_router
+from gewu.suggestions.router import router as suggestions_router
+from gewu.sync.router import router as sync_router
+from gewu.translation.router import router as translation_router
 
 ROUTERS = [
     health_router,
@@ -27,6 +35,14 @@ ROUTERS = [
     packs_router,
     books_router,
     daily_router,
+    auth_router,
+    sync_router,
+    events_router,
+    feedback_router,
+    translation_router,
+    suggestions_router,
+    recognition_router,
+    speech_router,
 ]
 
 # A route that accepts more sets its own `max_body_size`.
