@@ -27,12 +27,28 @@ _CONVERSIONS = (
 
 def read_inflections(spelling: str, selector: SenseSelector) -> dict[Reading, float]:
     """Return at most one reading of `spelling` for each tag, with its cost."""
-    function_words = [
-        selector.select_trusted(spelling, reading.tag) or reading
+    trusted, fallbacks = _select_readings(spelling, selector)
+    is_common = any(r.lemma in selector.lexicon.readings_by_lemma for r in trusted.values())
+    fallback_cost = COMMON_WORD_FALLBACK_COST if is_common else FALLBACK_COST
+    costs = {tag: (reading, fallback_cost) for tag, reading in fallbacks.items()}
+    if adverb := _derive_adverb(spelling, selector):
+        costs[Tag.ADVERB] = (adverb, FALLBACK_COST)
+    for tag, (reading, cost) in _convert_verb_forms(fallbacks | trusted).items():
+        costs[tag] = (reading, min(cost, COMMON_WORD_FALLBACK_COST) if tag in costs else cost)
+    costs |= {tag: (reading, 0) for tag, reading in trusted.items()}
+    return dict(_merge_plural_headword(costs).values())
+
+
+def _select_readings(
+    spelling: str, selector: SenseSelector
+) -> tuple[dict[Tag, Reading], dict[Tag, Reading]]:
+    """Return the trusted readings and the fallback readings, each by tag."""
+    trusted = {
+        reading.tag: selector.select_trusted(spelling, reading.tag) or reading
         for reading in selector.lexicon.readings_by_lemma.get(spelling, [])
         if reading.tag not in (*_OPEN_TAGS, Tag.PREFIX, Tag.SUFFIX)
-    ]
-    trusted: dict[Tag, Reading] = {reading.tag: reading for reading in function_words}
+    }
+    is_function_word = bool(trusted)
     fallbacks: dict[Tag, Reading] = {}
     for analysis in list_analyses(spelling, selector.lexicon):
         if reading := selector.select_trusted(analysis.lemma, analysis.lemma_tag):
@@ -40,19 +56,10 @@ def read_inflections(spelling: str, selector: SenseSelector) -> dict[Reading, fl
         elif reading := selector.select_fallback(analysis.lemma, analysis.lemma_tag):
             fallbacks.setdefault(analysis.tag, _inflect_reading(reading, analysis))
 
-    if function_words:
-        fallbacks.clear()
     adjective = fallbacks.get(Tag.ADJECTIVE)
     if adjective and "comparative" in adjective.features and Tag.NOUN in fallbacks | trusted:
         del fallbacks[Tag.ADJECTIVE]  # A chiller is not "more chill".
-    is_common = any(r.lemma in selector.lexicon.readings_by_lemma for r in trusted.values())
-    fallback_cost = COMMON_WORD_FALLBACK_COST if is_common else FALLBACK_COST
-    costs = {tag: (reading, fallback_cost) for tag, reading in fallbacks.items()}
-    if adverb := _derive_adverb(spelling, selector):
-        costs[Tag.ADVERB] = (adverb, FALLBACK_COST)
-    costs |= _convert_verb_forms(fallbacks | trusted)
-    costs |= {tag: (reading, 0) for tag, reading in trusted.items()}
-    return dict(_merge_plural_headword(costs).values())
+    return trusted, {} if is_function_word else fallbacks
 
 
 def _inflect_reading(reading: Reading, analysis: Analysis) -> Reading:

@@ -69,7 +69,7 @@ NOUN_COORDINATION_RULES = (
 NOUN_ATTACHMENT_RULES = (
     Rule(
         "prepositional phrase",
-        "(PREPOSITION) (ADVERB? NP | VP:gerund/participle | ADJECTIVE)",
+        "(PREPOSITION) (ADVERB? NP | ADVERB:duration | VP:gerund/participle | ADJECTIVE)",
         build_prepositional_phrase,
     ),
     Rule(

@@ -76,9 +76,9 @@ def render_object(verb: Phrase, noun: Phrase) -> str:
 
 def _is_extent(phrase: Phrase) -> bool:
     """Tell whether `phrase` says by how much or for how long, which follows the verb."""
-    if "quantity" not in phrase.features:
-        return False
-    return phrase.lemma == "by" or (phrase.lemma == "for" and "duration" in phrase.features)
+    if phrase.lemma == "by":
+        return "quantity" in phrase.features
+    return phrase.lemma == "for" and "duration" in phrase.features
 
 
 def _is_agent(phrase: Phrase) -> bool:

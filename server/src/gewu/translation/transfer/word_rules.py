@@ -71,7 +71,7 @@ WORD_RULES = (
     ),
     Rule(
         "frequency",
-        "DETERMINER=every/each (NUMBER/NOUN:duration | NUMBER NOUN)",
+        "DETERMINER=every/each (NUMBER:quantity | NOUN:duration | NUMBER NOUN)",
         use_template("每{0}", Tag.ADVERB),
     ),
     Rule(
