@@ -71,6 +71,19 @@ test("acceptance 8: Forgot resets a stage 3 card and repeats it in the same sess
   await expect(page.getByRole("heading")).toHaveText(firstHeadword);
 });
 
+test("a reminder time picked on the wheels appears on the plan", async ({ page }) => {
+  await storeDuePlan(page, 1);
+  await page.goto("/progress");
+  await getButton(page, "Options for Starter").click();
+  await getButton(page, "Edit plan").click();
+  await getButton(page, "Daily reminder").click();
+  await page.getByLabel("hours").getByRole("option", { name: "21" }).click();
+  await getButton(page, "Done").click();
+  await getButton(page, "Save").click();
+
+  await expect(page.getByText("Reminder 21:00")).toBeVisible();
+});
+
 test.describe("at 320 pt with 200% text", () => {
   test.use({ viewport: { width: 320, height: 640 } });
 

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { buildPlan, PLAN_ID, TODAY } from "@/dev/fixtures/study-records";
+import { buildCard, buildPlan, PLAN_ID, TODAY } from "@/dev/fixtures/study-records";
 import { API_URL } from "@/e2e/support/addresses";
 import { setUpDevice } from "@/e2e/support/device";
 import { fetchBookCards, setDeviceDate, storeRecords } from "@/e2e/support/study";
@@ -102,7 +102,10 @@ scene("plans and progress", async ({ page, t, captureScreen }) => {
 scene("study session", async ({ page, t, captureScreen }) => {
   await setUpDevice(page, ["it"]);
   await storeStudyHistory(page, 3);
-  await page.goto("/session");
+  await page.goto("/");
+  await page.getByText(t("study.home.review")).waitFor();
+  await captureScreen("study-home-badge");
+  await pressButton(page, t("study.home.review"));
   await page.getByText(t("study.session.reveal")).waitFor();
   await captureScreen("session-question");
   await pressButton(page, t("study.session.reveal"));
@@ -119,6 +122,16 @@ scene("study session", async ({ page, t, captureScreen }) => {
   await page.reload();
   await page.getByText(t("study.session.emptyTitle")).waitFor();
   await captureScreen("session-empty");
+});
+
+scene("a long headword", async ({ page, t, captureScreen }) => {
+  const headword = "2,2-bis(4-hydroxy-3,5-dibromophenyl)hexafluoropropanediolate";
+  await setUpDevice(page);
+  await storeRecords(page, "plans", [buildPlan({ bookId: "my-words" })]);
+  await storeRecords(page, "cards", [buildCard(headword)]);
+  await page.goto("/session");
+  await page.getByText(t("study.session.reveal")).waitFor();
+  await captureScreen("session-long-headword");
 });
 
 scene("studying without packs", async ({ page, context, t, captureScreen }) => {

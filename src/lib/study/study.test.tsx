@@ -64,6 +64,17 @@ describe("plan setup", () => {
     expect(screen.getByRole("button", { name: "Create plan" })).toBeDisabled();
   });
 
+  test("closes without a plan once the user agrees to discard the changes", async () => {
+    renderApp(app, "/book?bookId=networks");
+    await pressButton("Create plan");
+    await userEvent.press(await screen.findByRole("radio", { name: "10 a day" }));
+    await pressButton("Back");
+    await pressButton("Discard");
+
+    expect(await screen.findByRole("heading", { name: "Word book" })).toBeOnTheScreen();
+    expect(app.session.userData.plans.list()).toEqual([]);
+  });
+
   test("opens the existing plan of the book", async () => {
     await storePlan(buildPlan());
     renderApp(app, "/plan-setup?bookId=networks");
