@@ -25,15 +25,17 @@ export function Banner({
   return (
     <Card aria-live="polite" style={styles.banner}>
       <Icon name={icon} color={tone} />
-      <View style={styles.texts}>
-        <Text variant="label">{message}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="secondaryText">
-            {detail}
-          </Text>
-        )}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <Text variant="label">{message}</Text>
+          {detail !== undefined && (
+            <Text variant="caption" color="secondaryText">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {action && <Button variant="tonal" isCompact style={styles.action} {...action} />}
       </View>
-      {action && <Button variant="tonal" isCompact style={styles.action} {...action} />}
     </Card>
   );
 }
@@ -46,6 +48,8 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: 8,
   },
-  texts: { flex: 1 },
-  action: { maxWidth: "45%" },
+  // An action that would leave the texts less than their basis wraps below them.
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
+  texts: { flexGrow: 1, flexBasis: "58%" },
+  action: { maxWidth: "100%" },
 });
