@@ -1,0 +1,1 @@
+export { DailyScreen as default } from "@/src/lib/daily/daily-screen";
