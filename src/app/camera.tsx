@@ -1,0 +1,1 @@
+export { CameraScreen as default } from "@/src/lib/recognition/camera/camera-screen";

@@ -1,0 +1,1 @@
+export { VoiceScreen as default } from "@/src/lib/recognition/voice/voice-screen";

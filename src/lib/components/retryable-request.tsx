@@ -1,0 +1,78 @@
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isApiError } from "@/src/lib/api/api-error";
+
+import { Banner } from "./banner";
+import { hideToast, showErrorToast } from "./toast";
+
+export interface RequestStatus {
+  isPending: boolean;
+  isError: boolean;
+  isOffline: boolean;
+  /** Sends the last input again. */
+  retry: () => void;
+}
+
+export interface RetryableRequest<Input, Result> extends RequestStatus {
+  result: Result | undefined;
+  send: (input: Input) => void;
+  /** Discards the result or error, and ignores the response to a pending request. */
+  reset: () => void;
+}
+
+/**
+ * A request that the user submits. A failure shows a toast until the next `send` or `reset`,
+ * except when offline, for which the screen shows an OfflineBanner.
+ */
+export function useRetryableRequest<Input, Result>(
+  sendRequest: (input: Input) => Promise<Result>,
+  onSuccess?: (result: Result) => void,
+): RetryableRequest<Input, Result> {
+  const { mutate, reset, data, error, variables, isPending, isError } = useMutation({
+    mutationFn: sendRequest,
+  });
+  const isOffline = isApiError(error, "offline");
+
+  function send(input: Input): void {
+    // Unlike the mutation's own callback, this one is skipped after a reset or an unmount.
+    mutate(input, { onSuccess });
+  }
+
+  function retry(): void {
+    if (variables !== undefined) send(variables);
+  }
+
+  const showFailure = useEffectEvent(() => {
+    showErrorToast(error, isApiError(error, "rejected") ? undefined : retry);
+  });
+  useEffect(() => {
+    if (error === null || isOffline) return;
+    showFailure();
+    return hideToast;
+  }, [error, isOffline]);
+
+  return { result: data, isPending, isError, isOffline, send, retry, reset };
+}
+
+interface OfflineBannerProps {
+  request: RequestStatus;
+  /** Tells the user which input is kept. */
+  detail: string;
+}
+
+/** Renders nothing unless `request` failed for lack of a connection. */
+export function OfflineBanner({ request, detail }: OfflineBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (!request.isOffline) return null;
+  return (
+    <Banner
+      icon="wifi-off"
+      tone="warning"
+      message={t("common.errors.offline")}
+      detail={detail}
+      action={{ label: t("common.retry"), onPress: request.retry }}
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useApi } from "@/src/lib/api/use-api";
+import { BackButtonListener } from "@/src/lib/components/back-button-listener";
+import { Banner } from "@/src/lib/components/banner";
+import { OfflineBanner, useRetryableRequest } from "@/src/lib/components/retryable-request";
+import { RoundButton } from "@/src/lib/components/round-button";
+import { RoundButtonRow } from "@/src/lib/components/round-button-row";
+import { Text } from "@/src/lib/components/text";
+import { useServices } from "@/src/lib/platform/services";
+import { spacing } from "@/src/lib/theme/metrics";
+
+import { recognizeImage } from "../requests";
+import { type Crop, EDGE_HIT_SLOP, FULL_CROP } from "./crop";
+import { CropOverlay } from "./crop-overlay";
+import { cropPhoto, type Photo } from "./photo";
+import { PhotoFrame } from "./photo-frame";
+import { PhotoResult } from "./photo-result";
+
+interface PhotoRecognizerProps {
+  photo: Photo;
+  onDiscard: () => void;
+}
+
+/** Lets the user crop `photo`, and then shows its text. */
+export function PhotoRecognizer({ photo, onDiscard }: PhotoRecognizerProps): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { apiConnection } = useServices();
+  const [crop, setCrop] = useState(FULL_CROP);
+  const request = useRetryableRequest(async (submittedCrop: Crop) => {
+    const cropped = await cropPhoto(photo, submittedCrop);
+    return { photo: cropped, image: await recognizeImage(api, apiConnection, cropped.uri) };
+  });
+  const isBlank = request.result?.image.text === "";
+
+  function changeCrop(newCrop: Crop): void {
+    setCrop(newCrop);
+    request.reset();
+  }
+
+  if (request.result && !isBlank) {
+    return (
+      <>
+        <BackButtonListener onPress={request.reset} />
+        <PhotoResult {...request.result} onCropAgain={request.reset} />
+      </>
+    );
+  }
+  return (
+    <>
+      <BackButtonListener onPress={onDiscard} />
+      <PhotoFrame
+        photo={photo}
+        padding={EDGE_HIT_SLOP}
+        renderOverlay={(size) => <CropOverlay size={size} crop={crop} onChange={changeCrop} />}
+      />
+      <View style={styles.notices}>
+        <OfflineBanner request={request} detail={t("recognition.camera.offlineHint")} />
+        {isBlank && (
+          <Banner
+            icon="text-search"
+            tone="warning"
+            message={t("recognition.camera.noText")}
+            detail={t("recognition.camera.noTextHint")}
+          />
+        )}
+        <Text
+          aria-live="polite"
+          variant="label"
+          color="secondaryText"
+          isCentered
+          selectable={false}
+        >
+          {request.isPending ? t("recognition.recognizing") : t("recognition.camera.cropHint")}
+        </Text>
+      </View>
+      <RoundButtonRow
+        isPending={request.isPending}
+        submitButton={{
+          icon: "check",
+          label: t("recognition.recognize"),
+          onPress: () => request.send(crop),
+        }}
+      >
+        <RoundButton
+          icon="camera-retake-outline"
+          label={t("recognition.camera.changePhoto")}
+          onPress={onDiscard}
+        />
+        <RoundButton
+          icon="crop-free"
+          label={t("recognition.camera.resetCrop")}
+          disabled={crop === FULL_CROP}
+          onPress={() => changeCrop(FULL_CROP)}
+        />
+      </RoundButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.cardGap, paddingHorizontal: spacing.gutter, paddingBottom: 8 },
+});
