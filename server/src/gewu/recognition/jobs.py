@@ -8,7 +8,6 @@ from gewu.recognition.schemas import (
 )
 from gewu.schemas import Schema
 
-
 SAMPLE_RATE = 16_000
 BYTES_PER_SECOND = 2 * SAMPLE_RATE
 

@@ -8,7 +8,7 @@ from functools import cache
 from importlib.resources import files
 
 import numpy as np
-import onnxruntime
+import onnxruntime  # type: ignore[import-untyped]  # It ships no py.typed marker.
 from numpy.typing import NDArray
 from PIL import Image
 

@@ -12,11 +12,12 @@ MAX_AUDIO_BYTES = 1024 * 1024
 MAX_DURATION_SECONDS = 15
 # A recorder stops slightly after its timer, and its encoder adds padding.
 DURATION_TOLERANCE_SECONDS = 1
+AUDIO_CODECS = ("aac", "opus")
 
 # FFmpeg would otherwise accept hundreds of formats, among them playlists that open files and URLs.
 _CONTAINER_OPTIONS = {
     "format_whitelist": "m4a,webm",
-    "codec_whitelist": "aac,opus,libopus",
+    "codec_whitelist": ",".join(AUDIO_CODECS),
     "protocol_whitelist": "none",
 }
 
@@ -38,7 +39,10 @@ def decode_audio(content: bytes) -> bytes:
 def _decode_frames(content: bytes) -> Iterator[av.AudioFrame]:
     resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
     with av.open(BytesIO(content), "r", options=_CONTAINER_OPTIONS) as container:
-        if not container.streams.audio:
+        streams = container.streams.audio
+        # FFmpeg applies `codec_whitelist` only while it probes the container.
+        codec_context = streams[0].codec_context if streams else None
+        if not codec_context or codec_context.name not in AUDIO_CODECS:
             raise UnreadableAudioError
         for frame in container.decode(audio=0):
             yield from resampler.resample(frame)

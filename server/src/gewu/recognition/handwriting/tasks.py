@@ -41,7 +41,7 @@ class HandwritingEngine:
             for stroke in request.strokes
             if stroke
         ]
-        if not strokes:
+        if not strokes or not np.ptp(np.concatenate(strokes), axis=0).any():  # At most one dot.
             return RecognizedHandwriting(candidates=[])
 
         lexicon = self._vocabulary.get_index(session)

@@ -8,6 +8,9 @@ from numpy.typing import NDArray
 
 from gewu.recognition.schemas import BoundingBox
 
+# The outline of one or two characters does not show their direction.
+MIN_LINE_ASPECT_RATIO = 1.8
+
 # Four (x, y) corners, clockwise. Once oriented, the first is the top left corner of the text.
 Quad = NDArray[np.float64]
 
@@ -19,6 +22,8 @@ def measure_quad(quad: Quad) -> tuple[float, float]:
 
 def estimate_text_angle(quads: Sequence[Quad]) -> float:
     """Return the direction of the lines in radians, from -π/2 to π/2. Long lines weigh most."""
+    if all(max(size) < MIN_LINE_ASPECT_RATIO * min(size) for size in map(measure_quad, quads)):
+        return 0
     edges = [complex(*(quad[index + 1] - quad[index])) for quad in quads for index in (0, 1)]
     # Squaring doubles each angle, so that opposite directions add up.
     return float(np.angle(sum(edge**2 for edge in edges))) / 2
@@ -27,7 +32,7 @@ def estimate_text_angle(quads: Sequence[Quad]) -> float:
 def straighten_quad(quad: Quad, text_angle: float) -> Quad:
     """Return `quad` in the coordinates in which text runs from left to right."""
     cosine, sine = math.cos(text_angle), math.sin(text_angle)
-    return quad @ np.array([[cosine, -sine], [sine, cosine]])
+    return quad @ np.array([[cosine, -sine], [sine, cosine]], dtype=np.float64)
 
 
 def orient_quad(quad: Quad, text_angle: float) -> Quad:

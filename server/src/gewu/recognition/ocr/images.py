@@ -17,11 +17,11 @@ def decode_image(content: bytes) -> Image.Image:
         with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as image:
             # Only the header has been read so far.
             if max(image.size) > MAX_SIDE_PIXELS:
-                raise ImageTooLargeError(max_pixels=MAX_SIDE_PIXELS)
+                raise Image.DecompressionBombError
             upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(max_pixels=MAX_SIDE_PIXELS) from error
-    except (OSError, SyntaxError, ValueError) as error:  # Pillow raises each for corrupt files.
+    except Exception as error:  # Pillow has no common type for corrupt pixels and metadata.
         raise UnreadableImageError from error
     background = Image.new("RGBA", upright_image.size, "white")
     return Image.alpha_composite(background, upright_image).convert("RGB")

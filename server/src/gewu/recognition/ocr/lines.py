@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
-import numpy as np
 from PIL import Image
 
 from gewu.recognition.line_model import BLANK_CLASS, LINE_HEIGHT, SPACE_CLASS, LineModel

@@ -1,4 +1,4 @@
-import time
+from time import time
 
 from PIL import Image
 from sqlalchemy import exists, or_, select
@@ -39,7 +39,7 @@ class OcrEngine:
         lines: dict[LineBox, TextLine] = {}
         is_partial = False
         for box, quad in self._find_lines_in_reading_order(image):
-            if time.time() > request.deadline:
+            if time() > request.deadline:
                 is_partial = True
                 break
             line = read_line(self._model, image, quad)
