@@ -11,11 +11,16 @@ from rich.table import Table
 
 from evaluation.client import TimedClient
 from evaluation.measurements import Measurement
+from evaluation.recognition import evaluate_asr, evaluate_handwriting, evaluate_ocr
 
 REQUEST_TIMEOUT_SECONDS = 30
 
 # Each takes the client and the evaluation directory.
-EVALUATORS_BY_ROUTE: dict[str, Callable[[TimedClient, Path], list[Measurement]]] = {}
+EVALUATORS_BY_ROUTE: dict[str, Callable[[TimedClient, Path], list[Measurement]]] = {
+    "ocr": evaluate_ocr,
+    "handwriting": evaluate_handwriting,
+    "asr": evaluate_asr,
+}
 
 
 def evaluate_routes(
