@@ -43,7 +43,7 @@ def _select_readings(
     spelling: str, selector: SenseSelector
 ) -> tuple[dict[Tag, Reading], dict[Tag, Reading]]:
     """Return the trusted readings and the fallback readings, each by tag."""
-    trusted = {
+    trusted: dict[Tag, Reading] = {
         reading.tag: selector.select_trusted(spelling, reading.tag) or reading
         for reading in selector.lexicon.readings_by_lemma.get(spelling, [])
         if reading.tag not in (*_OPEN_TAGS, Tag.PREFIX, Tag.SUFFIX)
