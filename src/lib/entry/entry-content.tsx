@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, type ReactElement, useRef, useState } from "react";
+import { memo, type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -23,18 +23,19 @@ const STICKY_CHILD_INDICES = [1];
 interface EntryContentProps {
   entry: MergedEntry;
   /** All fields are shown if the entry has no sense in this one. */
-  initialFieldId: string | undefined;
+  fieldId: string | undefined;
+  onFieldChange: (fieldId: string | undefined) => void;
   onHeadwordHiddenChange: (isHidden: boolean) => void;
 }
 
 // Memoized, so that the title appearing in the bar does not render every sense again.
 export const EntryContent = memo(function EntryContent({
   entry,
-  initialFieldId,
+  fieldId,
+  onFieldChange,
   onHeadwordHiddenChange,
 }: EntryContentProps): ReactElement {
   const { t } = useTranslation();
-  const [fieldId, setFieldId] = useState(initialFieldId);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
   const headerHeight = useRef(0);
@@ -46,7 +47,7 @@ export const EntryContent = memo(function EntryContent({
   const isCondensed = !selectedGroup && listSenses(entries).length > MAX_EXPANDED_SENSE_COUNT;
 
   function selectField(nextFieldId?: string): void {
-    setFieldId(nextFieldId);
+    onFieldChange(nextFieldId);
     // Puts the field's first sense directly below the chips.
     const y = Math.min(scrollOffset.current, headerHeight.current);
     scrollViewRef.current?.scrollTo({ y, animated: false });

@@ -7,6 +7,8 @@ import { PhoneticPills } from "@/src/lib/audio/phonetic-pills";
 import { Button } from "@/src/lib/components/button";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { Text } from "@/src/lib/components/text";
+import { FavouriteButton } from "@/src/lib/favourites/favourite-button";
+import { extractSentence } from "@/src/lib/favourites/tapped-sentence";
 import type { LookupRequest } from "@/src/lib/lookup/lookup-request";
 import { useMergedEntry } from "@/src/lib/lookup/use-entries";
 
@@ -40,6 +42,7 @@ export function LookupStep({
   const headword = entry?.headword ?? requestedHeadword;
   const { tappedForm, lemma, phrase } = describeTap(tap, headword);
   const shortEntry = entry && buildShortEntry(entry.entries, request);
+  const leadingEntry = shortEntry?.senses[0]?.entry;
 
   return (
     <>
@@ -60,6 +63,9 @@ export function LookupStep({
             </Text>
           )}
         </View>
+        {leadingEntry && (
+          <FavouriteButton entry={leadingEntry} sentence={extractSentence(request, headword)} />
+        )}
         <IconButton icon="close" label={t("common.close")} onPress={onClose} />
       </View>
       {entry && <PhoneticPills entry={entry} />}

@@ -1,0 +1,1 @@
+export { ImportScreen as default } from "@/src/lib/word-list/import-screen";

@@ -1,0 +1,223 @@
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+
+import { buildPickedFile } from "@/dev/fakes/fake-file-transfer";
+import { buildFavourite } from "@/dev/fixtures/build-favourite";
+import { NETWORKS } from "@/dev/fixtures/sample/networks";
+import { buildWords } from "@/dev/fixtures/study-records";
+import { loadTestAppWithPacks, renderApp, type TestApp } from "@/dev/testing/render-app";
+import type { Favourite } from "@/src/lib/user-data/records";
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await loadTestAppWithPacks(["it", "biochemistry", "general"]);
+});
+
+function storeFavourites(...favourites: Favourite[]) {
+  return app.session.userData.favourites.edit(() => favourites);
+}
+
+function listFavourites() {
+  return app.session.userData.favourites.list();
+}
+
+function listDeletedHeadwords() {
+  return listFavourites()
+    .filter(({ deleted }) => deleted)
+    .map(({ headword }) => headword);
+}
+
+function listCardEntryIds() {
+  return app.session.userData.cards.list().map(({ entryId }) => entryId);
+}
+
+async function pressControl(name: string | RegExp, role = "button") {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function installUpdatedNetworksPack() {
+  const earlierEntries = Array.from({ length: 100 }, (_, index) => ({
+    headword: `access${index}`,
+    glossZh: "接入",
+  }));
+  const entries = [...earlierEntries, { headword: "router", glossZh: "选路器" }];
+  const { catalogue } = app.services.server;
+  catalogue.fixtures = [{ ...NETWORKS, contentVersion: 2, entries }];
+  await app.packManager.downloadPacks(catalogue.listDictionaries());
+}
+
+describe("an entry", () => {
+  test("saves the entry of the field in view", async () => {
+    renderApp(app, "/entry?headword=cell");
+    await pressControl("Biochemistry", "radio");
+    await pressControl("Add to favourites");
+    expect(listFavourites()).toMatchObject([{ entryId: "biochemistry:cell", sentence: null }]);
+  });
+
+  test("removes a favourite that was saved from another dictionary", async () => {
+    renderApp(app, "/entry?headword=cell&fieldId=it");
+    await pressControl("Add to favourites");
+    await pressControl("Biochemistry", "radio");
+    await pressControl("Remove from favourites");
+    expect(listFavourites()).toMatchObject([{ headword: "cell", deleted: true }]);
+  });
+
+  test("adds the entry of the field in view to a plan", async () => {
+    renderApp(app, "/entry?headword=cell&fieldId=biochemistry");
+    await pressControl("Add to plan");
+    await pressControl(/My words/);
+    expect(listCardEntryIds()).toEqual(["biochemistry:cell"]);
+  });
+
+  test("offers to retry a failed save", async () => {
+    renderApp(app, "/entry?headword=router");
+    app.services.storage.writeError = new Error("Disk full");
+    await pressControl("Add to favourites");
+    app.services.storage.writeError = null;
+    await pressControl("Retry");
+    expect(listFavourites()).toMatchObject([{ headword: "router" }]);
+  });
+});
+
+test("the lookup sheet saves the sentence in which the word was tapped", async () => {
+  renderApp(app, "/entry?headword=bandwidth");
+  await pressControl("latency", "link");
+  await screen.findByRole("heading", { name: "latency" });
+  await pressControl("Add to favourites");
+  expect(listFavourites()).toMatchObject([
+    { headword: "latency", sentence: "Video needs high bandwidth and low latency." },
+  ]);
+});
+
+describe("the list", () => {
+  test("opens a headword that contains a slash", async () => {
+    await storeFavourites(buildFavourite("TCP/IP"));
+    renderApp(app, "/favourites");
+    await pressControl(/传输控制协议/);
+    expect(await screen.findByRole("heading", { name: "TCP/IP" })).toBeOnTheScreen();
+  });
+
+  test("follows a pack update that moves the entry and edits its gloss", async () => {
+    await storeFavourites(buildFavourite("router"));
+    await installUpdatedNetworksPack();
+    renderApp(app, "/favourites");
+    await pressControl(/选路器/);
+
+    expect(await screen.findByRole("heading", { name: "router" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Remove from favourites" })).toBeOnTheScreen();
+  });
+
+  test("keeps a favourite whose pack is missing, and offers the pack", async () => {
+    await storeFavourites(
+      buildFavourite("angle of attack", { entryId: "aviation:angle of attack" }),
+    );
+    renderApp(app, "/favourites");
+    await screen.findByText("Its dictionary isn’t downloaded");
+    await pressControl("Download");
+    expect(await screen.findByText(/迎角/)).toBeOnTheScreen();
+  });
+
+  test("deletes only the swiped row of a sorted list", async () => {
+    const favourites = buildWords(300).map(({ headword }, index) =>
+      buildFavourite(headword, { createdAt: new Date(index).toISOString() }),
+    );
+    await storeFavourites(...favourites);
+    renderApp(app, "/favourites");
+    await pressControl("Sort");
+    await pressControl("A to Z", "radio");
+    const secondRow = await screen.findByText("word1");
+    await act(async () => fireEvent(secondRow, "swipeableWillOpen"));
+    expect(listDeletedHeadwords()).toEqual(["word1"]);
+  });
+
+  test("restores a deleted favourite on undo", async () => {
+    await storeFavourites(buildFavourite("router"));
+    renderApp(app, "/favourites");
+    await pressControl("Options for router");
+    await pressControl("Remove from favourites");
+    await screen.findByText("No favourites yet");
+    await pressControl("Undo");
+    expect(await screen.findByText("router")).toBeOnTheScreen();
+  });
+
+  test("removes a saved sentence and keeps the word", async () => {
+    await storeFavourites(buildFavourite("router", { sentence: "Our secret router." }));
+    renderApp(app, "/favourites");
+    await screen.findByText("Our secret router.");
+    await pressControl("Options for router");
+    await pressControl("Remove the saved sentence");
+    expect(listFavourites()).toMatchObject([{ sentence: null, deleted: false }]);
+  });
+
+  test("sends the selected words into a plan", async () => {
+    await storeFavourites(
+      buildFavourite("latency"),
+      buildFavourite("port"),
+      buildFavourite("router"),
+    );
+    renderApp(app, "/favourites");
+    await pressControl("Select");
+    await pressControl("Select all");
+    await pressControl(/port/, "checkbox");
+    await pressControl("Add to plan");
+    await pressControl(/My words/);
+    expect(listCardEntryIds()).toEqual(["networks:latency", "networks:router"]);
+  });
+
+  test("exports through the share sheet", async () => {
+    await storeFavourites(buildFavourite("bandwidth"));
+    renderApp(app, "/favourites");
+    await pressControl("More");
+    await pressControl(/Export as CSV/);
+    expect(app.services.fileTransfer.sharedFiles).toEqual([
+      { name: "gewu-favourites.csv", text: expect.stringContaining("bandwidth,n. 带宽") },
+    ]);
+  });
+});
+
+describe("importing", () => {
+  async function pickFile(bytes: Uint8Array) {
+    app.services.fileTransfer.selection = buildPickedFile(bytes);
+    await pressControl("Choose a file");
+  }
+
+  beforeEach(async () => {
+    renderApp(app, "/favourites");
+    await pressControl("Import a word list");
+  });
+
+  test("a file saves its known words and lists the unknown one", async () => {
+    await pickFile(Buffer.from("router\t路由器\nxyzzy\t咒语\nlatency\t时延"));
+    await pressControl("1 not found", "radio");
+    expect(screen.getByText("xyzzy")).toBeOnTheScreen();
+
+    await pressControl("Add to favourites");
+    expect(await screen.findByText("2 words")).toBeOnTheScreen();
+  });
+
+  test("pasted text sends the checked words into a plan", async () => {
+    await userEvent.paste(screen.getByLabelText("Word list"), "routers，latency");
+    await pressControl("Preview");
+    await pressControl(/latency/, "checkbox");
+    await pressControl("Add to plan");
+    await pressControl(/My words/);
+    expect(listCardEntryIds()).toEqual(["networks:router"]);
+  });
+
+  test("a file that is not UTF-8 says how to save it", async () => {
+    await pickFile(Buffer.from("c2b7d3c9c6f7", "hex"));
+    expect(await screen.findByText(/Save As, then “CSV UTF-8”/)).toBeOnTheScreen();
+  });
+
+  test("too many rows names the limit", async () => {
+    await pickFile(Buffer.from("a\n".repeat(20_001)));
+    expect(await screen.findByText(/more than 20,000 rows/)).toBeOnTheScreen();
+  });
+
+  test("keeps typed text when the user leaves and returns", async () => {
+    await userEvent.paste(screen.getByLabelText("Word list"), "router");
+    await pressControl("Back");
+    await pressControl("Import a word list");
+    expect(await screen.findByDisplayValue("router")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,14 @@
+import type { PickedFile } from "@/src/lib/platform/file-transfer";
+
+import { MAX_SIZE_BYTES, WordListError } from "./limits";
+
+/** Rejects an oversized `file` before reading it, and one that is not UTF-8. */
+export async function readTextFile(file: PickedFile): Promise<string> {
+  if (file.sizeBytes > MAX_SIZE_BYTES) throw new WordListError("tooLarge");
+  const bytes = await file.readBytes();
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new WordListError("notUtf8");
+  }
+}
