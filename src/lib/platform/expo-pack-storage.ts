@@ -5,6 +5,8 @@ import { openExpoPackDatabase } from "./expo-pack-database";
 import type { PackStorage } from "./pack-storage";
 
 export function createExpoPackStorage(): PackStorage {
+  // The system may purge the cache directory, so packs are documents.
+  // plugins/with-backup-rules.ts excludes this directory from backups by its name.
   const directory = new Directory(Paths.document, "packs");
 
   return {
