@@ -1,6 +1,8 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
+import type { Dictionary } from "@/src/lib/catalogue/catalogue";
 import { useCatalogue } from "@/src/lib/catalogue/use-catalogue";
 import { type Pack, sortPacks } from "@/src/lib/dictionary/pack";
 import { createRequiredContext } from "@/src/lib/hooks/create-required-context";
@@ -8,12 +10,18 @@ import { useFieldOrder } from "@/src/lib/user-data/use-preferences";
 
 import type { PackManager } from "./pack-manager";
 import type { PackState } from "./pack-store";
+import { type PackSummary, summarizePacks } from "./pack-summary";
 
 export const [PackManagerContext, usePackManager] =
   createRequiredContext<PackManager>("PackManagerContext");
 
 export function usePackState<Slice>(selectSlice: (state: PackState) => Slice): Slice {
   return useStore(usePackManager().store.state, selectSlice);
+}
+
+/** The progress of other packs does not re-render the caller. */
+export function usePackSummary(dictionaries: readonly Dictionary[]): PackSummary {
+  return usePackState(useShallow((state) => summarizePacks(dictionaries, state)));
 }
 
 export interface InstalledPacks {

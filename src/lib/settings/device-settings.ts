@@ -3,9 +3,12 @@ import { z } from "zod";
 import type { StoredValue } from "@/src/lib/storage/stored-value";
 import { useStoredValue } from "@/src/lib/storage/use-stored-value";
 
+export const THEME_SETTINGS = ["system", "light", "dark"] as const;
+export const LANGUAGE_SETTINGS = ["system", "zh", "en"] as const;
+
 const deviceSettingsSchema = z.object({
-  theme: z.enum(["system", "light", "dark"]),
-  language: z.enum(["system", "zh", "en"]),
+  theme: z.enum(THEME_SETTINGS),
+  language: z.enum(LANGUAGE_SETTINGS),
   hasCompletedFirstRun: z.boolean(),
 });
 

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { OverlayHost } from "@/src/lib/components/overlay";
 import { ToastHost } from "@/src/lib/components/toast";
+import { useDeviceSettings } from "@/src/lib/settings/device-settings";
 
 import { BackgroundTasks } from "./background-tasks";
 
@@ -15,11 +16,19 @@ const LOOKUP_SHEET_OPTIONS = {
 } as const;
 
 export function RootLayout(): ReactElement {
+  const { hasCompletedFirstRun } = useDeviceSettings().settings;
   return (
     <GestureHandlerRootView>
       <OverlayHost>
         <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(menu)" />
+          {/* A guarded route redirects to the first screen that is available. */}
+          <Stack.Protected guard={hasCompletedFirstRun}>
+            <Stack.Screen name="(menu)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!hasCompletedFirstRun}>
+            <Stack.Screen name="welcome" />
+            <Stack.Screen name="choose-fields" />
+          </Stack.Protected>
           <Stack.Screen name="lookup" options={LOOKUP_SHEET_OPTIONS} />
         </Stack>
       </OverlayHost>

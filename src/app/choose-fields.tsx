@@ -1,0 +1,1 @@
+export { ChooseFieldsScreen as default } from "@/src/lib/welcome/choose-fields-screen";

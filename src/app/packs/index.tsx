@@ -1,0 +1,1 @@
+export { PacksScreen as default } from "@/src/lib/settings/offline-packs/packs-screen";

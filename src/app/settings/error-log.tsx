@@ -1,0 +1,1 @@
+export { ErrorLogScreen as default } from "@/src/lib/settings/about/error-log-screen";

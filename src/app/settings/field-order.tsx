@@ -1,0 +1,1 @@
+export { FieldOrderScreen as default } from "@/src/lib/settings/field-order-screen";
