@@ -1,5 +1,15 @@
+import { z } from "zod";
+
+import { buildTranslation } from "@/dev/fixtures/translations";
+
 import type { FakeRoutes } from "./fake-route";
 
+const requestSchema = z.object({ text: z.string() });
+
 export class FakeTranslation {
-  readonly routes: FakeRoutes = {};
+  readonly routes: FakeRoutes = {
+    "/translate": {
+      post: ({ body }) => ({ body: buildTranslation(requestSchema.parse(body).text) }),
+    },
+  };
 }

@@ -1,5 +1,7 @@
+import { FakeSharedText } from "@/dev/fakes/fake-shared-text";
 import type { SharedText } from "@/src/lib/platform/shared-text";
 
+/** Opening /share?text=… stands in for a share from another app. */
 export function createBrowserSharedText(): SharedText {
-  return {};
+  return new FakeSharedText(new URLSearchParams(location.search).get("text") ?? "");
 }

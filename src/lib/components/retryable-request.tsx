@@ -30,29 +30,38 @@ export function useRetryableRequest<Input, Result>(
   sendRequest: (input: Input) => Promise<Result>,
   onSuccess?: (result: Result) => void,
 ): RetryableRequest<Input, Result> {
-  const { mutate, reset, data, error, variables, isPending, isError } = useMutation({
-    mutationFn: sendRequest,
-  });
-  const isOffline = isApiError(error, "offline");
+  const mutation = useMutation({ mutationFn: sendRequest });
+  const { data, error, variables, isPending, isError } = mutation;
+
+  function hideFailureToast(): void {
+    if (isError) hideToast();
+  }
 
   function send(input: Input): void {
-    // Unlike the mutation's own callback, this one is skipped after a reset or an unmount.
-    mutate(input, { onSuccess });
+    hideFailureToast();
+    // Unlike the mutation's own callbacks, these are skipped after a reset or an unmount.
+    mutation.mutate(input, {
+      onSuccess,
+      onError: (failure) => {
+        if (isApiError(failure, "offline")) return;
+        showErrorToast(failure, isApiError(failure, "rejected") ? undefined : () => send(input));
+      },
+    });
   }
 
   function retry(): void {
     if (variables !== undefined) send(variables);
   }
 
-  const showFailure = useEffectEvent(() => {
-    showErrorToast(error, isApiError(error, "rejected") ? undefined : retry);
-  });
-  useEffect(() => {
-    if (error === null || isOffline) return;
-    showFailure();
-    return hideToast;
-  }, [error, isOffline]);
+  function reset(): void {
+    hideFailureToast();
+    mutation.reset();
+  }
 
+  const onUnmount = useEffectEvent(hideFailureToast);
+  useEffect(() => () => onUnmount(), []);
+
+  const isOffline = isApiError(error, "offline");
   return { result: data, isPending, isError, isOffline, send, retry, reset };
 }
 

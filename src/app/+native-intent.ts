@@ -1,0 +1,1 @@
+export { redirectSystemPath } from "@/src/lib/translation/share/share-routing";

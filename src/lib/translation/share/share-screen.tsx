@@ -1,0 +1,35 @@
+import { router, useFocusEffect } from "expo-router";
+import { type ReactElement, useCallback } from "react";
+
+import { LoadingState } from "@/src/lib/components/loading-state";
+import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
+import { goBack, TopBar } from "@/src/lib/components/top-bar";
+import { sendTextTo } from "@/src/lib/lookup/text-handoff";
+import { useServices } from "@/src/lib/platform/services";
+import { useDeviceSettings } from "@/src/lib/settings/device-settings";
+
+import { routeSharedText } from "./share-routing";
+
+/** Forwards the text that another app shared to Search or Translate, and closes itself. */
+export function ShareScreen(): ReactElement {
+  const { sharedText } = useServices();
+  const { hasCompletedFirstRun } = useDeviceSettings().settings;
+
+  useFocusEffect(
+    useCallback(() => {
+      const { target, text } = routeSharedText(sharedText.consumeText());
+      if (!hasCompletedFirstRun) router.dismissTo("/welcome");
+      else if (text === "") goBack();
+      else sendTextTo(target, text);
+    }, [sharedText, hasCompletedFirstRun]),
+  );
+
+  return (
+    <Screen>
+      <TopBar />
+      <ScreenScrollView>
+        <LoadingState />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

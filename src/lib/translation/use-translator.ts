@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { useApi } from "@/src/lib/api/use-api";
+import { useSelectedFieldIds } from "@/src/lib/catalogue/use-selected-fields";
+import { type RetryableRequest, useRetryableRequest } from "@/src/lib/components/retryable-request";
+import { showToast } from "@/src/lib/components/toast";
+import { useReceivedText } from "@/src/lib/lookup/text-handoff";
+
+import { useHistory } from "./history/use-history";
+import { isTranslatable, translateText, type Translation } from "./translation";
+
+export interface Translator {
+  text: string;
+  request: RetryableRequest<string, Translation>;
+  /** Sets `text` and discards the result, which belongs to the previous text. */
+  changeText: (text: string) => void;
+  /** Empties `text` and offers to undo that. */
+  clearText: () => void;
+  /** Sets `text`, and translates it unless it is empty or too long. */
+  submitText: (text: string) => void;
+}
+
+/** The state of the Translate tab. Text sent from another screen or app is translated at once. */
+export function useTranslator(): Translator {
+  const { t } = useTranslation();
+  const api = useApi();
+  const fieldIds = useSelectedFieldIds().value;
+  const { addTranslation } = useHistory();
+  const [text, setText] = useState("");
+  const request = useRetryableRequest(
+    (submittedText: string) => translateText(api, { text: submittedText, fieldIds }),
+    addTranslation,
+  );
+
+  function changeText(newText: string): void {
+    setText(newText);
+    request.reset();
+  }
+
+  function offerUndo(message: string): void {
+    showToast(message, { label: t("common.undo"), onPress: () => changeText(text) });
+  }
+
+  function clearText(): void {
+    changeText("");
+    offerUndo(t("translation.editor.cleared"));
+  }
+
+  function submitText(newText: string): void {
+    changeText(newText);
+    Keyboard.dismiss();
+    if (isTranslatable(newText)) request.send(newText.trim());
+  }
+
+  useReceivedText("translate", (receivedText) => {
+    const hasUntranslatedDraft = text !== "" && text !== receivedText && !request.result;
+    submitText(receivedText);
+    if (hasUntranslatedDraft) offerUndo(t("translation.editor.replaced"));
+  });
+
+  return { text, request, changeText, clearText, submitText };
+}
