@@ -3,7 +3,7 @@ import { z } from "zod";
 import { type StoredValueState, useStoredValue } from "@/src/lib/storage/use-stored-value";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
-export const MAX_RECENT_SEARCHES = 12;
+const MAX_RECENT_SEARCHES = 12;
 
 const recentSearchesSchema = z.array(z.string());
 

@@ -7,9 +7,12 @@ import { PackSet } from "@/src/lib/dictionary/pack-set";
 import type { MatchKind, ResultGroup } from "@/src/lib/dictionary/search-types";
 import { buildSearchKey } from "@/src/lib/text/normalization";
 
-export const MAX_BEST_MATCHES = 3;
+const MAX_BEST_MATCHES = 3;
 /** From this frequency on, a word is an everyday word before it is any field's term. */
 const MIN_EVERYDAY_FREQUENCY = 50;
+const MAX_OBSCURE_FREQUENCY = 5;
+/** Ten times as frequent, on the logarithmic scale of `Entry.frequency`. */
+const COMPLETION_FREQUENCY_MARGIN = 10;
 
 export interface EntryMatch {
   entry: Entry;
@@ -40,23 +43,24 @@ export function selectBestMatches(query: string, matches: readonly EntryMatch[])
   const candidates = Array.from(groupBy(matches, ({ entry }) => entry.headword).values())
     .map(selectUsualMeaning)
     .sort((left, right) => right.entry.frequency - left.entry.frequency);
-  const literalMatches = candidates.filter(({ entry }) => entry.headword === query);
-  const otherMatches = candidates.filter(({ entry }) => entry.headword !== query);
-  const directMatches = [...literalMatches, ...otherMatches.filter(isAttestedDirectMatch)];
-  // A query that is at best an unattested word may as well be the start of a common one.
-  const bestMatches = directMatches.some(isAttestedDirectMatch)
-    ? directMatches
-    : [...literalMatches, ...otherMatches];
-  return bestMatches.slice(0, MAX_BEST_MATCHES);
+  const directMatches = [
+    ...candidates.filter(({ entry }) => entry.headword === query),
+    ...candidates.filter(
+      (match) => isDirectMatch(match) && match.entry.frequency > MAX_OBSCURE_FREQUENCY,
+    ),
+  ];
+  // A rare word such as "algor" is more often the start of a common one.
+  const minFrequency = Math.max(
+    0,
+    ...directMatches.map(({ entry }) => entry.frequency + COMPLETION_FREQUENCY_MARGIN),
+  );
+  const completions = candidates.filter(({ entry }) => entry.frequency >= minFrequency);
+  return [...new Set([...directMatches, ...completions])].slice(0, MAX_BEST_MATCHES);
 }
 
 /** Whether the query is the headword itself, an alias or an inflection. */
 export function isDirectMatch({ matchKind }: { matchKind: MatchKind }): boolean {
   return matchKind !== "prefix" && matchKind !== "wildcard";
-}
-
-function isAttestedDirectMatch(match: EntryMatch): boolean {
-  return isDirectMatch(match) && match.entry.frequency > 0;
 }
 
 /** Chooses among the dictionaries that have one headword. Only a core term has an example. */

@@ -9,14 +9,13 @@ import type {
   Suggestion,
 } from "@/src/lib/dictionary/search-types";
 import { MAX_SUGGESTIONS } from "@/src/lib/dictionary/suggestion-ranking";
-import { buildSpelling } from "@/src/lib/text/normalization";
 
 import { type EntryMatch, isDirectMatch, selectBestMatches } from "./best-matches";
 import type { LocalResults } from "./local-results";
 import type { DictionarySection, ResultSection, SectionRow } from "./sections";
 
 /** Leaves the server room within MAX_SUGGESTIONS, so that no row is removed for its reply. */
-export const MAX_LOCAL_SUGGESTIONS_ONLINE = 7;
+const MAX_LOCAL_SUGGESTIONS_ONLINE = 7;
 const GROUP_PREVIEW_ROW_COUNT = 3;
 /** With more groups than this, each previews as few rows as possible. */
 const MAX_DETAILED_GROUP_COUNT = 6;
@@ -24,7 +23,7 @@ const MAX_DETAILED_GROUP_COUNT = 6;
 /** What arrives after the local results. */
 export interface DeferredResults {
   localSuggestions: readonly Suggestion[];
-  /** Empty while they load; null if the server is unavailable. */
+  /** Null offline. */
   remoteSuggestions: readonly Suggestion[] | null;
   /** Direct matches in the dictionaries that are not installed. */
   remoteMatches: readonly EntryMatch[];
@@ -112,13 +111,10 @@ function buildCorrectionSections(
   { parts, suspectedMisspellings }: HeadwordResult,
   { localSuggestions, remoteSuggestions }: DeferredResults,
 ): { localSections: ResultSection[]; remoteSection: ResultSection } {
-  const localRows = localSuggestions.slice(
-    0,
-    remoteSuggestions ? MAX_LOCAL_SUGGESTIONS_ONLINE : MAX_SUGGESTIONS,
-  );
-  const allRows = uniqueBy([...localRows, ...(remoteSuggestions ?? [])], ({ text }) =>
-    buildSpelling(text),
-  );
+  // Forms of one word open the same entry, so only the likeliest is listed.
+  const localLimit = remoteSuggestions ? MAX_LOCAL_SUGGESTIONS_ONLINE : MAX_SUGGESTIONS;
+  const localRows = uniqueBy(localSuggestions, (row) => row.headword).slice(0, localLimit);
+  const allRows = uniqueBy([...localRows, ...(remoteSuggestions ?? [])], (row) => row.headword);
   return {
     localSections: [
       { kind: "suggestions", rows: localRows },

@@ -33,14 +33,19 @@ export function ResultList({ local }: { local: LocalResults }): ReactElement {
   const recentSearches = useRecentSearches();
   const localSuggestions = useLocalSuggestions(local).data?.suggestions ?? [];
   const remote = useRemoteResults(local);
-  const latestSections = buildSections(local, { ...remote, localSuggestions });
+  const latestContent = {
+    sections: buildSections(local, { ...remote, localSuggestions }),
+    remoteOtherFieldIds: remote.otherFieldIds,
+  };
 
   // From the first touch on, a late reply may add rows but not move any.
-  const [touchedSections, setTouchedSections] = useState<ResultSection[]>([]);
-  const isTouched = touchedSections.length > 0;
+  const [frozenContent, setFrozenContent] = useState<typeof latestContent>();
+  const canFreeze = !frozenContent && latestContent.sections.length > 0;
   const { sections, expandDictionary } = useExpandedSections(
     local,
-    isTouched ? appendLateResults(touchedSections, latestSections) : latestSections,
+    frozenContent
+      ? appendLateResults(frozenContent.sections, latestContent.sections)
+      : latestContent.sections,
   );
 
   const isReverse = local.result.queryType === "reverse";
@@ -63,7 +68,7 @@ export function ResultList({ local }: { local: LocalResults }): ReactElement {
         key: getSectionKey(section),
         data: section.rows,
       }))}
-      keyExtractor={(row) => row.text ?? row.entryId}
+      keyExtractor={(row) => row.entryId}
       renderSectionHeader={({ section }) => <SectionHeader section={section} />}
       renderItem={({ item, index, section }) => (
         <ListCardItem
@@ -83,16 +88,14 @@ export function ResultList({ local }: { local: LocalResults }): ReactElement {
           <ShowAllFooter section={section} onPress={() => expandDictionary(section.dictionaryId)} />
         ) : null
       }
-      ListHeaderComponent={
-        <ResultNotices local={local} hasHeadwordMatch={dictionaryIds.length > 0} />
-      }
+      ListHeaderComponent={<ResultNotices local={local} {...(frozenContent ?? latestContent)} />}
       ListEmptyComponent={<EmptyResults local={local} remote={remote} />}
       ListFooterComponent={
         <View style={styles.footer}>
           <MissingPacksBanner dictionaryIds={dictionaryIds} />
         </View>
       }
-      onTouchStart={isTouched ? undefined : () => setTouchedSections(latestSections)}
+      onTouchStart={canFreeze ? () => setFrozenContent(latestContent) : undefined}
       initialNumToRender={INITIAL_ITEM_COUNT}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"

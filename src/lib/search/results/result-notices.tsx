@@ -12,32 +12,38 @@ import { listWords } from "@/src/lib/text/tokenizer";
 import { spacing } from "@/src/lib/theme/metrics";
 
 import type { LocalResults } from "./local-results";
+import type { ResultSection } from "./sections";
 
 interface ResultNoticesProps {
   local: LocalResults;
-  hasHeadwordMatch: boolean;
+  sections: readonly ResultSection[];
+  remoteOtherFieldIds: readonly string[];
 }
 
 /** The banners above the result rows. */
 export function ResultNotices({
   local: { query, result },
-  hasHeadwordMatch,
+  sections,
+  remoteOtherFieldIds,
 }: ResultNoticesProps): ReactElement | null {
   const { t } = useTranslation();
   const { getFieldName } = useCatalogueNames();
   const { selectAllFields } = useFieldFilter();
   if (!("otherFieldIds" in result)) return null;
 
+  const otherFieldIds = [...new Set([...result.otherFieldIds, ...remoteOtherFieldIds])];
+  const hasHeadwordMatch =
+    otherFieldIds.length > 0 || sections.some(({ kind }) => kind === "dictionary");
   const isUnmatchedPhrase =
     result.queryType === "plain" && !hasHeadwordMatch && listWords(query).length > 1;
   return (
     <View style={styles.notices}>
       <CorruptPackNotice failedDictionaryIds={result.failedDictionaryIds} />
-      {result.otherFieldIds.length > 0 && (
+      {otherFieldIds.length > 0 && (
         <Banner
           icon="filter-outline"
           message={t("search.otherFields.message")}
-          detail={result.otherFieldIds.map(getFieldName).join(t("search.listSeparator"))}
+          detail={otherFieldIds.map(getFieldName).join(t("search.listSeparator"))}
           action={{ label: t("search.otherFields.show"), onPress: selectAllFields }}
         />
       )}

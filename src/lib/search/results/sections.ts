@@ -9,7 +9,7 @@ export interface SectionRow extends EntrySummary {
   fieldId?: string;
 }
 
-export interface TitledSection {
+interface TitledSection {
   kind:
     | "bestMatches"
     | "parts"

@@ -13,7 +13,10 @@ import type { LocalResults } from "./local-results";
 
 const MATCH_KINDS_BY_FORM = { headword: "exact", alias: "alias", inflection: "lemma" } as const;
 
-type RemoteResults = Omit<DeferredResults, "localSuggestions"> & LoadState;
+interface RemoteResults extends Omit<DeferredResults, "localSuggestions">, LoadState {
+  /** Unselected fields with a match in a dictionary that is not installed. */
+  otherFieldIds: string[];
+}
 
 interface InferenceRoutes {
   "/suggest": { request: ApiSchemas["SuggestRequest"]; response: ApiSchemas["SuggestResponse"] };
@@ -28,12 +31,13 @@ export function useRemoteResults(local: LocalResults): RemoteResults {
   const isReverse = result.queryType === "reverse";
   const candidateEntryIds = isReverse ? result.candidates.map(({ entryId }) => entryId) : [];
 
-  const { matches, isLoading, error, refresh } = useRemoteMatches(local);
+  const { matches, otherFieldIds, isLoading, error, refresh } = useRemoteMatches(local);
   const suggest = useInference("/suggest", request, isOnline && result.queryType === "plain");
   const rerank = useInference("/rerank", { ...request, candidateEntryIds }, isOnline && isReverse);
   return {
     remoteMatches: matches,
-    remoteSuggestions: suggest.data?.suggestions ?? (suggest.isLoading ? [] : null),
+    otherFieldIds,
+    remoteSuggestions: suggest.data?.suggestions ?? (isOnline ? [] : null),
     rankedCandidates: rerank.data?.candidates ?? [],
     isLoading: isLoading || suggest.isLoading || rerank.isLoading,
     error: error ?? rerank.error,
@@ -45,15 +49,22 @@ function useRemoteMatches({
   query,
   options: { selectedFieldIds },
   result: { queryType },
-}: LocalResults): LoadState & { matches: EntryMatch[] } {
+}: LocalResults): LoadState & { matches: EntryMatch[]; otherFieldIds: string[] } {
   const installed = usePackState((state) => state.installed);
   const isHeadwordQuery = queryType === "exact" || queryType === "plain";
   const { entries, ...loadState } = useRemoteEntries(isHeadwordQuery ? query : "");
-  const matches = entries
-    .filter((entry) => !installed.has(entry.dictionaryId) && !entry.isSuspectedMisspelling)
-    .filter(({ fieldId }) => selectedFieldIds.length === 0 || selectedFieldIds.includes(fieldId))
-    .map((entry) => ({ entry, matchKind: MATCH_KINDS_BY_FORM[classifyForm(query, entry)] }));
-  return { matches, ...loadState };
+  const uninstalledEntries = entries.filter(
+    (entry) => !installed.has(entry.dictionaryId) && !entry.isSuspectedMisspelling,
+  );
+  const isSelected = (fieldId: string) =>
+    selectedFieldIds.length === 0 || selectedFieldIds.includes(fieldId);
+  return {
+    matches: uninstalledEntries
+      .filter(({ fieldId }) => isSelected(fieldId))
+      .map((entry) => ({ entry, matchKind: MATCH_KINDS_BY_FORM[classifyForm(query, entry)] })),
+    otherFieldIds: uninstalledEntries.map(({ fieldId }) => fieldId).filter((id) => !isSelected(id)),
+    ...loadState,
+  };
 }
 
 function useInference<Path extends keyof InferenceRoutes>(

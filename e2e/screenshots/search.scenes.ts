@@ -1,0 +1,71 @@
+import type { Page } from "@playwright/test";
+
+import { setUpDevice } from "@/e2e/support/device";
+
+import { scene } from "./scene";
+
+async function submitSearch(page: Page, query: string, expectedText: string): Promise<void> {
+  await page.getByRole("searchbox").fill(query);
+  await page.keyboard.press("Enter");
+  await page.getByText(expectedText).first().waitFor();
+}
+
+scene("home and results", async ({ page, t, captureScreen }) => {
+  await setUpDevice(page, ["it", "ships", "general"]);
+  await page.goto("/");
+  await page.getByText(t("search.recent.examples")).waitFor();
+  await captureScreen("search-home");
+
+  await submitSearch(page, "port", t("search.sections.bestMatches"));
+  await captureScreen("search-results");
+  await submitSearch(page, "protocal", t("search.sections.suggestions"));
+  await captureScreen("search-suggestions");
+  await submitSearch(page, "*tion", t("search.narrowHint"));
+  await captureScreen("search-wildcard");
+  await submitSearch(page, "graph-based routers", t("search.sections.parts"));
+  await captureScreen("search-phrase");
+  await submitSearch(page, "带宽", t("search.sections.candidates"));
+  await captureScreen("search-reverse");
+
+  await page
+    .getByRole("button", { name: /^bandwidth/ })
+    .first()
+    .click();
+  await page.getByRole("button", { name: t("common.back"), exact: true }).click();
+  await page.getByRole("button", { name: t("search.input.clear") }).click();
+  await captureScreen("search-recent");
+});
+
+scene("notices", async ({ page, t, captureScreen }) => {
+  await setUpDevice(page, ["ships"]);
+  await page.goto("/");
+  await submitSearch(page, "z*", t("search.wildcard.hint"));
+  await captureScreen("search-wildcard-hint");
+  await submitSearch(page, "The router forwards packets. ".repeat(8), t("search.tooLong.title"));
+  await captureScreen("search-too-long");
+
+  await page.getByRole("checkbox").nth(1).click();
+  await submitSearch(page, "ballast tank", t("search.otherFields.message"));
+  await captureScreen("search-other-fields");
+  await submitSearch(page, "qqqzzzxxxjjj", t("search.noMatch.message"));
+  await captureScreen("search-no-match");
+});
+
+scene("without packs", async ({ page, context, t, captureScreen }) => {
+  await setUpDevice(page);
+  await page.goto("/");
+  await page.getByText(t("search.packs.none")).waitFor();
+  await captureScreen("search-home-no-packs");
+
+  await submitSearch(page, "latency", t("search.sections.bestMatches"));
+  await captureScreen("search-online");
+
+  await page.route("**/packs/*", () => {});
+  await page.getByRole("button", { name: t("entry.missingPacks.download") }).click();
+  await page.getByRole("button", { name: t("search.input.clear") }).click();
+  await captureScreen("search-downloading");
+
+  await context.setOffline(true);
+  await submitSearch(page, "router", t("search.packs.noneOffline"));
+  await captureScreen("search-offline");
+});
