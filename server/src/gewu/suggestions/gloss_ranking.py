@@ -11,6 +11,9 @@ from gewu.suggestions.schemas import MatchKind
 MAX_SYNONYM_TERMS = 3
 # A single character has too many meanings to identify a synonym.
 MIN_SYNONYM_TERM_LENGTH = 2
+# In source weights. One bulk gloss is not enough, since it lists unrelated meanings side by side.
+MIN_SYNONYM_SUPPORT = 3.0
+MIN_SYNONYM_FREQUENCY = 20
 
 # A curated source gives today's standard term; the bulk sources list every variant.
 SOURCE_WEIGHTS = {"editor": 4.0, "glossary": 4.0, "cedict": 1.5}
@@ -59,17 +62,31 @@ def rank_matches(matches: Iterable[GlossMatch]) -> list[GlossMatch]:
     return [match for match in best_matches if not is_covered_by_lemma(match)]
 
 
-def list_synonym_terms(best_match: GlossMatch) -> list[str]:
-    """Return the other terms of the sense that `best_match` belongs to."""
-    terms = list_term_keys(best_match.sense.gloss_zh)
-    del terms[best_match.term_index]
-    return [term for term in terms if len(term) >= MIN_SYNONYM_TERM_LENGTH][:MAX_SYNONYM_TERMS]
+def list_synonym_terms(whole_matches: Sequence[GlossMatch]) -> list[str]:
+    """Return the other terms of the first match that are well supported as its synonyms."""
+    support: defaultdict[str, float] = defaultdict(float)
+    for match in whole_matches:
+        for term in set(list_term_keys(match.sense.gloss_zh)):
+            support[term] += _get_source_weight(match.sense)
+
+    terms = list_term_keys(whole_matches[0].sense.gloss_zh)
+    del terms[whole_matches[0].term_index]
+    return [
+        term
+        for term in terms
+        if len(term) >= MIN_SYNONYM_TERM_LENGTH and support[term] >= MIN_SYNONYM_SUPPORT
+    ][:MAX_SYNONYM_TERMS]
 
 
 def is_synonym(match: GlossMatch, best_match: GlossMatch) -> bool:
-    """Tell whether a synonym term is the main meaning of an attested word of the same class."""
+    """Tell whether a synonym term is the main meaning of a current word of the same class."""
     is_main_meaning = match.kind == "whole" and match.term_index == 0
-    return is_main_meaning and match.sense.frequency > 0 and match.sense.pos == best_match.sense.pos
+    is_current = match.sense.frequency >= MIN_SYNONYM_FREQUENCY
+    return is_main_meaning and is_current and match.sense.pos == best_match.sense.pos
+
+
+def _get_source_weight(sense: SenseRow) -> float:
+    return SOURCE_WEIGHTS.get(sense.source_id, DEFAULT_SOURCE_WEIGHT)
 
 
 def _classify_term(term: str, query: str) -> MatchKind:
@@ -83,7 +100,7 @@ def _get_kind_index(match: GlossMatch) -> int:
 
 
 def _weigh_match(match: GlossMatch) -> float:
-    weight = SOURCE_WEIGHTS.get(match.sense.source_id, DEFAULT_SOURCE_WEIGHT)
+    weight = _get_source_weight(match.sense)
     if match.sense.pos == "abbr.":
         weight *= ABBREVIATION_FACTOR
     return weight / (1 + match.term_index)

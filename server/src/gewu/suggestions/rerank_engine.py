@@ -65,11 +65,10 @@ def _find_synonyms(
     session: Session, index: GlossIndex, matches: Sequence[GlossMatch], field_ids: Sequence[str]
 ) -> list[GlossMatch]:
     """Find the words that are glossed with another term of the best whole match."""
-    whole_matches = [match for match in matches if match.kind == "whole"]
+    whole_matches = rank_matches(match for match in matches if match.kind == "whole")
     if not whole_matches:
         return []
-    best_match = rank_matches(whole_matches)[0]
-    terms = list_synonym_terms(best_match)
+    terms = list_synonym_terms(whole_matches)
     entry_ids = [
         entry_id for term in terms for entry_id in index.find_by_term(term, SYNONYM_MATCH_LIMIT)
     ]
@@ -77,7 +76,7 @@ def _find_synonyms(
     synonyms = [
         match._replace(kind="synonym")
         for match in match_glosses(find_senses(session, entry_ids, field_ids), terms)
-        if is_synonym(match, best_match) and match.sense.headword not in matched_headwords
+        if is_synonym(match, whole_matches[0]) and match.sense.headword not in matched_headwords
     ]
     return rank_matches(synonyms)[:MAX_SYNONYMS]
 

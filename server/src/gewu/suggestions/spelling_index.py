@@ -17,16 +17,16 @@ from gewu.text.phonetic_key import build_phonetic_key
 MAX_EDIT_COUNT = 2
 # A query of this length may have one more error.
 LONG_QUERY_LENGTH = 8
-MAX_LENGTH_DIFFERENCE = 3
-SHORTLIST_SIZE = 30
+MAX_HOMOPHONE_LENGTH_DIFFERENCE = 3
+SHORTLIST_SIZE = 15
 LETTER_MASK_BITS = 32
 
 # In the units of compute_typo_cost.
-TYPICAL_EDIT_COST = 2.0
-UNSHARED_LETTER_COST = 0.2
-HOMOPHONE_DISCOUNT = 0.8
-FREQUENCY_DISCOUNT = 0.055
-UNATTESTED_COST = 0.3
+TYPICAL_EDIT_COST = 6.0
+UNSHARED_LETTER_COST = 1.6
+SOUND_EDIT_COST = 1.3
+HOMOPHONE_DISCOUNT = 0.6
+FREQUENCY_DISCOUNT = 0.21
 
 
 class Spelling(NamedTuple):
@@ -43,26 +43,19 @@ class SpellingIndex:
 
     def rank_corrections(self, typed: str) -> list[str]:
         """Return the search keys that the search key `typed` may stand for, likeliest first."""
+        sounds = build_phonetic_key(typed)
         max_edit_count = MAX_EDIT_COUNT + (len(typed) >= LONG_QUERY_LENGTH)
-        phonetic_hash = _hash_pronunciation(typed)
-        candidates: set[Spelling] = set()
-        homophones: set[Spelling] = set()
+        similar_spellings: list[Spelling] = []
+        homophones: list[Spelling] = []
         for length, bucket in self._buckets.items():
             if abs(length - len(typed)) <= max_edit_count:
-                candidates.update(bucket.find_similar(typed, max_edit_count))
-            if abs(length - len(typed)) <= MAX_LENGTH_DIFFERENCE and phonetic_hash:
-                homophones.update(bucket.find_homophones(phonetic_hash))
+                similar_spellings += bucket.find_similar(typed, max_edit_count)
+            if abs(length - len(typed)) <= MAX_HOMOPHONE_LENGTH_DIFFERENCE and sounds:
+                homophones += bucket.find_homophones(sounds)
 
-        def estimate_cost(spelling: Spelling) -> float:
-            edit_cost = TYPICAL_EDIT_COST * OSA.distance(typed, spelling.search_key)
-            return edit_cost + _compute_prior_cost(spelling, spelling in homophones)
-
-        def compute_cost(spelling: Spelling) -> float:
-            error_cost = _compute_error_cost(typed, spelling.search_key)
-            return error_cost + _compute_prior_cost(spelling, spelling in homophones)
-
-        shortlist = heapq.nsmallest(SHORTLIST_SIZE, sorted(candidates | homophones), estimate_cost)
-        return [key for key, _ in sorted(shortlist, key=compute_cost) if key != typed]
+        shortlist = _select_closest(typed, similar_spellings) | _select_closest(typed, homophones)
+        costs = sorted((_compute_cost(typed, sounds, item), item.search_key) for item in shortlist)
+        return [search_key for _, search_key in costs if search_key != typed]
 
 
 class _LengthBucket:
@@ -80,7 +73,8 @@ class _LengthBucket:
         self._frequencies.append(frequency)
         self._letter_masks.append(_build_letter_mask(search_key))
         # Sound alone is too weak a reason to suggest an unattested word.
-        self._phonetic_hashes.append(_hash_pronunciation(search_key) if frequency else 0)
+        sounds = build_phonetic_key(search_key) if frequency else ""
+        self._phonetic_hashes.append(zlib.crc32(sounds.encode()))
 
     def find_similar(self, typed: str, max_edit_count: int) -> list[Spelling]:
         # One edit adds at most one letter and removes at most one, which rules out most keys.
@@ -88,15 +82,17 @@ class _LengthBucket:
         min_edit_counts = np.maximum(
             np.bitwise_count(masks & ~typed_mask), np.bitwise_count(typed_mask & ~masks)
         )
-        indexes = np.flatnonzero(min_edit_counts <= max_edit_count).tolist()
+        # Scanning the many unattested keys for a third error is not worth its time.
+        edit_limits = np.where(np.asarray(self._frequencies) > 0, max_edit_count, MAX_EDIT_COUNT)
+        indexes = np.flatnonzero(min_edit_counts <= edit_limits).tolist()
         keys = [self._search_keys[index] for index in indexes]
         matches = process.extract(
             typed, keys, scorer=OSA.distance, score_cutoff=max_edit_count, limit=None
         )
         return [self._get_spelling(indexes[key_index]) for _, _, key_index in matches]
 
-    def find_homophones(self, phonetic_hash: int) -> list[Spelling]:
-        indexes = np.flatnonzero(np.asarray(self._phonetic_hashes) == phonetic_hash)
+    def find_homophones(self, sounds: str) -> list[Spelling]:
+        indexes = np.flatnonzero(np.asarray(self._phonetic_hashes) == zlib.crc32(sounds.encode()))
         return [self._get_spelling(index) for index in indexes.tolist()]
 
     def _get_spelling(self, index: int) -> Spelling:
@@ -107,17 +103,24 @@ def _build_letter_mask(search_key: str) -> int:
     return sum({1 << (ord(character) % LETTER_MASK_BITS) for character in search_key})
 
 
-def _hash_pronunciation(search_key: str) -> int:
-    """Return 0 for a key without a Latin letter."""
-    return zlib.crc32(build_phonetic_key(search_key).encode())
+def _select_closest(typed: str, spellings: Iterable[Spelling]) -> set[Spelling]:
+    """Shortlist by a rough cost, since the full one is too slow for thousands of spellings."""
+
+    def estimate_cost(spelling: Spelling) -> float:
+        edit_cost = TYPICAL_EDIT_COST * OSA.distance(typed, spelling.search_key)
+        return edit_cost - FREQUENCY_DISCOUNT * spelling.frequency
+
+    return set(heapq.nsmallest(SHORTLIST_SIZE, spellings, key=estimate_cost))
 
 
-def _compute_error_cost(typed: str, intended: str) -> float:
+def _compute_cost(typed: str, typed_sounds: str, spelling: Spelling) -> float:
+    intended, frequency = spelling
+    sound_edit_count = OSA.distance(typed_sounds, build_phonetic_key(intended))
     # A misplaced letter is likelier than one omitted letter plus another that is extra.
     unshared_letter_count = Indel.distance(sorted(typed), sorted(intended))
-    return compute_typo_cost(typed, intended) + UNSHARED_LETTER_COST * unshared_letter_count
-
-
-def _compute_prior_cost(spelling: Spelling, is_homophone: bool) -> float:
-    cost = -FREQUENCY_DISCOUNT * spelling.frequency if spelling.frequency else UNATTESTED_COST
-    return cost - HOMOPHONE_DISCOUNT if is_homophone else cost
+    return (
+        compute_typo_cost(typed, intended)
+        + UNSHARED_LETTER_COST * unshared_letter_count
+        + (SOUND_EDIT_COST * sound_edit_count if sound_edit_count else -HOMOPHONE_DISCOUNT)
+        - FREQUENCY_DISCOUNT * frequency
+    )

@@ -4,21 +4,18 @@ from itertools import pairwise, product
 
 from rapidfuzz.distance import Postfix, Prefix
 
-# An omission or a transposition has one outcome at each position; a wrong letter has about 25.
-OMITTED_DOUBLE_COST = 1.2
-OMITTED_VOWEL_COST = 1.8
+# Negative log-odds, fitted by logistic regression on the tuning half of the evaluation set.
+OMITTED_DOUBLE_COST = 0.2
 OMISSION_COST = 2.0
-TRANSPOSITION_COST = 1.8
-DOUBLING_COST = 2.0
-LIKELY_INSERTION_COST = 3.0
-INSERTION_COST = 3.5
-SIMILAR_SOUND_COST = 2.8
+DOUBLING_COST = 2.3
+SIMILAR_SOUND_COST = 2.9
+TRANSPOSITION_COST = 3.3
 ADJACENT_KEY_COST = 3.4
-SUBSTITUTION_COST = 4.2
-FIRST_LETTER_COST = 1.0
+SUBSTITUTION_COST = 4.7
+INSERTION_COST = 5.0
+FIRST_LETTER_COST = 1.6
 
-_VOWELS = "aeiouy"
-_SIMILAR_SOUNDS = (_VOWELS, "ckq", "csz", "ct", "dt", "mn", "bp", "fv", "gj", "sx")
+_SIMILAR_SOUNDS = ("aeiouy", "ckq", "csz", "ct", "dt", "mn", "bp", "fv", "gj", "sx")
 _KEYBOARD_ROWS = ("qwertyuiop", "asdfghjkl", "zxcvbnm")
 _SIMILAR_SOUND_PAIRS = {pair for group in _SIMILAR_SOUNDS for pair in product(group, group)}
 _ADJACENT_KEY_PAIRS = {pair for row in _KEYBOARD_ROWS for pair in pairwise(row + row[::-1])}
@@ -30,12 +27,15 @@ def compute_typo_cost(typed: str, intended: str) -> float:
     suffix_length = Postfix.similarity(typed[start:], intended[start:])
     typed_part = typed[start : len(typed) - suffix_length]
     intended_part = intended[start : len(intended) - suffix_length]
-    omission_costs = [_get_omission_cost(intended, start + j) for j in range(len(intended_part))]
+    omission_costs = [
+        OMITTED_DOUBLE_COST if _is_double_letter(intended, start + j) else OMISSION_COST
+        for j in range(len(intended_part))
+    ]
 
     # costs[i][j] is the cost of typing typed_part[:i] for intended_part[:j].
     costs = [[sum(omission_costs[:j]) for j in range(len(intended_part) + 1)]]
     for i, typed_letter in enumerate(typed_part):
-        insertion_cost = _get_insertion_cost(typed, start + i)
+        insertion_cost = DOUBLING_COST if _is_double_letter(typed, start + i) else INSERTION_COST
         row = [costs[i][0] + insertion_cost]
         for j, letter in enumerate(intended_part):
             cost = min(
@@ -50,20 +50,6 @@ def compute_typo_cost(typed: str, intended: str) -> float:
     return costs[-1][-1] + (FIRST_LETTER_COST if start == 0 else 0)
 
 
-def _get_omission_cost(intended: str, index: int) -> float:
-    if intended[index] in _get_neighbors(intended, index):
-        return OMITTED_DOUBLE_COST
-    return OMITTED_VOWEL_COST if intended[index] in _VOWELS else OMISSION_COST
-
-
-def _get_insertion_cost(typed: str, index: int) -> float:
-    letter, neighbors = typed[index], _get_neighbors(typed, index)
-    if letter in neighbors:
-        return DOUBLING_COST
-    is_adjacent_key = any((letter, neighbor) in _ADJACENT_KEY_PAIRS for neighbor in neighbors)
-    return LIKELY_INSERTION_COST if is_adjacent_key or letter in _VOWELS else INSERTION_COST
-
-
 def _get_substitution_cost(typed_letter: str, intended_letter: str) -> float:
     pair = (typed_letter, intended_letter)
     if typed_letter == intended_letter:
@@ -73,5 +59,5 @@ def _get_substitution_cost(typed_letter: str, intended_letter: str) -> float:
     return ADJACENT_KEY_COST if pair in _ADJACENT_KEY_PAIRS else SUBSTITUTION_COST
 
 
-def _get_neighbors(text: str, index: int) -> str:
-    return text[max(index - 1, 0) : index] + text[index + 1 : index + 2]
+def _is_double_letter(text: str, index: int) -> bool:
+    return text[index] * 2 in text[max(index - 1, 0) : index + 2]
