@@ -55,6 +55,7 @@ scene("account", async ({ page, t, captureScreen }) => {
 
 scene("expired sign-in", async ({ page, t, captureScreen }) => {
   await signIn(page, createEmailAddress(), t);
+  await page.getByText(t("auth.signedIn"), { exact: true }).waitFor({ state: "hidden" });
   await page.route("**/sync", (route) => route.fulfill({ status: 401, json: {} }));
   await pressButton(page, t("sync.syncNow"));
   await page.getByRole("heading", { name: t("auth.expired.title") }).waitFor();

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { FAKE_SIGN_IN_CODE } from "@/dev/fake-routes/fake-accounts";
 import { buildCards, buildPlan } from "@/dev/fixtures/study-records";
-import { loadTestApp, loadTestAppWithPacks, renderApp } from "@/dev/testing/render-app";
+import { loadTestApp, renderApp } from "@/dev/testing/render-app";
 import {
   EMAIL,
   launchSignedInDevice,
@@ -28,6 +28,7 @@ async function typeCode(code) {
 
 async function openAccount() {
   const app = await loadTestApp();
+  await app.services.notifications.requestPermission();
   await signInAndSync(app);
   renderApp(app, "/account");
   await screen.findByText("Everything is synced");
@@ -121,16 +122,29 @@ test("reconnecting pulls another device's changes", async () => {
   await waitFor(() => expect(listFavourites(app)).toEqual(["router"]));
 });
 
-test("a content notification marks the published content as stale", async () => {
-  const app = await loadTestAppWithPacks([]);
-  renderApp(app, "/account");
-  await screen.findByText("You’re not signed in");
+test("a content notification requests the catalogue again", async () => {
+  const app = await loadTestApp();
+  const { requests, accounts } = app.services.server;
+  const listCatalogueRequests = () => requests.filter(({ route }) => route === "GET /packs");
+  renderApp(app, "/");
+  await waitFor(() => expect(listCatalogueRequests()).toHaveLength(1));
 
-  await act(async () =>
-    app.services.server.accounts.sockets.at(-1).emitMessage({ type: "content" }),
-  );
+  await act(async () => accounts.sockets.at(-1).emitMessage({ type: "content" }));
 
-  expect(app.queryClient.getQueryState(["content", "catalogue"]).isInvalidated).toBe(true);
+  await waitFor(() => expect(listCatalogueRequests()).toHaveLength(2));
+});
+
+test("signing out cancels the account's reminders", async () => {
+  const { session, services } = await openAccount();
+  await act(() => session.userData.cards.edit(() => buildCards(1, { nextDue: "2020-01-01" })));
+  await act(() => session.userData.plans.edit(() => [buildPlan()]));
+  await act(() => jest.advanceTimersByTimeAsync(5_000));
+  expect(services.notifications.scheduled).not.toEqual([]);
+
+  await act(() => session.signOut());
+  await act(() => jest.advanceTimersByTimeAsync(5_000));
+
+  expect(services.notifications.scheduled).toEqual([]);
 });
 
 test("of two plans for one book, the chosen one stays", async () => {

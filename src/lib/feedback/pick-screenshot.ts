@@ -1,22 +1,13 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
-const MAX_SIDE_PIXELS = 1_600;
-const JPEG_QUALITY = 0.8;
+import { FULL_CROP } from "@/src/lib/recognition/camera/crop";
+import { cropPhoto, loadPhoto } from "@/src/lib/recognition/camera/photo";
 
-/** Returns the URI of a JPEG copy without metadata, or null if the user cancels. */
+/** Returns the URI of a JPEG copy of upload size and without metadata, or null on cancel. */
 export async function pickScreenshot(): Promise<string | null> {
   // The system's photo picker needs no permission.
   const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
   if (!assets?.[0]) return null;
-
-  const context = ImageManipulator.manipulate(assets[0].uri);
-  // The picker's own dimensions may be 0, or ignore the picture's rotation.
-  const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > MAX_SIDE_PIXELS) {
-    context.resize(width > height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
-  }
-  const image = await context.renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const { uri } = await cropPhoto(await loadPhoto(assets[0].uri), FULL_CROP);
   return uri;
 }

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,6 +9,7 @@ import { Dialog } from "@/src/lib/components/dialog";
 import { Icon } from "@/src/lib/components/icon";
 import { ProgressBar } from "@/src/lib/components/progress-bar";
 import { Text } from "@/src/lib/components/text";
+import { hideToast } from "@/src/lib/components/toast";
 import { Touchable } from "@/src/lib/components/touchable";
 import { formatDate } from "@/src/lib/dates/calendar";
 import { useToday } from "@/src/lib/dates/use-today";
@@ -39,6 +40,9 @@ export function DuplicatePlansDialog({
   const { mutate, isPending, error } = useMutation({
     mutationFn: (planId: string) => keepPlan(userData, planId, scheduler.syncOrThrow),
   });
+  // The dialog often opens right after sign-in, whose toast would cover it on a small phone.
+  useEffect(hideToast, []);
+
   const overviews = usePlanOverviews()
     .filter(({ plan }) => plan.bookId === bookId)
     .sort((first, second) => second.learnedCount - first.learnedCount);
@@ -67,6 +71,11 @@ export function DuplicatePlansDialog({
       }
     >
       <Text color="secondaryText">{t("sync.duplicates.message", { title: selected.title })}</Text>
+      {error && (
+        <Text role="alert" variant="label" color="error">
+          {describeError(error)}
+        </Text>
+      )}
       <View role="radiogroup" style={styles.options}>
         {overviews.map((overview) => (
           <PlanOption
@@ -77,11 +86,9 @@ export function DuplicatePlansDialog({
           />
         ))}
       </View>
-      {error && (
-        <Text role="alert" variant="label" color="error">
-          {describeError(error)}
-        </Text>
-      )}
+      <Text variant="caption" color="secondaryText">
+        {t("sync.duplicates.mergeHint")}
+      </Text>
     </Dialog>
   );
 }
