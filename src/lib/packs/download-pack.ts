@@ -13,7 +13,8 @@ const STATUS_PARTIAL_CONTENT = 206;
 const STATUS_RANGE_NOT_SATISFIABLE = 416;
 const EXPECTED_STATUSES = [STATUS_WHOLE_FILE, STATUS_PARTIAL_CONTENT, STATUS_RANGE_NOT_SATISFIABLE];
 
-export type DownloadFailure = "interrupted" | "diskFull" | "corrupt" | "unsupportedFormat";
+export type DownloadFailure =
+  "interrupted" | "serverError" | "diskFull" | "corrupt" | "unsupportedFormat";
 
 export class PackDownloadError extends Error {
   override name = "PackDownloadError";

@@ -74,6 +74,15 @@ test("an installed pack is searchable after a restart without a network", async 
   expect(await readTortGloss(await launchManager())).toBe("侵权");
 });
 
+test("a server error is reported as such", async () => {
+  const manager = await launchManager();
+  server.mode = "serverError";
+
+  await downloadAllPacks(manager);
+
+  expect(manager.store.getDownload("law").failure).toBe("serverError");
+});
+
 test("a download that times out is failed and keeps its bytes", async () => {
   interceptChunk(2, throwTimeout);
 

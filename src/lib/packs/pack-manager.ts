@@ -113,7 +113,7 @@ export class PackManager {
 
   private failDownload(dictionaryId: string, error: unknown): void {
     logError(`download pack ${dictionaryId}`, error);
-    const failure = error instanceof PackDownloadError ? error.failure : "interrupted";
+    const failure = classifyFailure(error);
     // After a timeout, each queued pack would otherwise wait for a timeout of its own.
     const ids = isApiError(error, "timeout") ? [...this.abortControllers.keys()] : [dictionaryId];
     ids.forEach((id) => this.stopDownload(id, "failed", failure));
@@ -143,4 +143,10 @@ export class PackManager {
     this.store.setInstalled(dictionaryId, null);
     await installed.pack.database.close();
   }
+}
+
+function classifyFailure(error: unknown): DownloadFailure {
+  if (error instanceof PackDownloadError) return error.failure;
+  const hasErrorStatus = isApiError(error, "server") || isApiError(error, "rejected");
+  return hasErrorStatus ? "serverError" : "interrupted";
 }

@@ -62,6 +62,9 @@ export function FieldOrderRow({
           />
         </View>
         <IconButton
+          // Screen readers use the actions of the row instead.
+          accessible={false}
+          importantForAccessibility="no"
           icon="drag-horizontal-variant"
           color="secondaryText"
           label={t("settings.fieldOrder.drag", { name: title })}

@@ -3,8 +3,13 @@ import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { buildPlan } from "@/dev/fixtures/study-records";
 import { loadTestApp, loadTestAppWithPacks, renderApp } from "@/dev/testing/render-app";
 
-// The mock that Reanimated ships lacks this hook, which the reorderable list calls.
-Object.assign(jest.requireMock("react-native-reanimated"), { useComposedEventHandler: jest.fn() });
+// The list cannot run on Reanimated's mock. e2e/packs.spec.ts covers dragging.
+jest.mock("react-native-reorderable-list", () => ({
+  ...jest.requireActual("react-native-reorderable-list"),
+  __esModule: true,
+  default: jest.requireActual("react-native").FlatList,
+  useReorderableDrag: () => jest.fn(),
+}));
 
 async function pressControl(name, role = "button") {
   fireEvent.press(await screen.findByRole(role, { name }));

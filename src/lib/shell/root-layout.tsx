@@ -1,4 +1,4 @@
-import { Stack } from "expo-router";
+import { Redirect, Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
@@ -20,11 +20,18 @@ export function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
       <OverlayHost>
-        <Stack screenOptions={{ headerShown: false }}>
-          {/* A guarded route redirects to the first screen that is available. */}
-          <Stack.Protected guard={hasCompletedFirstRun}>
-            <Stack.Screen name="(menu)" />
-          </Stack.Protected>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          // Home redirects instead of being protected, so a linked screen can still go back to it.
+          screenLayout={({ route, children }) =>
+            route.name === "(menu)" && !hasCompletedFirstRun ? (
+              <Redirect href="/welcome" />
+            ) : (
+              children
+            )
+          }
+        >
+          <Stack.Screen name="(menu)" />
           <Stack.Protected guard={!hasCompletedFirstRun}>
             <Stack.Screen name="welcome" />
             <Stack.Screen name="choose-fields" />

@@ -90,3 +90,11 @@ test("skipping the tour leads to the choice of fields", async () => {
 
   expect(await screen.findByRole("checkbox", { name: /Aerospace/ })).toBeOnTheScreen();
 });
+
+test("going back from a link opened before the first run leads to the welcome", async () => {
+  renderApp(await loadTestApp(new TestServices(), { hasCompletedFirstRun: false }), "/help");
+
+  await pressControl("Back");
+
+  expect(await screen.findByRole("button", { name: "Get started" })).toBeOnTheScreen();
+});

@@ -88,10 +88,11 @@ function InstalledTotals(): ReactElement {
       {packs.length > 0 ? (
         <ListRow
           title={t("packs.totals.count", { count: packs.length })}
+          subtitle={t("packs.totals.manageHint")}
           value={formatSize(totalBytes)}
         />
       ) : (
-        <ListRow title={t("packs.totals.none")} subtitle={t("packs.totals.hint")} />
+        <ListRow title={t("packs.totals.none")} subtitle={t("packs.totals.downloadHint")} />
       )}
     </ListCard>
   );
