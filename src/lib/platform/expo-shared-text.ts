@@ -7,8 +7,9 @@ export function createExpoSharedText(): SharedText {
     consumeText() {
       const payloads = getSharedPayloads();
       clearSharedPayloads();
+      // Android classifies a term such as "ASP.NET" as a URL.
       return payloads
-        .filter(({ shareType }) => shareType === "text")
+        .filter(({ shareType }) => shareType === "text" || shareType === "url")
         .map(({ value }) => value)
         .join("\n\n");
     },

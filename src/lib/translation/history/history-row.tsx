@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 

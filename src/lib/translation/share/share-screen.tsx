@@ -18,9 +18,11 @@ export function ShareScreen(): ReactElement {
   useFocusEffect(
     useCallback(() => {
       const { target, text } = routeSharedText(sharedText.consumeText());
-      if (!hasCompletedFirstRun) router.dismissTo("/welcome");
-      else if (text === "") goBack();
-      else sendTextTo(target, text);
+      if (!hasCompletedFirstRun) return router.dismissTo("/welcome");
+      if (text === "") return goBack();
+      // sendTextTo relies on canDismiss(), which is false until the first navigation after a launch.
+      if (!router.canDismiss()) router.dismissAll();
+      sendTextTo(target, text);
     }, [sharedText, hasCompletedFirstRun]),
   );
 
