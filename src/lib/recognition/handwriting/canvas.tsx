@@ -5,6 +5,7 @@ import Svg, { Line, Path } from "react-native-svg";
 
 import { Card } from "@/src/lib/components/card";
 import { Text } from "@/src/lib/components/text";
+import { spacing } from "@/src/lib/theme/metrics";
 import { useColors } from "@/src/lib/theme/theme";
 
 import { DragArea } from "../drag-area";
@@ -24,7 +25,7 @@ export function Canvas({ strokes, onStrokeEnd }: CanvasProps): ReactElement {
   return (
     <Card style={styles.canvas}>
       {strokes.length === 0 && (
-        <Text color="secondaryText" isCentered selectable={false}>
+        <Text color="secondaryText" isCentered selectable={false} style={styles.placeholder}>
           {t("recognition.handwriting.placeholder")}
         </Text>
       )}
@@ -93,5 +94,12 @@ function StrokesPath({ strokes }: Pick<CanvasProps, "strokes">): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: "hidden" },
+  canvas: {
+    flex: 1,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    overflow: "hidden",
+  },
+  placeholder: { padding: spacing.cardPadding },
 });

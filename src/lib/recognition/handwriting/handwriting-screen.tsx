@@ -5,14 +5,18 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useApi } from "@/src/lib/api/use-api";
 import { Chip } from "@/src/lib/components/chip";
-import { OfflineBanner, useRetryableRequest } from "@/src/lib/components/retryable-request";
+import {
+  OfflineBanner,
+  type RetryableRequest,
+  useRetryableRequest,
+} from "@/src/lib/components/retryable-request";
 import { RoundButton } from "@/src/lib/components/round-button";
 import { RoundButtonRow } from "@/src/lib/components/round-button-row";
 import { Screen } from "@/src/lib/components/screen";
 import { Text } from "@/src/lib/components/text";
 import { TopBar } from "@/src/lib/components/top-bar";
 import { sendTextTo } from "@/src/lib/lookup/text-handoff";
-import { MIN_TOUCH_TARGET, spacing } from "@/src/lib/theme/metrics";
+import { spacing } from "@/src/lib/theme/metrics";
 
 import { DRAG_SCREEN_OPTIONS } from "../drag-area";
 import { recognizeHandwriting } from "../requests";
@@ -24,7 +28,6 @@ export function HandwritingScreen(): ReactElement {
   const api = useApi();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const request = useRetryableRequest((input: Stroke[]) => recognizeHandwriting(api, input));
-  const candidates = request.result;
   const isEmpty = strokes.length === 0;
 
   function changeStrokes(newStrokes: Stroke[]): void {
@@ -32,29 +35,13 @@ export function HandwritingScreen(): ReactElement {
     request.reset();
   }
 
-  function getHint(): string {
-    if (request.isPending) return t("recognition.recognizing");
-    if (candidates === undefined) return t("recognition.handwriting.hint");
-    if (isEmpty) return t("recognition.handwriting.emptyCanvas");
-    return t("recognition.handwriting.noCandidates");
-  }
-
   return (
     <Screen>
       <Stack.Screen options={DRAG_SCREEN_OPTIONS} />
       <TopBar title={t("recognition.handwriting.title")} />
-      <View style={styles.content}>
-        <Canvas strokes={strokes} onStrokeEnd={(stroke) => changeStrokes([...strokes, stroke])} />
-        <OfflineBanner request={request} detail={t("recognition.handwriting.offlineHint")} />
-      </View>
+      <Canvas strokes={strokes} onStrokeEnd={(stroke) => changeStrokes([...strokes, stroke])} />
       <View aria-live="polite" style={styles.result}>
-        {candidates?.length ? (
-          <CandidateChips candidates={candidates} />
-        ) : (
-          <Text variant="label" color={candidates ? "warning" : "secondaryText"} isCentered>
-            {getHint()}
-          </Text>
-        )}
+        <HandwritingResult request={request} isCanvasEmpty={isEmpty} />
       </View>
       <RoundButtonRow
         isPending={request.isPending}
@@ -81,6 +68,34 @@ export function HandwritingScreen(): ReactElement {
   );
 }
 
+interface HandwritingResultProps {
+  request: RetryableRequest<Stroke[], string[]>;
+  isCanvasEmpty: boolean;
+}
+
+function HandwritingResult({ request, isCanvasEmpty }: HandwritingResultProps): ReactElement {
+  const { t } = useTranslation();
+  const candidates = request.result;
+  if (request.isOffline) {
+    return <OfflineBanner request={request} detail={t("recognition.handwriting.offlineHint")} />;
+  }
+  if (candidates === undefined) {
+    return (
+      <Text variant="label" color="secondaryText" isCentered>
+        {request.isPending ? t("recognition.recognizing") : t("recognition.handwriting.hint")}
+      </Text>
+    );
+  }
+  if (candidates.length === 0) {
+    return (
+      <Text variant="label" color="warning" isCentered>
+        {t(`recognition.handwriting.${isCanvasEmpty ? "emptyCanvas" : "noCandidates"}`)}
+      </Text>
+    );
+  }
+  return <CandidateChips candidates={candidates} />;
+}
+
 function CandidateChips({ candidates }: { candidates: string[] }): ReactElement {
   return (
     <ScrollView
@@ -101,7 +116,12 @@ function CandidateChips({ candidates }: { candidates: string[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: spacing.cardGap, paddingHorizontal: spacing.gutter },
-  result: { justifyContent: "center", minHeight: MIN_TOUCH_TARGET, marginTop: 6 },
-  chips: { flexGrow: 1, justifyContent: "center", gap: 8, paddingHorizontal: spacing.gutter },
+  // As high as the offline banner, so that the canvas keeps its size beneath the strokes.
+  result: {
+    justifyContent: "center",
+    minHeight: 60,
+    marginTop: 8,
+    marginHorizontal: spacing.gutter,
+  },
+  chips: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8 },
 });

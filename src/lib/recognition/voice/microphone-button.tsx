@@ -25,34 +25,37 @@ export function MicrophoneButton({
   onStop,
 }: MicrophoneButtonProps): ReactElement {
   const { t } = useTranslation();
-  const backgroundColor = useColors().accentFill;
+  const colors = useColors();
   const toggleRecording = isRecording ? onStop : onStart;
   return (
     <View style={styles.dock}>
       <Text aria-hidden variant="label" color="secondaryText" isCentered selectable={false}>
         {isRecording ? t("recognition.voice.release") : t("recognition.voice.hold")}
       </Text>
-      <IconButton
-        icon={disabled ? "microphone-off" : "microphone"}
-        iconSize={DIAMETER / 2}
-        color="onAccentFill"
-        label={isRecording ? t("recognition.voice.stop") : t("recognition.voice.record")}
-        disabled={disabled}
-        pressRetentionOffset={PRESS_RETENTION_OFFSET}
-        onPressIn={onStart}
-        onPressOut={onStop}
-        accessibilityHint={t("recognition.voice.recordHint")}
-        // TalkBack sends the "activate" action, and VoiceOver an accessibility tap.
-        accessibilityActions={[{ name: "activate" }]}
-        onAccessibilityAction={toggleRecording}
-        onAccessibilityTap={toggleRecording}
-        style={[styles.button, { backgroundColor }]}
-      />
+      <View style={[styles.ring, isRecording && { borderColor: colors.accentFill }]}>
+        <IconButton
+          icon={disabled ? "microphone-off" : "microphone"}
+          iconSize={DIAMETER / 2}
+          color="onAccentFill"
+          label={isRecording ? t("recognition.voice.stop") : t("recognition.voice.record")}
+          disabled={disabled}
+          pressRetentionOffset={PRESS_RETENTION_OFFSET}
+          onPressIn={onStart}
+          onPressOut={onStop}
+          accessibilityHint={t("recognition.voice.recordHint")}
+          // TalkBack sends the "activate" action, and VoiceOver an accessibility tap.
+          accessibilityActions={[{ name: "activate" }]}
+          onAccessibilityAction={toggleRecording}
+          onAccessibilityTap={toggleRecording}
+          style={[styles.button, { backgroundColor: colors.accentFill }]}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { alignItems: "center", gap: 12, paddingTop: 8, paddingBottom: 28 },
+  dock: { alignItems: "center", gap: 6, paddingTop: 8, paddingBottom: 20 },
+  ring: { padding: 5, borderWidth: 4, borderColor: "transparent", borderRadius: DIAMETER },
   button: { width: DIAMETER, height: DIAMETER, borderRadius: DIAMETER / 2 },
 });
