@@ -15,8 +15,6 @@ from gewu.recognition.vocabulary import Term
 SENTENCE_SEARCH = "sentence"
 TERM_SEARCH = "term"
 MAX_TERM_SECONDS = 4
-# A third of the default, which bounds the time that a noisy recording takes.
-MAX_ACTIVE_HMM_COUNT = 10_000
 # Many paths through the lattice differ only in their timing.
 MAX_PATH_COUNT = 200
 # The probability of a word that the stock language model lacks, relative to the average word's.
@@ -37,7 +35,7 @@ class SpeechDecoder:
             _write_lines(dictionary_path, lexicon.format_dictionary())
             _write_lines(model_path, lexicon.format_language_model())
             self._decoder = pocketsphinx.Decoder(
-                dict=str(dictionary_path), lm=None, loglevel="FATAL", maxhmmpf=MAX_ACTIVE_HMM_COUNT
+                dict=str(dictionary_path), lm=None, loglevel="FATAL"
             )
             self._decoder.add_lm_file(TERM_SEARCH, str(model_path))
         self._add_sentence_search(stock_config["lm"], lexicon)

@@ -9,7 +9,7 @@ import numpy as np
 
 from gewu.recognition.line_model import Probabilities
 
-BEAM_WIDTH = 64
+DEFAULT_BEAM_WIDTH = 16
 MAX_CLASSES_PER_FRAME = 24
 BLANK = ""
 
@@ -30,7 +30,9 @@ def build_frames(probabilities: Probabilities, symbols: Sequence[str | None]) ->
 
 
 def search_texts(
-    frames: Sequence[Frame], is_allowed_prefix: Callable[[str], bool] = lambda _: True
+    frames: Sequence[Frame],
+    is_allowed_prefix: Callable[[str], bool] = lambda _: True,
+    beam_width: int = DEFAULT_BEAM_WIDTH,
 ) -> dict[str, float]:
     """Return the most likely texts, with their probabilities."""
     # A state is the text so far and the last frame's symbol: a repeated symbol adds nothing.
@@ -42,7 +44,7 @@ def search_texts(
                 next_text = text if symbol == last_symbol else text + symbol
                 if next_text == text or is_allowed_prefix(next_text):
                     states[next_text, symbol] += probability * symbol_probability
-        beam = nlargest(BEAM_WIDTH, states.items(), key=itemgetter(1))
+        beam = nlargest(beam_width, states.items(), key=itemgetter(1))
 
     probabilities: dict[str, float] = defaultdict(float)
     for (text, _), probability in beam:

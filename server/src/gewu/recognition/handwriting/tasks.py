@@ -1,6 +1,7 @@
 import math
 from collections import defaultdict
 from collections.abc import Sequence
+from functools import cache
 from heapq import nlargest
 
 import numpy as np
@@ -18,6 +19,7 @@ from gewu.settings import Settings
 
 # Three quarters of the entries have frequency 0. They are read without the lexicon's help.
 MIN_TERM_FREQUENCY = 1
+LEXICON_BEAM_WIDTH = 64
 # The model makes different mistakes on each, so their probabilities are added up.
 STYLES = (
     Style(ink_height=34),
@@ -45,10 +47,7 @@ class HandwritingEngine:
             return RecognizedHandwriting(candidates=[])
 
         lexicon = self._vocabulary.get_index(session)
-        probabilities: dict[str, float] = defaultdict(float)
-        for style in STYLES:
-            for key, probability in self._read_strokes(strokes, style, lexicon).items():
-                probabilities[key] += probability
+        probabilities = self._read_strokes(strokes, lexicon)
         best_keys = nlargest(
             MAX_CANDIDATE_COUNT,
             probabilities,
@@ -56,20 +55,20 @@ class HandwritingEngine:
         )
         return RecognizedHandwriting(candidates=[lexicon.get_spelling(key) for key in best_keys])
 
-    def _read_strokes(
-        self, strokes: Sequence[Points], style: Style, lexicon: Lexicon
-    ) -> dict[str, float]:
+    def _read_strokes(self, strokes: Sequence[Points], lexicon: Lexicon) -> dict[str, float]:
         """Return the probabilities of search keys, both in and outside `lexicon`."""
-        image = render_strokes(strokes, style)
-        frames = build_frames(self._model.predict_characters(image), self._symbols)
-        probabilities = search_texts(frames) | search_texts(frames, lexicon.has_prefix)
-        # A widened character falls apart into its components: 好 would be read as 女子.
-        allows_chinese = style.horizontal_scale <= 1
-        return {
-            key: probability
-            for key, probability in probabilities.items()
-            if key and probability > 0 and (allows_chinese or key.isascii())
-        }
+        has_prefix = cache(lexicon.has_prefix)  # Frames and styles try the same prefixes.
+        probabilities: dict[str, float] = defaultdict(float)
+        for style in STYLES:
+            image = render_strokes(strokes, style)
+            frames = build_frames(self._model.predict_characters(image), self._symbols)
+            readings = search_texts(frames) | search_texts(frames, has_prefix, LEXICON_BEAM_WIDTH)
+            # A widened character falls apart into its components: 好 would be read as 女子.
+            allows_chinese = style.horizontal_scale <= 1
+            for key, probability in readings.items():
+                if key and probability > 0 and (allows_chinese or key.isascii()):
+                    probabilities[key] += probability
+        return probabilities
 
 
 register_engine(HANDWRITING, HandwritingEngine)
