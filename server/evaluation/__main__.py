@@ -12,11 +12,16 @@ from rich.table import Table
 from evaluation.client import TimedClient
 from evaluation.measurements import Measurement
 from evaluation.recognition import evaluate_asr, evaluate_handwriting, evaluate_ocr
+from evaluation.suggestions import evaluate_rerank, evaluate_suggest
+from evaluation.translation import evaluate_translation
 
 REQUEST_TIMEOUT_SECONDS = 30
 
 # Each takes the client and the evaluation directory.
 EVALUATORS_BY_ROUTE: dict[str, Callable[[TimedClient, Path], list[Measurement]]] = {
+    "translate": evaluate_translation,
+    "suggest": evaluate_suggest,
+    "rerank": evaluate_rerank,
     "ocr": evaluate_ocr,
     "handwriting": evaluate_handwriting,
     "asr": evaluate_asr,

@@ -28,8 +28,10 @@ def transcode_audio(content: bytes, container_format: str = "ipod", codec: str =
     with av.open(BytesIO(content), "r") as source, av.open(output, "w", container_format) as target:
         stream = target.add_stream(codec, rate=48_000, layout="mono")
         assert isinstance(stream, av.AudioStream)
+        samples = av.AudioFifo()
         for frame in source.decode(audio=0):
-            frame.pts = None
-            target.mux(stream.encode(frame))
+            frame.pts = None  # Some Ogg files have timestamps that run backwards.
+            samples.write(frame)
+        target.mux(stream.encode(samples.read()))
         target.mux(stream.encode(None))
     return output.getvalue()
