@@ -10,7 +10,7 @@ from gewu.importers.classification import Classifier, read_classification_rules
 from gewu.importers.content import SourcePaths
 from gewu.importers.definitions import read_dictionaries
 from gewu.importers.glossary import GlossaryRow, read_glossary
-from gewu.importers.glosses import TERM_SEPARATOR, remove_notes
+from gewu.importers.glosses import TERM_SEPARATOR, normalize_term
 from gewu.importers.lexicon import read_open_sources
 from gewu.importers.sources.wordnet import read_wordnet
 
@@ -21,8 +21,8 @@ class Comparison:
     terms_by_source: dict[str, list[str]]
 
     def agrees_with(self, source_id: str) -> bool:
-        glossary_terms = set(map(_normalize_term, self.row.sense.terms))
-        return not glossary_terms.isdisjoint(map(_normalize_term, self.terms_by_source[source_id]))
+        glossary_terms = set(map(normalize_term, self.row.sense.terms))
+        return not glossary_terms.isdisjoint(map(normalize_term, self.terms_by_source[source_id]))
 
     @property
     def has_agreement(self) -> bool:
@@ -77,7 +77,3 @@ def write_disagreements(comparisons: Sequence[Comparison], path: Path) -> None:
                 for source_id, terms in disagreement.terms_by_source.items()
             )
             writer.writerow([location, sense.headword, TERM_SEPARATOR.join(sense.terms), sources])
-
-
-def _normalize_term(term: str) -> str:
-    return remove_notes(term).replace(" ", "").removesuffix("的")

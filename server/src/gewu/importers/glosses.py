@@ -48,6 +48,11 @@ def remove_notes(term: str) -> str:
     return _NOTE.sub("", term) if "（" in term else term
 
 
+def normalize_term(term: str) -> str:
+    """Remove what does not tell terms apart: notes, spaces and an adjective's final 的."""
+    return remove_notes(term).replace(" ", "").removesuffix("的")
+
+
 def contains_chinese(text: str) -> bool:
     return _HAN_CHARACTER.search(text) is not None
 

@@ -5,6 +5,7 @@ from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import chain
 
+from gewu.importers.agreement import AgreementRules, remove_disagreeing_terms
 from gewu.importers.classification import GENERAL, Classifier
 from gewu.importers.content import SourcePaths
 from gewu.importers.corrections import read_corrections
@@ -44,7 +45,12 @@ def read_lexicon(
     """Combine `glossary_senses` with the open sources. `field_ids` is by dictionary id."""
     wordnet = read_wordnet(paths.wordnet_directory)
     ecdict, labeled_senses = read_open_sources(paths, glossary_senses, classifier, wordnet)
-    open_senses = _classify_senses(labeled_senses, classifier, GeneralSelector(ecdict, wordnet))
+    open_senses = remove_disagreeing_terms(
+        list(_classify_senses(labeled_senses, classifier, GeneralSelector(ecdict, wordnet))),
+        glossary_senses,
+        field_ids,
+        AgreementRules.read_file(paths.content_directory / "rules/agreement.toml"),
+    )
     senses_by_headword = defaultdict(list)
     for sense in chain(glossary_senses, _adopt_spellings(open_senses, glossary_senses, field_ids)):
         senses_by_headword[sense.headword].append(sense)

@@ -1,13 +1,15 @@
 """Merges the senses that all sources give for one headword, so that no field repeats a term."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 
 from gewu.importers.definitions import GENERAL_FIELD_ID
 from gewu.importers.glosses import collect_characters, remove_notes
-from gewu.importers.senses import ECDICT_SOURCE_ID, GLOSSARY_SOURCE_ID, Sense
+from gewu.importers.senses import CEDICT_SOURCE_ID, ECDICT_SOURCE_ID, GLOSSARY_SOURCE_ID, Sense
 
 _NOMINAL_POS = frozenset({"n.", "abbr.", "phr.", ""})
+# CC-CEDICT is edited as a Chinese-English dictionary, but not in reverse.
+_UNEDITED_SOURCE_IDS = frozenset({ECDICT_SOURCE_ID, CEDICT_SOURCE_ID})
 
 
 def merge_senses(senses: Sequence[Sense], field_ids: Mapping[str, str]) -> list[Sense]:
@@ -15,7 +17,7 @@ def merge_senses(senses: Sequence[Sense], field_ids: Mapping[str, str]) -> list[
     if len(senses) == 1:
         return list(senses)
     senses_by_field: dict[str, list[Sense]] = defaultdict(list)
-    for sense in _remove_doubtful_terms(senses, field_ids):
+    for sense in _remove_superseded_senses(senses, field_ids):
         field_id = field_ids[sense.dictionary_id]
         _add_sense(senses_by_field[field_id], sense, is_general=field_id == GENERAL_FIELD_ID)
     return [sense for field_senses in senses_by_field.values() for sense in field_senses]
@@ -57,34 +59,29 @@ def _is_same_sense(kept: Sense, sense: Sense) -> bool:
     return (kept.dictionary_id, kept.pos) == (sense.dictionary_id, sense.pos)
 
 
-def _remove_doubtful_terms(senses: Sequence[Sense], field_ids: Mapping[str, str]) -> list[Sense]:
-    """Where ECDICT competes with the glossary, keep only the terms that a second sense confirms."""
+def _remove_superseded_senses(senses: Sequence[Sense], field_ids: Mapping[str, str]) -> list[Sense]:
+    """Remove the senses of unedited sources that compete with the glossary's."""
     glossary_senses = [sense for sense in senses if sense.source_id == GLOSSARY_SOURCE_ID]
     if not glossary_senses:
         return list(senses)
     covered_field_ids = {field_ids[sense.dictionary_id] for sense in glossary_senses}
     glossary_characters = collect_characters(_collect_terms(glossary_senses))
-    # A sense that was copied to a second dictionary does not confirm itself.
-    originals = {(sense.source_id, sense.pos, sense.terms): sense for sense in senses}.values()
-    sense_counts = Counter(term for sense in originals for term in _collect_terms([sense]))
+    is_phrase = " " in glossary_senses[0].headword
 
-    def is_doubtful(sense: Sense) -> bool:
+    def is_competing(sense: Sense) -> bool:
         field_id = field_ids[sense.dictionary_id]
+        if field_id == GENERAL_FIELD_ID:
+            # The glossary gives only a word's academic sense: novel is still 小说.
+            return is_phrase and field_id in covered_field_ids
         # Unlike a word, a technical phrase seldom has an unrelated sense in another field.
-        is_unrelated_phrase = (
-            " " in sense.headword
-            and field_id != GENERAL_FIELD_ID
-            and glossary_characters.isdisjoint(collect_characters(sense.terms))
-        )
-        is_competing = field_id in covered_field_ids or is_unrelated_phrase
-        return sense.source_id == ECDICT_SOURCE_ID and is_competing
+        is_unrelated = is_phrase and glossary_characters.isdisjoint(collect_characters(sense.terms))
+        return field_id in covered_field_ids or is_unrelated
 
-    def keep_confirmed_terms(sense: Sense) -> Sense:
-        terms = tuple(term for term in sense.terms if sense_counts[remove_notes(term)] > 1)
-        return sense._replace(terms=terms)
-
-    checked = (keep_confirmed_terms(sense) if is_doubtful(sense) else sense for sense in senses)
-    return [sense for sense in checked if sense.terms]
+    return [
+        sense
+        for sense in senses
+        if sense.source_id not in _UNEDITED_SOURCE_IDS or not is_competing(sense)
+    ]
 
 
 def _collect_terms(senses: Iterable[Sense]) -> set[str]:

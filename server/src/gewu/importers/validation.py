@@ -5,6 +5,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from pathlib import Path
 
 from gewu.importers import daily, definitions
+from gewu.importers.agreement import AgreementRules
 from gewu.importers.books import read_book_definitions
 from gewu.importers.classification import read_classification_rules
 from gewu.importers.content import ContentError
@@ -46,6 +47,7 @@ def _find_problems(directory: Path, wordnet: WordNet) -> Iterator[str]:
     read_classification_rules(directory, field_ids)
     read_corrections(directory)
     read_naer_labels(directory)
+    AgreementRules.read_file(directory / "rules/agreement.toml")
     PronunciationRules.read_file(directory / "rules/pronunciation.toml")
 
     rows = read_glossary(directory, list(field_ids))
