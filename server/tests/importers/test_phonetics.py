@@ -84,3 +84,7 @@ def test_a_headword_is_composed_from_its_parts(transcriber, headword, uk_ipa, us
 
 def test_a_phrase_with_an_unknown_word_has_no_transcription(transcriber):
     assert transcriber.compose_headword("Zorvath filter") is None
+
+
+def test_a_correction_may_give_each_accent_its_own_transcription(transcriber):
+    assert transcriber.look_up_headword("router") == ("ˈruːtə", "ˈraʊtər")

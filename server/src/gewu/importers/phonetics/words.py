@@ -32,13 +32,14 @@ class Pronunciation(NamedTuple):
 
 
 class PronunciationRules(TomlModel):
-    """rules/pronunciation.toml. Each table maps a spelling to its British transcription."""
+    """rules/pronunciation.toml. Its tables are keyed by spelling, and British by default."""
 
     acronyms: frozenset[str]
     letters: dict[str, str]
     prefixes: dict[str, str]
     suffixes: dict[str, str]
     words: dict[str, str]
+    words_by_accent: dict[str, Pronunciation]
 
 
 def build_from_uk_ipa(uk_ipa: str, spelling: str) -> Pronunciation:
@@ -58,6 +59,8 @@ class WordTranscriber:
 
     def look_up_word(self, word: str) -> Pronunciation | None:
         """Return what the sources give for the lowercase `word`, with a missing accent derived."""
+        if word in self._rules.words_by_accent:
+            return self._rules.words_by_accent[word]
         if word in self._rules.words:
             return build_from_uk_ipa(self._rules.words[word], word)
         phonetic = self._ecdict_phonetics.get(word)
