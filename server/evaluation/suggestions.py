@@ -2,12 +2,12 @@
 
 import random
 from collections import defaultdict
+from functools import cache
 from pathlib import Path
 
 from evaluation.client import TimedClient
 from evaluation.measurements import Measurement, measure_p95_latency, measure_rate
 from gewu.importers.glossary import read_glossary
-from gewu.suggestions.glosses import list_term_keys
 from gewu.suggestions.schemas import RerankResponse, SuggestResponse
 from gewu.text.normalization import build_search_key
 
@@ -36,26 +36,32 @@ def evaluate_suggest(client: TimedClient, evaluation_directory: Path) -> list[Me
 
 
 def evaluate_rerank(client: TimedClient, _evaluation_directory: Path) -> list[Measurement]:
-    """Query the first Chinese term of random glossary rows. Rows can share a term."""
+    """Query the glosses of random glossary rows, whole and as their first term alone."""
     dictionary_ids = sorted({path.stem for path in CONTENT_DIRECTORY.glob("*/*.tsv")})
-    pairs = [
-        (list_term_keys(sense.terms[0])[0], build_search_key(sense.headword))
-        for _, sense in read_glossary(CONTENT_DIRECTORY, dictionary_ids)
-    ]
+    senses = [row.sense for row in read_glossary(CONTENT_DIRECTORY, dictionary_ids)]
+    # Rows can share a term, and then only one of their headwords can be first.
     headword_keys_by_term: defaultdict[str, set[str]] = defaultdict(set)
-    for term, headword_key in pairs:
-        headword_keys_by_term[term].add(headword_key)
+    for sense in senses:
+        headword_keys_by_term[sense.terms[0]].add(build_search_key(sense.headword))
 
-    is_own_term, is_glossary_term, seconds = [], [], []
-    for term, expected in random.Random(0).sample(pairs, GLOSS_SAMPLE_SIZE):
-        response = client.send_request("POST", "/rerank", RerankResponse, json={"query": term})
-        candidates = response.body.candidates
-        first_key = build_search_key(candidates[0].headword) if candidates else None
-        is_own_term.append(first_key == expected)
-        is_glossary_term.append(first_key in headword_keys_by_term[term])
+    seconds = []
+
+    @cache
+    def fetch_first_key(query: str) -> str | None:
+        response = client.send_request("POST", "/rerank", RerankResponse, json={"query": query})
         seconds.append(response.seconds)
+        candidates = response.body.candidates
+        return build_search_key(candidates[0].headword) if candidates else None
+
+    is_first_for_gloss, is_first_for_term, is_any_first_for_term = [], [], []
+    for sense in random.Random(0).sample(senses, GLOSS_SAMPLE_SIZE):
+        expected, term = build_search_key(sense.headword), sense.terms[0]
+        is_first_for_gloss.append(fetch_first_key("；".join(sense.terms)) == expected)
+        is_first_for_term.append(fetch_first_key(term) == expected)
+        is_any_first_for_term.append(fetch_first_key(term) in headword_keys_by_term[term])
     return [
-        measure_rate("the row's headword first", is_own_term, 0.9),
-        measure_rate("a glossary headword with that gloss first", is_glossary_term),
+        measure_rate("whole gloss: its headword first", is_first_for_gloss, 0.9),
+        measure_rate("first term: its headword first", is_first_for_term),
+        measure_rate("first term: any glossary headword of it first", is_any_first_for_term),
         measure_p95_latency("p95 latency", seconds, 0.1),
     ]

@@ -50,6 +50,13 @@ def test_the_term_that_more_dictionaries_give_is_first_and_listed_once(client, s
     assert fetch_headwords(client, "分组") == ["packet", "grouping"]
 
 
+def test_a_copied_gloss_finds_the_word_with_all_its_terms_first(client, session):
+    create_entry(session, "grouping", gloss_zh="分组", frequency=40)
+    create_entry(session, "packet", gloss_zh="分组；数据包")
+
+    assert fetch_headwords(client, "分组；数据包（网络）") == ["packet", "grouping"]
+
+
 def test_an_inflection_collapses_into_its_lemma(client, session):
     create_entry(session, "router", frequency=35)
     create_entry(session, "routers", lemma="router", frequency=30)

@@ -28,27 +28,31 @@ class GlossMatch(NamedTuple):
     sense: SenseRow
     kind: MatchKind
     term_index: int
+    # How many terms of the query the sense matches in this way.
+    query_count: int
 
 
 def match_glosses(senses: Iterable[SenseRow], queries: Sequence[str]) -> list[GlossMatch]:
     """Return the best match of each sense that has a term containing one of `queries`."""
     best_matches = []
     for sense in senses:
-        matches = [
-            GlossMatch(sense, _classify_term(term, query), index)
+        hits = [
+            (_classify_term(term, query), index, query)
             for index, term in enumerate(list_term_keys(sense.gloss_zh))
             for query in queries
             if query in term
         ]
-        if matches:
-            best_matches.append(min(matches, key=_get_kind_index))
+        if hits:
+            best_kind, term_index, _ = min(hits, key=lambda hit: _MATCH_KINDS.index(hit[0]))
+            query_count = len({query for kind, _, query in hits if kind == best_kind})
+            best_matches.append(GlossMatch(sense, best_kind, term_index, query_count))
     return best_matches
 
 
 def rank_matches(matches: Iterable[GlossMatch]) -> list[GlossMatch]:
     """Return the best match of each headword, by kind and then by the weight of evidence."""
     groups: defaultdict[str, list[GlossMatch]] = defaultdict(list)
-    for match in sorted(matches, key=lambda match: (_get_kind_index(match), -_weigh_match(match))):
+    for match in sorted(matches, key=lambda match: (_get_tier(match), -_weigh_match(match))):
         groups[match.sense.headword].append(match)
 
     def is_covered_by_lemma(match: GlossMatch) -> bool:
@@ -95,8 +99,8 @@ def _classify_term(term: str, query: str) -> MatchKind:
     return "prefix" if term.startswith(query) else "substring"
 
 
-def _get_kind_index(match: GlossMatch) -> int:
-    return _MATCH_KINDS.index(match.kind)
+def _get_tier(match: GlossMatch) -> tuple[int, int]:
+    return _MATCH_KINDS.index(match.kind), -match.query_count
 
 
 def _weigh_match(match: GlossMatch) -> float:
@@ -106,7 +110,7 @@ def _weigh_match(match: GlossMatch) -> float:
     return weight / (1 + match.term_index)
 
 
-def _get_sort_key(group: Sequence[GlossMatch]) -> tuple[int, float]:
+def _get_sort_key(group: Sequence[GlossMatch]) -> tuple[tuple[int, int], float]:
     best_match = group[0]
     evidence = sum(_weigh_match(match) for match in group if match.kind == best_match.kind)
-    return _get_kind_index(best_match), -evidence - FREQUENCY_WEIGHT * best_match.sense.frequency
+    return _get_tier(best_match), -evidence - FREQUENCY_WEIGHT * best_match.sense.frequency

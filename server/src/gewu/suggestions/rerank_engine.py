@@ -14,7 +14,7 @@ from gewu.suggestions.gloss_ranking import (
     match_glosses,
     rank_matches,
 )
-from gewu.suggestions.glosses import shorten_gloss
+from gewu.suggestions.glosses import list_term_keys, shorten_gloss
 from gewu.suggestions.queries import find_senses, iterate_glosses
 from gewu.suggestions.query_key import build_query_key
 from gewu.suggestions.refreshing_index import RefreshingIndex
@@ -29,7 +29,9 @@ from gewu.suggestions.schemas import (
 WHOLE_MATCH_LIMIT = 150
 SUBSTRING_MATCH_LIMIT = 100
 SYNONYM_MATCH_LIMIT = 20
+
 MAX_SYNONYMS = 5
+MAX_QUERY_TERMS = 4
 
 
 class RerankEngine:
@@ -40,10 +42,7 @@ class RerankEngine:
         self._simplifier = OpenCC("t2s")
 
     def run(self, session: Session, request: RerankRequest) -> RerankResponse:
-        query_key = build_query_key(request.query)
-        if not query_key:
-            return RerankResponse(candidates=[])
-        queries = sorted({query_key, self._simplifier.convert(query_key)})
+        queries = self._list_query_terms(request.query)
         index = self._index.get_index(session)
 
         entry_ids = set(request.candidate_entry_ids)
@@ -55,6 +54,11 @@ class RerankEngine:
 
         ranked_matches = rank_matches(matches + synonyms)[:MAX_CANDIDATE_COUNT]
         return RerankResponse(candidates=[_serialize_match(match) for match in ranked_matches])
+
+    def _list_query_terms(self, query: str) -> list[str]:
+        """Return the terms of `query`, which may be a copied gloss, as written and simplified."""
+        keys = [key for key in map(build_query_key, list_term_keys(query)) if key][:MAX_QUERY_TERMS]
+        return sorted({*keys, *map(self._simplifier.convert, keys)})
 
 
 def _load_index(session: Session) -> GlossIndex:

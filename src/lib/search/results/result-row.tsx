@@ -27,17 +27,19 @@ export function ResultRow({ row, query, matchTarget, onPress }: ResultRowProps):
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text variant="gloss" style={styles.title}>
+        <View style={styles.line}>
+          <Text variant="gloss" style={styles.text}>
             {matchTarget === "headword" ? highlightMatches(text, query, "gloss") : text}
           </Text>
           {note && <Tag label={t(`search.notes.${note}`)} />}
+        </View>
+        <View style={[styles.line, styles.glossLine]}>
+          <Text variant="label" color="secondaryText" numberOfLines={2} style={styles.text}>
+            {pos !== "" && `${pos} `}
+            {matchTarget === "gloss" ? highlightMatches(shortGloss, query, "label") : shortGloss}
+          </Text>
           {fieldId !== undefined && <FieldTag fieldId={fieldId} label={getFieldName(fieldId)} />}
         </View>
-        <Text variant="label" color="secondaryText" numberOfLines={2}>
-          {pos !== "" && `${pos} `}
-          {matchTarget === "gloss" ? highlightMatches(shortGloss, query, "label") : shortGloss}
-        </Text>
       </View>
       <Icon name="chevron-right" size={22} color="secondaryText" />
     </Touchable>
@@ -59,6 +61,7 @@ function highlightMatches(text: string, query: string, variant: TextVariant): Re
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 8, paddingVertical: 9 },
   texts: { flex: 1 },
-  titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
-  title: { maxWidth: "100%" },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  glossLine: { justifyContent: "space-between" },
+  text: { maxWidth: "100%" },
 });
