@@ -6,11 +6,7 @@ import { ListCard } from "@/src/lib/components/card";
 import { FieldTile } from "@/src/lib/components/field-tile";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { TopBar } from "@/src/lib/components/top-bar";
-import {
-  describeFieldPacks,
-  type FieldPacks,
-  useFieldPacks,
-} from "@/src/lib/packs/use-field-packs";
+import { describeFieldPacks, useFieldPacks } from "@/src/lib/packs/use-field-packs";
 import { spacing } from "@/src/lib/theme/metrics";
 
 import { DictionaryCard } from "./dictionary-card";
