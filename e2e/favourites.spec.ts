@@ -1,11 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { setUpDevice } from "./support/device";
+import { pressButton } from "./support/packs";
 import { expect, test } from "./support/test";
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name }).last().click();
-}
 
 async function importWords(page: Page, text: string): Promise<void> {
   await pressButton(page, "Import a word list");
@@ -42,7 +39,7 @@ test("a swipe deletes a favourite offline, and undo restores it", async ({ page,
 test("exported favourites import again", async ({ page }) => {
   await pressButton(page, "More");
   const download = page.waitForEvent("download");
-  await pressButton(page, "Export as CSV");
+  await pressButton(page, /Export as CSV/);
   const path = await (await download).path();
   await pressButton(page, "Select");
   await pressButton(page, "Select all");

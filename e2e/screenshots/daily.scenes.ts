@@ -45,10 +45,10 @@ scene("daily items", async ({ page, t, captureScreen }) => {
 scene("daily items that are unavailable", async ({ page, t, captureScreen }) => {
   await page.route(DAILY_URL, (route) => route.abort());
   await page.goto("/daily");
-  await page.getByText(t("common.errors.offline"), { exact: true }).waitFor();
+  await page.getByRole("heading", { name: t("common.errors.offline") }).waitFor();
   await captureScreen("daily-offline");
   await page.route(DAILY_URL, (route) => route.fulfill({ json: [] }));
   await page.getByRole("button", { name: t("common.retry") }).click();
-  await page.getByText(t("daily.noItems")).waitFor();
+  await page.getByRole("button", { name: t("daily.refresh") }).waitFor();
   await captureScreen("daily-empty");
 });

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { buildFavourite } from "@/dev/fixtures/build-favourite";
 import { API_URL } from "@/e2e/support/addresses";
 import { setUpDevice } from "@/e2e/support/device";
+import { pressButton } from "@/e2e/support/packs";
 import { storeRecords } from "@/e2e/support/study";
 
 import { scene } from "./scene";
@@ -18,10 +19,6 @@ const SAVED_WORDS = [
 ];
 const PASTED_LIST =
   "1. routers 路由器\n2. latency 时延\nbandwidth，packet，router\nprotocall\ntort";
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).last().click();
-}
 
 async function fetchFavourite(page: Page, { headword, sentence = null }) {
   const response = await page.request.get(`${API_URL}/entries`, { params: { headword } });
@@ -47,7 +44,10 @@ scene("favourites", async ({ page, t, captureScreen }) => {
   await pressButton(page, t("favourites.rowMenu", { headword: "bandwidth" }));
   await captureScreen("favourites-row-menu");
   await pressButton(page, t("favourites.remove"));
-  await page.getByRole("button", { name: /^router/ }).click();
+  await page
+    .getByRole("button", { name: /^router/ })
+    .first()
+    .click();
   await page.getByRole("link", { name: "router" }).first().click();
   await page.getByRole("button", { name: t("entry.sheet.fullEntry") }).waitFor();
   await captureScreen("favourites-stars");

@@ -30,17 +30,18 @@ export function Archive({ today }: { today: DateString }): ReactElement | null {
       <SectionHeading title={t("daily.archive", { dayCount: ARCHIVE_DAY_COUNT })} />
       <ListCard>
         {firstItems.map((item) => (
-          <ArchiveRow key={item.date} item={item} today={today} />
+          <ArchiveRow key={item.date} item={item} />
         ))}
       </ListCard>
     </>
   );
 }
 
-function ArchiveRow({ item, today }: { item: DailyItem; today: DateString }): ReactElement {
+function ArchiveRow({ item }: { item: DailyItem }): ReactElement {
   const { t } = useTranslation();
   const doneCount = useDoneCount(item.date);
-  const dateLabel = formatDate(item.date, today, useLanguage());
+  // Relative to itself, a date has no year, which the last 30 days do not need.
+  const dateLabel = formatDate(item.date, item.date, useLanguage());
   const title = item.headword ?? t("daily.kind.translation");
   return (
     <ListRow

@@ -1,6 +1,6 @@
 import type { ApiClient, ApiSchemas } from "@/src/lib/api/api-client";
 import type { CachedRequest } from "@/src/lib/api/use-cached-request";
-import { addCalendarDays, type DateString } from "@/src/lib/dates/calendar";
+import { addCalendarDays } from "@/src/lib/dates/calendar";
 import { getToday } from "@/src/lib/dates/use-today";
 
 import { type DateRange, hasFullDay } from "./streak";

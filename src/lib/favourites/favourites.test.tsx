@@ -7,6 +7,11 @@ import { buildWords } from "@/dev/fixtures/study-records";
 import { loadTestAppWithPacks, renderApp, type TestApp } from "@/dev/testing/render-app";
 import type { Favourite } from "@/src/lib/user-data/records";
 
+// Metro loads this source. Jest picks the CommonJS build, whose callbacks are not all worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+
 let app: TestApp;
 
 beforeEach(async () => {

@@ -5,7 +5,8 @@ const MAX_CELL_LENGTH = 200;
 const LIST_MARKER = /^(?:[(（[]?\d+[.．)）\]:：](?![\d-])|\d+\s|[①-⑳•·●▪□☐]|[-*+–]\s)/;
 // The apostrophe with which a spreadsheet or our export keeps "-ase" from being a formula.
 const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
-const DOUBLE_QUOTES = /["“”]/g;
+// Quotes, Markdown's emphasis and the HTML of an Anki export
+const MARKUP = /["“”`]|\*\*|<[^<>]+>|&nbsp;?/g;
 // The "路由器：" of "路由器：router"
 const LEADING_GLOSS = /^[(（【]?\p{Script=Han}[^\p{Script=Latin}\d]*/u;
 const ANNOTATION_STARTS = [
@@ -26,7 +27,7 @@ export function extractTerm(cell: string): string {
     .trim()
     .slice(0, MAX_CELL_LENGTH)
     .replace(LIST_MARKER, "")
-    .replace(DOUBLE_QUOTES, "")
+    .replace(MARKUP, "")
     .trim()
     .replace(FORMULA_ESCAPE, "")
     .replace(LEADING_GLOSS, "");

@@ -11,6 +11,7 @@ import { saveWithRetryToast, showToast } from "@/src/lib/components/toast";
 import { addFavourites } from "@/src/lib/favourites/favourite-edits";
 import { toggleMember } from "@/src/lib/favourites/toggle-member";
 import { AddToPlanSheet } from "@/src/lib/study/add-to-plan-sheet";
+import { returnToTab } from "@/src/lib/study/navigation";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
 import type { MatchResult } from "./match-terms";
@@ -39,13 +40,23 @@ export function ImportPreview({ result, onEdit, onImported }: ImportPreviewProps
 
   async function saveFavourites(): Promise<void> {
     // Unlike the code after it, onSuccess does not run once the user has left the screen.
-    const count = await mutateAsync(undefined, { onSuccess: onImported });
+    const count = await mutateAsync(undefined, { onSuccess: showFavourites });
     const existingCount = words.length - count;
     showToast(
       existingCount === 0
         ? t("favourites.import.added", { count })
         : t("favourites.import.partlyAdded", { addedCount: count, existingCount }),
     );
+  }
+
+  function showFavourites(): void {
+    onImported();
+    router.dismissTo("/favourites");
+  }
+
+  function showPlans(): void {
+    onImported();
+    returnToTab("/study");
   }
 
   function openPacks(): void {
@@ -80,7 +91,7 @@ export function ImportPreview({ result, onEdit, onImported }: ImportPreviewProps
       {isChoosingPlan && (
         <AddToPlanSheet
           words={words}
-          onAdded={onImported}
+          onAdded={showPlans}
           onClose={() => setIsChoosingPlan(false)}
         />
       )}

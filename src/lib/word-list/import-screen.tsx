@@ -11,7 +11,7 @@ import { Card } from "@/src/lib/components/card";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { Text } from "@/src/lib/components/text";
 import { Input } from "@/src/lib/components/text-field";
-import { goBack, TopBar } from "@/src/lib/components/top-bar";
+import { TopBar } from "@/src/lib/components/top-bar";
 import { useInstalledPacks } from "@/src/lib/packs/use-packs";
 import { useServices } from "@/src/lib/platform/services";
 
@@ -48,13 +48,12 @@ export function ImportScreen(): ReactElement {
     variables: source,
   } = useMutation({ mutationFn: matchList });
 
-  function finishImport(): void {
+  function pruneDraft(): void {
     // The terms that were not found stay in the draft, to be corrected.
     if (source === "text") setDraft(result?.unknownTerms.join("\n") ?? "");
-    goBack();
   }
 
-  if (result) return <ImportPreview result={result} onEdit={reset} onImported={finishImport} />;
+  if (result) return <ImportPreview result={result} onEdit={reset} onImported={pruneDraft} />;
   return (
     <Screen>
       <TopBar title={t("favourites.import.title")} />
@@ -114,5 +113,5 @@ function ErrorBanner({ error }: { error: Error }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 10 },
   // A long list scrolls inside the input, so that an error above it stays in view.
-  input: { flex: 1, minHeight: 120, padding: 0, textAlignVertical: "top" },
+  input: { flexGrow: 1, height: 120, padding: 0, textAlignVertical: "top" },
 });

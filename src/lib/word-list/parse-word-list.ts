@@ -1,11 +1,11 @@
 import { extractTerm } from "./extract-term";
 import { MAX_ROW_COUNT, MAX_SIZE_BYTES, WordListError } from "./limits";
 import { listRowTerms } from "./row-terms";
-import { DELIMITERS, findHeader, parseTable, type Table } from "./table";
+import { countFilledCells, DELIMITERS, findHeader, parseTable, type Table } from "./table";
 
 const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
-// Anki's "#separator:tab", Excel's "sep=;" and Markdown's "## Unit 1"
-const DIRECTIVE_LINES = /^(?:#[a-z ]+:|sep=|#+ ).*$/gm;
+// Anki's "#separator:tab", Excel's "sep=;" and Markdown's headings and code fences
+const DIRECTIVE_LINES = /^(?:#[a-z ]+:|sep=|#+ |```).*$/gm;
 const TITLE =
   /^(?:(?:head)?words?|english|vocabulary)$|\b(?:word|vocabulary) ?list|[词汇语][表本]/i;
 // The space before "port" in "router 路由器 port 端口"
@@ -46,8 +46,7 @@ function listTerms({ delimiter, rows }: Table): string[] {
 }
 
 function isTitle(row: readonly string[]): boolean {
-  const [title = "", ...otherCells] = row.map((cell) => cell.trim()).filter((cell) => cell !== "");
-  return otherCells.length === 0 && TITLE.test(title);
+  return countFilledCells(row) === 1 && TITLE.test(row.join("").trim());
 }
 
 function checkRowCount(rows: readonly unknown[]): void {
