@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { setUpDevice } from "./support/device";
-import { pressButton } from "./support/packs";
+import { pressButton } from "./support/press-button";
 import { expect, test } from "./support/test";
 
 async function importWords(page: Page, text: string): Promise<void> {

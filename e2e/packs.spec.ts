@@ -1,5 +1,6 @@
 import { setUpDevice } from "./support/device";
-import { PACK_URL_PATTERN, pressButton, stallDownloadsAfter } from "./support/packs";
+import { PACK_URL_PATTERN, stallDownloadsAfter } from "./support/packs";
+import { pressButton } from "./support/press-button";
 import { expect, test } from "./support/test";
 
 test("a newcomer takes the tour, chooses a field and then looks up a term offline", async ({

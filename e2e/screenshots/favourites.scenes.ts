@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { buildFavourite } from "@/dev/fixtures/build-favourite";
 import { API_URL } from "@/e2e/support/addresses";
 import { setUpDevice } from "@/e2e/support/device";
-import { pressButton } from "@/e2e/support/packs";
+import { pressButton } from "@/e2e/support/press-button";
 import { storeRecords } from "@/e2e/support/study";
 
 import { scene } from "./scene";

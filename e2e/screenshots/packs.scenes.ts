@@ -1,6 +1,7 @@
 import { API_URL } from "@/e2e/support/addresses";
 import { setUpDevice } from "@/e2e/support/device";
-import { PACK_URL_PATTERN, pressButton, stallDownloadsAfter } from "@/e2e/support/packs";
+import { PACK_URL_PATTERN, stallDownloadsAfter } from "@/e2e/support/packs";
+import { pressButton } from "@/e2e/support/press-button";
 
 import { scene } from "./scene";
 

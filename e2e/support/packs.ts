@@ -14,7 +14,3 @@ export function stallDownloadsAfter(page: Page, chunkCount: number): Promise<voi
     });
   });
 }
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}

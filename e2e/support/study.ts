@@ -8,7 +8,7 @@ import { SIGNED_OUT_NAMESPACE } from "@/src/lib/user-data/user-data";
 
 import { API_URL } from "./addresses";
 
-type CollectionName = "plans" | "cards" | "study-days" | "favourites";
+type CollectionName = "plans" | "cards" | "study-days" | "favourites" | "daily-done";
 
 /** Starts the page's clock at 10:00 on `date`, in the tests' time zone. */
 export async function setDeviceDate(page: Page, date: DateString): Promise<void> {
