@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
+import { FIXED_TARGET_ZH } from "@/dev/fixtures/translations";
 import { mockAppState } from "@/dev/testing/app-state";
 import { loadTestApp, renderApp, renderComponent } from "@/dev/testing/render-app";
 
@@ -8,6 +9,11 @@ import { InputButtons } from "./input-buttons";
 
 jest.mock("expo-image-picker", () => ({
   getCameraPermissionsAsync: async () => ({ status: "denied", canAskAgain: false }),
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: "file:///page.jpg" }] }),
+}));
+jest.mock("./camera/photo", () => ({
+  loadPhoto: async (uri) => ({ uri, width: 280, height: 20 }),
+  cropPhoto: async (photo) => photo,
 }));
 
 function advanceTime(durationMs: number) {
@@ -24,6 +30,11 @@ async function openScreen(path: string) {
   act(() => router.navigate(path));
   await advanceTime(100);
   return app.services;
+}
+
+async function recognizeLibraryPhoto() {
+  await pressButton("Choose from library");
+  await pressButton("Recognise");
 }
 
 async function holdMicrophone(durationMs = 600) {
@@ -44,11 +55,43 @@ function drawStroke(x: number) {
   });
 }
 
-test("a refused camera permission offers the library and the system settings", async () => {
-  await openScreen("/camera");
+describe("camera", () => {
+  test("a refused camera permission offers the library and the system settings", async () => {
+    await openScreen("/camera");
 
-  expect(screen.getByRole("button", { name: "Choose from library" })).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Choose from library" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+  });
+
+  test("a photo is kept for a retry after a timeout", async () => {
+    const { server } = await openScreen("/camera");
+    server.mode = "timeout";
+    await recognizeLibraryPhoto();
+    await screen.findByText("That took too long. Try again.");
+
+    server.mode = "normal";
+    await pressButton("Retry");
+
+    expect(await screen.findByRole("link", { name: "router" })).toBeOnTheScreen();
+  });
+
+  test("a blank photo gets a hint", async () => {
+    const { server } = await openScreen("/camera");
+    server.recognition.imageText = "";
+
+    await recognizeLibraryPhoto();
+
+    expect(await screen.findByText("No text found")).toBeOnTheScreen();
+  });
+
+  test("the whole text can be sent to Translate", async () => {
+    await openScreen("/camera");
+    await recognizeLibraryPhoto();
+
+    await pressButton("Translate all");
+
+    expect(await screen.findByText(FIXED_TARGET_ZH)).toBeOnTheScreen();
+  });
 });
 
 describe("voice", () => {
