@@ -1,9 +1,11 @@
 from io import BytesIO
 
 import pytest
+from fastapi.testclient import TestClient
 from PIL import ExifTags, Image
 from sqlalchemy import select
 
+from gewu.app import create_app
 from gewu.auth.models import User
 from gewu.feedback.models import Feedback
 from gewu.feedback.router import MAX_FEEDBACK_BYTES
@@ -94,6 +96,13 @@ def test_a_bad_screenshot_stores_nothing(client, session, screenshot, expected_c
 
     assert response.json()["code"] == expected_code
     assert session.scalars(select(Feedback)).all() == []
+
+
+def test_no_screenshot_is_kept_while_the_database_is_down(settings_without_database):
+    with TestClient(create_app(settings_without_database)) as client:
+        assert post_feedback(client, build_jpeg()).status_code == 503
+
+    assert list(settings_without_database.data_directory.rglob("*.jpg")) == []
 
 
 def test_feedback_is_rate_limited(client):
