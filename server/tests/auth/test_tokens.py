@@ -68,3 +68,28 @@ def test_deleting_the_account_erases_only_its_data(client, session):
 
     assert session.scalars(select(User.email)).all() == ["grace@example.com"]
     assert session.scalars(select(SyncRecord.content)).all() == [build_favourite("enzyme")]
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "expected_code"),
+    [("POST", "/auth/sign-out", "invalid_token"), ("DELETE", "/account", "account_deleted")],
+)
+def test_a_revoked_token_tells_whether_its_account_exists(
+    client, session, method, path, expected_code
+):
+    token = create_token(session)
+
+    client.request(method, path, headers=build_headers(token))
+
+    assert post_sync(client, token).json()["code"] == expected_code
+
+
+def test_a_revoked_token_cannot_delete_the_account(client, session):
+    headers = build_headers(create_token(session))
+    client.post("/auth/sign-out", headers=headers)
+
+    assert client.delete("/account", headers=headers).status_code == 401
+
+
+def test_a_malformed_token_is_refused_before_the_body_is_validated(client):
+    assert post_sync(client, "malformed", since="not a timestamp").status_code == 401

@@ -10,7 +10,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from gewu.api.dependencies import DatabaseSession
 from gewu.auth.errors import InvalidTokenError
 from gewu.auth.settings import AuthSettings
-from gewu.auth.tokens import Identity, verify_token
+from gewu.auth.tokens import Identity, check_revocation, decode_token
 
 
 async def get_auth_settings(connection: HTTPConnection) -> AuthSettings:
@@ -22,36 +22,32 @@ async def get_current_time() -> datetime:
     return datetime.now(UTC)
 
 
-async def _get_optional_token(
-    bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
-) -> str | None:
-    return bearer.credentials if bearer else None
-
-
-async def _require_token(token: Annotated[str | None, Depends(_get_optional_token)]) -> str:
-    if token is None:
-        raise InvalidTokenError
-    return token
-
-
 AppAuthSettings = Annotated[AuthSettings, Depends(get_auth_settings)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
-# For a route that calls `verify_token` in a transaction of its own.
-UnverifiedToken = Annotated[str, Depends(_require_token)]
+_Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def _require_identity(
-    token: UnverifiedToken, session: DatabaseSession, settings: AppAuthSettings
-) -> Identity:
-    return verify_token(session, token, settings.auth_secret)
+async def _decode_identity(bearer: _Bearer, settings: AppAuthSettings) -> Identity:
+    if bearer is None:
+        raise InvalidTokenError
+    return decode_token(bearer.credentials, settings.auth_secret)
+
+
+# For a route that calls `check_revocation` in a transaction of its own.
+PossiblyRevokedIdentity = Annotated[Identity, Depends(_decode_identity)]
+
+
+def _require_identity(identity: PossiblyRevokedIdentity, session: DatabaseSession) -> Identity:
+    check_revocation(session, identity)
+    return identity
 
 
 def _get_optional_identity(
-    token: Annotated[str | None, Depends(_get_optional_token)],
-    session: DatabaseSession,
-    settings: AppAuthSettings,
+    bearer: _Bearer, session: DatabaseSession, settings: AppAuthSettings
 ) -> Identity | None:
-    return None if token is None else verify_token(session, token, settings.auth_secret)
+    if bearer is None:
+        return None
+    return _require_identity(decode_token(bearer.credentials, settings.auth_secret), session)
 
 
 RequiredIdentity = Annotated[Identity, Depends(_require_identity)]

@@ -11,6 +11,11 @@ class InvalidTokenError(UnauthorizedError):
     code = "invalid_token"
 
 
+class AccountDeletedError(InvalidTokenError):
+    code = "account_deleted"
+    message = LocalizedText(en="This account has been deleted.", zh="该账号已注销。")
+
+
 class InvalidCodeError(UnauthorizedError):
     code = "invalid_code"
     message = LocalizedText(

@@ -1,4 +1,4 @@
-"""The life of an account."""
+"""Sign-in, sign-out and account deletion."""
 
 from datetime import datetime
 from uuid import UUID

@@ -9,13 +9,13 @@ from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
-from gewu.auth.errors import InvalidTokenError
-from gewu.auth.models import AccessToken
+from gewu.auth.errors import AccountDeletedError, InvalidTokenError
+from gewu.auth.models import AccessToken, User
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=180)
 
-_SELECT_USER_ID = select(AccessToken.user_id).where(AccessToken.id == bindparam("token_id"))
+_SELECT_TOKEN_ID = select(AccessToken.id).where(AccessToken.id == bindparam("token_id"))
 
 
 @dataclass(frozen=True)
@@ -34,19 +34,21 @@ def issue_token(session: Session, user_id: UUID, secret: SecretStr, now: datetim
     return jwt.encode(claims, _load_key(secret), ALGORITHM)
 
 
-def verify_token(session: Session, token: str, secret: SecretStr) -> Identity:
-    """Raise InvalidTokenError if `token` is forged, expired or revoked."""
+def decode_token(token: str, secret: SecretStr) -> Identity:
+    """Raise InvalidTokenError if `token` is forged or expired. It may still be revoked."""
     try:
         claims = jwt.decode(
-            token, _load_key(secret), [ALGORITHM], options={"require": ["exp", "jti"]}
+            token, _load_key(secret), [ALGORITHM], options={"require": ["exp", "jti", "sub"]}
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
-    token_id = UUID(claims["jti"])
-    user_id = session.connection().scalar(_SELECT_USER_ID, {"token_id": token_id})
-    if user_id is None:
-        raise InvalidTokenError
-    return Identity(user_id, token_id)
+    return Identity(user_id=UUID(claims["sub"]), token_id=UUID(claims["jti"]))
+
+
+def check_revocation(session: Session, identity: Identity) -> None:
+    """Raise InvalidTokenError after sign-out, and AccountDeletedError after account deletion."""
+    if session.connection().scalar(_SELECT_TOKEN_ID, {"token_id": identity.token_id}) is None:
+        raise InvalidTokenError if session.get(User, identity.user_id) else AccountDeletedError
 
 
 def _load_key(secret: SecretStr) -> jwt.Key:

@@ -24,4 +24,4 @@ class UserNotification(Schema):
 
 def notify_user(session: Session, notification: UserNotification) -> None:
     """Send `notification` when the transaction of `session` commits."""
-    session.execute(_NOTIFY_USER_CHANNEL, {"payload": notification.model_dump_json()})
+    session.connection().execute(_NOTIFY_USER_CHANNEL, {"payload": notification.model_dump_json()})

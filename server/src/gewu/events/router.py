@@ -10,7 +10,7 @@ from pydantic import ValidationError
 from gewu.api.dependencies import SessionFactory
 from gewu.auth.dependencies import AppAuthSettings
 from gewu.auth.errors import InvalidTokenError
-from gewu.auth.tokens import verify_token
+from gewu.auth.tokens import check_revocation, decode_token
 from gewu.auth.transactions import run_transaction
 from gewu.events.hub import EventHub, Subscription
 from gewu.schemas import Schema
@@ -50,8 +50,8 @@ async def stream_events(
     try:
         identity = None
         if token := await _receive_token(websocket):
-            secret = settings.auth_secret
-            identity = await run_transaction(session_factory, verify_token, token, secret)
+            identity = decode_token(token, settings.auth_secret)
+            await run_transaction(session_factory, check_revocation, identity)
         async with hub.subscribe(identity) as subscription, asyncio.TaskGroup() as tasks:
             tasks.create_task(_send_events(websocket, subscription))
             while True:

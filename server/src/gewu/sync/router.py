@@ -1,9 +1,7 @@
-from fastapi import APIRouter
-from sqlalchemy.orm import Session
+from fastapi import APIRouter, Response
 
 from gewu.api.dependencies import SessionFactory
-from gewu.auth.dependencies import AppAuthSettings, CurrentTime, UnverifiedToken
-from gewu.auth.tokens import verify_token
+from gewu.auth.dependencies import CurrentTime, PossiblyRevokedIdentity
 from gewu.auth.transactions import run_transaction
 from gewu.sync import service
 from gewu.sync.schemas import SyncRequest, SyncResponse
@@ -14,19 +12,14 @@ MAX_SYNC_BYTES = 6 * 1024 * 1024
 router = APIRouter(tags=["sync"])
 
 
-@router.post("/sync", max_body_size=MAX_SYNC_BYTES)
+@router.post("/sync", response_model=SyncResponse, max_body_size=MAX_SYNC_BYTES)
 async def sync_records(
     request: SyncRequest,
-    token: UnverifiedToken,
+    identity: PossiblyRevokedIdentity,
     session_factory: SessionFactory,
-    settings: AppAuthSettings,
     now: CurrentTime,
-) -> SyncResponse:
+) -> Response:
     """Merge the device's changes by `updatedAt`, and return what has changed since `since`."""
-
-    def authenticate_and_sync(session: Session) -> SyncResponse:
-        identity = verify_token(session, token, settings.auth_secret)
-        return service.sync_records(session, identity, request, now)
-
     # This is the busiest route. As a `def` with dependencies it would switch threads five times.
-    return await run_transaction(session_factory, authenticate_and_sync)
+    result = await run_transaction(session_factory, service.sync_records, identity, request, now)
+    return Response(result.model_dump_json(by_alias=True), media_type="application/json")

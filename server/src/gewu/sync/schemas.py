@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated, TypeVar
+from typing import Annotated, Generic, TypeVar
 
 from pydantic import BeforeValidator, Field, OnErrorOmit
 
@@ -43,11 +43,22 @@ class SyncRequest(Schema):
     changes: RecordSet
 
 
-class SyncResponse(Schema):
-    winners: RecordSet = Field(
+Records = TypeVar("Records")
+
+
+class SyncResult(Schema, Generic[Records]):
+    winners: Records = Field(
         description="The stored version of each pushed record. One that is absent was invalid."
     )
-    changes: RecordSet = Field(description="A page of the other records stored after `since`.")
+    changes: Records = Field(description="A page of the other records stored after `since`.")
     next_since: datetime | None
     has_more: bool
     server_time: records.Timestamp
+
+
+class SyncResponse(SyncResult[RecordSet]):
+    pass
+
+
+# A RecordSet as JSON. Stored records were validated when pushed, and are returned as they are.
+SerializedRecordSet = dict[str, list[object]]

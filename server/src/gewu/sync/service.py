@@ -1,28 +1,30 @@
 """Last-writer-wins merging, and paging by the order in which records were stored."""
 
-from collections import defaultdict
 from collections.abc import Collection
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from pydantic import JsonValue
+from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy.orm import Session
 
-from gewu.auth.errors import InvalidTokenError
-from gewu.auth.tokens import Identity
+from gewu.auth.errors import AccountDeletedError
+from gewu.auth.tokens import Identity, check_revocation
 from gewu.events.notifications import UserNotification, notify_user
 from gewu.sync import queries
 from gewu.sync.records import MIN_TIMESTAMP, Record
-from gewu.sync.schemas import PAGE_SIZE, RecordSet, SyncRequest, SyncResponse
+from gewu.sync.schemas import PAGE_SIZE, RecordSet, SerializedRecordSet, SyncRequest, SyncResult
 
 # The resolution of a PostgreSQL timestamp.
 SYNCED_AT_STEP = timedelta(microseconds=1)
+ALIASES_BY_COLLECTION = {name: to_camel(name) for name in RecordSet.model_fields}
 
 
 def sync_records(
     session: Session, identity: Identity, request: SyncRequest, now: datetime
-) -> SyncResponse:
+) -> SyncResult[SerializedRecordSet]:
+    check_revocation(session, identity)
     user_id = identity.user_id
     pushed_records = _index_records(request.changes)
     if pushed_records:
@@ -35,10 +37,10 @@ def sync_records(
     parameters = {"user_id": user_id, "since": request.since or MIN_TIMESTAMP}
     rows = session.connection().execute(queries.SELECT_PAGE, parameters).all()
     page = rows[:PAGE_SIZE]
-    changes = {row.key: row.content for row in page if row.key not in pushed_records}
-    winners = {row.key: row.content for row in page if row.key in pushed_records}
+    changes = {key: content for key, content, _ in page if key not in pushed_records}
+    winners = {key: content for key, content, _ in page if key in pushed_records}
     winners |= _read_contents(session, user_id, pushed_records.keys() - winners.keys())
-    return SyncResponse(
+    return SyncResult[SerializedRecordSet](
         winners=_build_record_set(winners),
         changes=_build_record_set(changes),
         next_since=page[-1].synced_at if page else request.since,
@@ -57,11 +59,11 @@ def _index_records(record_set: RecordSet) -> dict[str, Record]:
     }
 
 
-def _build_record_set(contents_by_key: dict[str, JsonValue]) -> RecordSet:
-    collections = defaultdict(list)
+def _build_record_set(contents_by_key: dict[str, JsonValue]) -> SerializedRecordSet:
+    record_set: SerializedRecordSet = {alias: [] for alias in ALIASES_BY_COLLECTION.values()}
     for key, content in contents_by_key.items():
-        collections[key.partition("/")[0]].append(content)
-    return RecordSet.model_validate(collections)
+        record_set[ALIASES_BY_COLLECTION[key.partition("/")[0]]].append(content)
+    return record_set
 
 
 def _store_records(
@@ -77,7 +79,7 @@ def _store_records(
         rows.append(
             {"key": key, "content": content, "updated_at": updated_at, "synced_at": synced_at}
         )
-    session.execute(
+    session.connection().execute(
         queries.UPSERT_NEWER_RECORDS, {"user_id": user_id, "rows": to_json(rows).decode()}
     )
 
@@ -91,7 +93,7 @@ def _allocate_timestamps(session: Session, user_id: UUID, count: int) -> list[da
     parameters = {"user_id": user_id, "duration": count * SYNCED_AT_STEP}
     last = session.connection().scalar(queries.ADVANCE_LAST_SYNCED_AT, parameters)
     if last is None:  # The account was deleted after the token had been checked.
-        raise InvalidTokenError
+        raise AccountDeletedError
     return [last - offset * SYNCED_AT_STEP for offset in reversed(range(count))]
 
 
