@@ -29,6 +29,8 @@ export class ShardedMap<Item> {
   private readonly locations = new Map<string, ItemLocation>();
   /** Sparse after an interrupted write of several shards. */
   private readonly shards: (Item[] | undefined)[] = [];
+  /** The shards that a failed write may have changed in storage. On iOS `multiSet` is not atomic. */
+  private dirtyShardIndexes: number[] = [];
 
   private constructor(private readonly options: ShardedMapOptions<Item>) {}
 
@@ -54,15 +56,17 @@ export class ShardedMap<Item> {
 
   /** Returns all items in insertion order. */
   list(): Item[] {
-    return this.shards.flatMap((items) => items ?? []);
+    // Without a JIT, `concat` copies whole shards many times faster than `flat` copies items.
+    return new Array<Item>().concat(...this.shards.filter((items) => items !== undefined));
   }
 
   /** Inserts or replaces `items`. Memory changes only after storage has accepted them. */
   async write(items: readonly Item[]): Promise<void> {
     const changedShards = this.buildChangedShards(items);
-    await this.options.storage.multiSet(
-      [...changedShards].map(([index, shard]) => this.serializeShard(index, shard)),
-    );
+    const pairs = [...changedShards].map(([index, shard]) => this.serializeShard(index, shard));
+    this.dirtyShardIndexes = [...changedShards.keys()];
+    await this.options.storage.multiSet(pairs);
+    this.dirtyShardIndexes = [];
     changedShards.forEach((shard, index) => this.setShard(index, shard));
   }
 
@@ -75,6 +79,7 @@ export class ShardedMap<Item> {
       return getShard(index);
     };
 
+    this.dirtyShardIndexes.forEach(copyShardOnce);
     let lastIndex = Math.max(this.shards.length - 1, 0);
     for (const [key, item] of new Map(items.map((item) => [getKey(item), item]))) {
       const location = this.locations.get(key);

@@ -93,6 +93,20 @@ test("a write succeeds after an earlier one has failed", async () => {
   expect(counters.list()).toHaveLength(1);
 });
 
+test("a write that failed after storing one of its shards leaves no duplicate record", async () => {
+  const storage = new MemoryStorage();
+  const counters = await loadCounters({ storage });
+  jest.spyOn(storage, "multiSet").mockImplementationOnce(async ([, secondShard]) => {
+    storage.values.set(...secondShard);
+    throw new Error("disk full");
+  });
+  await expect(counters.edit(() => buildCounters("a", "b", "c"))).rejects.toThrow();
+
+  await counters.edit(() => [{ name: "c", count: 1 }]);
+
+  expect((await loadCounters({ storage })).list()).toMatchObject([{ name: "c", count: 1 }]);
+});
+
 test("a read error fails the load instead of giving an empty collection", async () => {
   const storage = new MemoryStorage();
   storage.readError = new Error("database is locked");

@@ -8,6 +8,9 @@ export type StoredRecord<Data> = Data & {
   isPending: boolean;
 };
 
+/** The `updatedAt` of a record that must lose to any version that the account already has. */
+export const OLDEST_UPDATED_AT = 0;
+
 export type ChangeListener<Data> = (changedRecords: readonly StoredRecord<Data>[]) => void;
 
 export interface RecordCollectionOptions<Data> extends ShardedMapOptions<Data> {
@@ -19,16 +22,15 @@ export interface RecordCollectionOptions<Data> extends ShardedMapOptions<Data> {
 export class RecordCollection<Data> {
   private readonly writeQueue = new TaskQueue();
   private readonly listeners = new Set<ChangeListener<Data>>();
-  private readonly pendingRecords = new Map<string, StoredRecord<Data>>();
+  /** Built at first use: a signed-out user's records are all pending, and are never listed. */
+  private pendingRecords: Map<string, StoredRecord<Data>> | null = null;
   private snapshot: readonly StoredRecord<Data>[] | null = null;
 
   private constructor(
     private readonly records: ShardedMap<StoredRecord<Data>>,
     readonly getKey: (data: Data) => string,
     private readonly getNow: () => number,
-  ) {
-    this.indexPending(this.list());
-  }
+  ) {}
 
   static async load<Data>(options: RecordCollectionOptions<Data>): Promise<RecordCollection<Data>> {
     const records = await ShardedMap.load<StoredRecord<Data>>(options);
@@ -44,11 +46,11 @@ export class RecordCollection<Data> {
 
   /** Returns the records that the server has yet to acknowledge, without scanning the others. */
   listPending(): StoredRecord<Data>[] {
-    return [...this.pendingRecords.values()];
+    return [...this.getPendingRecords().values()];
   }
 
   get pendingCount(): number {
-    return this.pendingRecords.size;
+    return this.getPendingRecords().size;
   }
 
   subscribe = (listener: ChangeListener<Data>): (() => void) => {
@@ -71,15 +73,24 @@ export class RecordCollection<Data> {
       if (changedRecords.length === 0) return;
       await this.records.write(changedRecords);
       this.snapshot = null;
-      this.indexPending(changedRecords);
+      this.updatePendingRecords(changedRecords);
       this.listeners.forEach((listener) => listener(changedRecords));
     });
   }
 
-  private indexPending(records: readonly StoredRecord<Data>[]): void {
-    for (const record of records) {
-      if (record.isPending) this.pendingRecords.set(this.getKey(record), record);
-      else this.pendingRecords.delete(this.getKey(record));
+  private getPendingRecords(): Map<string, StoredRecord<Data>> {
+    this.pendingRecords ??= new Map(
+      this.list()
+        .filter((record) => record.isPending)
+        .map((record) => [this.getKey(record), record]),
+    );
+    return this.pendingRecords;
+  }
+
+  private updatePendingRecords(changedRecords: readonly StoredRecord<Data>[]): void {
+    for (const record of changedRecords) {
+      if (record.isPending) this.pendingRecords?.set(this.getKey(record), record);
+      else this.pendingRecords?.delete(this.getKey(record));
     }
   }
 
