@@ -1,3 +1,4 @@
+import { OLDEST_UPDATED_AT } from "./record-collection";
 import type { Accent, Preference } from "./records";
 import { useRecord, useUserData } from "./use-user-data";
 
@@ -18,4 +19,11 @@ export function useFieldOrder(): readonly string[] {
 export function useSavePreference(): (preference: Preference) => Promise<void> {
   const { preferences } = useUserData();
   return (preference) => preferences.edit(() => [preference]);
+}
+
+/** Like `useSavePreference`, but at sign-in the account's own value replaces the saved one. */
+export function useSaveInitialPreference(): (preference: Preference) => Promise<void> {
+  const { preferences } = useUserData();
+  return (preference) =>
+    preferences.write(() => [{ ...preference, updatedAt: OLDEST_UPDATED_AT, isPending: true }]);
 }

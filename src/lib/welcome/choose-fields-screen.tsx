@@ -16,7 +16,7 @@ import { sumPackSizes } from "@/src/lib/packs/pack-summary";
 import { useFieldPacks } from "@/src/lib/packs/use-field-packs";
 import { usePackManager } from "@/src/lib/packs/use-packs";
 import { useDeviceSettings } from "@/src/lib/settings/device-settings";
-import { useSavePreference } from "@/src/lib/user-data/use-preferences";
+import { useSaveInitialPreference } from "@/src/lib/user-data/use-preferences";
 
 import { ActionDock } from "./action-dock";
 import { FieldChecklist } from "./field-checklist";
@@ -68,13 +68,13 @@ export function ChooseFieldsScreen(): ReactElement {
 /** Saving `hasCompletedFirstRun` makes the root layout replace the first-run screens with Home. */
 function useCompleteFirstRun(chosenFieldIds: string[]): (downloads: readonly Dictionary[]) => void {
   const packManager = usePackManager();
-  const savePreference = useSavePreference();
+  const saveInitialPreference = useSaveInitialPreference();
   const { saveSettings } = useDeviceSettings();
   return (downloads) =>
     saveWithRetryToast(async () => {
-      // An empty order would overwrite the account's order at the first sign-in.
+      // An empty order would sync, and replace the first-run choice of the next phone.
       if (chosenFieldIds.length > 0) {
-        await savePreference({ name: "fieldOrder", value: chosenFieldIds });
+        await saveInitialPreference({ name: "fieldOrder", value: chosenFieldIds });
       }
       await saveSettings({ hasCompletedFirstRun: true });
       void packManager.downloadPacks(downloads);
