@@ -41,9 +41,8 @@ export class FakeAccounts {
       }),
     },
     "/account": {
-      delete: this.requireToken(({ account, token }) => {
+      delete: this.requireToken(({ account }) => {
         this.accountsByEmail.delete(account.user.email);
-        this.accountsByToken.delete(token);
         return { status: 204 };
       }),
     },
@@ -88,9 +87,10 @@ export class FakeAccounts {
     return ({ headers, body }) => {
       const token = String(headers.get("Authorization")).replace("Bearer ", "");
       const account = this.accountsByToken.get(token);
-      return account
+      if (!account) return buildErrorResponse(401, "invalid_token", "Please sign in again.");
+      return account === this.accountsByEmail.get(account.user.email)
         ? handler({ account, token, body })
-        : buildErrorResponse(401, "invalid_token", "Please sign in again.");
+        : buildErrorResponse(401, "account_deleted", "This account has been deleted.");
     };
   }
 }

@@ -3,7 +3,7 @@ import { FakeServer } from "@/dev/fakeServer";
 import { FakeSecureStore } from "@/dev/fakes/fake-secure-store";
 import { MemoryStorage } from "@/dev/fakes/memory-storage";
 import { buildWord } from "@/dev/fixtures/study-records";
-import { createApiClient } from "@/src/lib/api/api-client";
+import { type ApiClient, createApiClient } from "@/src/lib/api/api-client";
 import { Session } from "@/src/lib/auth/session";
 import type { Favourite } from "@/src/lib/user-data/records";
 
@@ -17,6 +17,7 @@ interface Hardware {
 }
 
 export interface SyncDevice extends Hardware {
+  api: ApiClient;
   session: Session;
 }
 
@@ -33,7 +34,7 @@ export async function launchDevice({
   const api = createApiClient({ baseUrl: "http://api.test", adapter: server.adapter }, () => "en");
   const createUuid = () => crypto.randomUUID();
   const session = await Session.load({ api, storage, secureStore, createUuid, getDeviceTime });
-  return { server, storage, secureStore, getDeviceTime, session };
+  return { server, storage, secureStore, getDeviceTime, api, session };
 }
 
 export async function launchSignedInDevice(hardware: Partial<Hardware> = {}): Promise<SyncDevice> {
@@ -72,4 +73,17 @@ export function saveFavourites(
 export function listFavourites({ session }: HasSession): string[] {
   const favourites = session.userData.favourites.list().filter(({ deleted }) => !deleted);
   return favourites.map(({ headword }) => headword).sort();
+}
+
+/** Runs `callback` after the server has handled the next sync, and before its response arrives. */
+export function interceptNextSync(server: FakeServer, callback: (body: unknown) => unknown): void {
+  const route = server.routes["/sync"];
+  const handleSync = route?.post;
+  if (!handleSync) throw new Error("server has no handler for POST /sync");
+  route.post = async (request) => {
+    route.post = handleSync;
+    const response = await handleSync(request);
+    await callback(response.body);
+    return response;
+  };
 }

@@ -13,7 +13,7 @@ export type ApiErrorKind =
 
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
-/** The only error that the API client rejects with. It holds no request data. */
+/** The only error that the API client rejects with. It exposes no request data. */
 export class ApiError extends Error {
   override name = "ApiError";
   readonly kind: ApiErrorKind;
@@ -21,6 +21,7 @@ export class ApiError extends Error {
   readonly code: string | undefined;
   readonly serverMessage: string | undefined;
   readonly retryAfterSeconds: number | undefined;
+  readonly wasSentWithToken: (token: string) => boolean;
 
   constructor(error: AxiosError) {
     super(error.message);
@@ -30,6 +31,8 @@ export class ApiError extends Error {
     this.code = body?.code;
     this.serverMessage = body?.message;
     this.retryAfterSeconds = Number(error.response?.headers["retry-after"]) || undefined;
+    const authorization = error.config?.headers.Authorization;
+    this.wasSentWithToken = (token) => authorization === `Bearer ${token}`;
   }
 }
 

@@ -5,6 +5,7 @@ import { Icon } from "@/src/lib/components/icon";
 import { ListRow } from "@/src/lib/components/list-row";
 
 import type { Account } from "./credentials";
+import { getSignInReason } from "./sign-in-reason";
 
 interface AccountMenuRowProps {
   account: Account | null;
@@ -13,13 +14,13 @@ interface AccountMenuRowProps {
 
 export function AccountMenuRow({ account, onPress }: AccountMenuRowProps): ReactElement {
   const { t } = useTranslation();
-  const isExpired = account?.token === null;
+  const reason = getSignInReason(account);
   return (
     <ListRow
       title={account ? t("auth.account.title") : t("auth.signIn")}
-      subtitle={isExpired ? t("auth.expired.title") : (account?.email ?? t("auth.signInHint"))}
+      subtitle={reason ? t(`auth.${reason}.title`) : (account?.email ?? t("auth.signInHint"))}
       leading={<Icon name="account-circle-outline" color="secondaryText" />}
-      trailing={isExpired && <Icon name="alert-circle-outline" color="warning" />}
+      trailing={reason && <Icon name="alert-circle-outline" color="warning" />}
       onPress={onPress}
     />
   );

@@ -17,6 +17,8 @@ import { TopBar } from "@/src/lib/components/top-bar";
 import { SyncSection } from "@/src/lib/sync/sync-section";
 import { useColors } from "@/src/lib/theme/theme";
 
+import type { Account } from "./credentials";
+import { getSignInReason } from "./sign-in-reason";
 import { SignOutRow } from "./sign-out-row";
 import { useSession, useSessionState } from "./use-session";
 
@@ -25,24 +27,28 @@ const AVATAR_SIZE = 64;
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { account, syncScheduler } = useSessionState();
-  const signInAction = { label: t("auth.signIn"), onPress: () => router.navigate("/sign-in") };
+  const reason = getSignInReason(account);
+  const signInButton = (
+    <Button label={t("auth.signIn")} onPress={() => router.navigate("/sign-in")} />
+  );
   return (
     <Screen>
       <TopBar title={t("auth.account.title")} />
       <ScreenScrollView>
         {account ? (
           <>
-            <ProfileCard email={account.email} />
-            {syncScheduler ? (
-              <SyncSection scheduler={syncScheduler} />
-            ) : (
-              <Banner
-                icon="alert-circle-outline"
-                tone="warning"
-                message={t("auth.expired.title")}
-                detail={t("auth.expired.message")}
-                action={signInAction}
-              />
+            <ProfileCard account={account} />
+            {syncScheduler && <SyncSection scheduler={syncScheduler} />}
+            {reason && (
+              <>
+                <Banner
+                  icon="alert-circle-outline"
+                  tone="warning"
+                  message={t(`auth.${reason}.title`)}
+                  detail={t(`auth.${reason}.message`)}
+                />
+                {signInButton}
+              </>
             )}
             <ListCard>
               <SignOutRow />
@@ -54,7 +60,7 @@ export function AccountScreen(): ReactElement {
             title={t("auth.account.signedOutTitle")}
             message={t("auth.account.signedOutMessage")}
           >
-            <Button {...signInAction} />
+            {signInButton}
           </EmptyState>
         )}
       </ScreenScrollView>
@@ -62,7 +68,7 @@ export function AccountScreen(): ReactElement {
   );
 }
 
-function ProfileCard({ email }: { email: string }): ReactElement {
+function ProfileCard({ account: { email, token } }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -75,9 +81,11 @@ function ProfileCard({ email }: { email: string }): ReactElement {
       <Text variant="gloss" isBold isCentered>
         {email}
       </Text>
-      <Text variant="caption" color="secondaryText" isCentered>
-        {t("auth.account.syncedData")}
-      </Text>
+      {token !== null && (
+        <Text variant="caption" color="secondaryText" isCentered>
+          {t("auth.account.syncedData")}
+        </Text>
+      )}
     </Card>
   );
 }

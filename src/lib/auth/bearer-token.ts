@@ -1,12 +1,13 @@
 import type { ApiClient } from "@/src/lib/api/api-client";
-import { isApiError } from "@/src/lib/api/api-error";
+import { type ApiError, isApiError } from "@/src/lib/api/api-error";
 
 /** The 401 of `/auth/verify`, which says nothing about the token. */
-export const INVALID_CODE_ERROR = "invalid_code";
+const INVALID_CODE_ERROR = "invalid_code";
+const ACCOUNT_DELETED_ERROR = "account_deleted";
 
 interface TokenCallbacks {
   getToken: () => string | null;
-  onTokenRefused: () => void;
+  onTokenRefused: (error: ApiError) => void;
 }
 
 /** Makes `api` send the current token with every request. */
@@ -20,15 +21,17 @@ export function attachBearerToken(
     return request;
   });
   api.interceptors.response.use(undefined, (error: unknown) => {
-    if (isApiError(error, "unauthorized") && error.code !== INVALID_CODE_ERROR) onTokenRefused();
+    if (isApiError(error, "unauthorized") && error.code !== INVALID_CODE_ERROR) {
+      onTokenRefused(error);
+    }
     throw error;
   });
 }
 
 export async function revokeToken(api: ApiClient, token: string): Promise<void> {
-  await api.post("/auth/sign-out", undefined, {
-    headers: { Authorization: `Bearer ${token}` },
-    // A 401 means that it is already revoked, and must not be blamed on a later sign-in's token.
-    validateStatus: (status) => status < 500,
-  });
+  await api.post("/auth/sign-out", undefined, { headers: { Authorization: `Bearer ${token}` } });
+}
+
+export function isAccountDeletedError(error: unknown): boolean {
+  return isApiError(error, "unauthorized") && error.code === ACCOUNT_DELETED_ERROR;
 }

@@ -49,10 +49,12 @@ export function CodeInput({ code, error, onChangeCode }: CodeInputProps): ReactE
           caretHidden
           autoComplete="one-time-code"
           inputMode="numeric"
+          // A tap must not move the invisible caret into the middle of the code.
+          selection={{ start: code.length, end: code.length }}
           selectionColor="transparent"
           value={code}
           style={[StyleSheet.absoluteFill, styles.input]}
-          onChangeText={(text) => onChangeCode(extractCode(text))}
+          onChangeText={(text) => onChangeCode(extractCode(text, code))}
         />
       </View>
       {error !== undefined && (

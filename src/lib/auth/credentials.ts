@@ -16,6 +16,10 @@ const accountSchema = z.object({
   email: z.string(),
   /** Null once the server has refused it. The account's data stays in use on the device. */
   token: z.string().nullable(),
+  /** Saved before `DELETE /account`, so that a crash or a lost response only delays the erasure. */
+  isDeletionRequested: z.boolean().optional(),
+  /** Another device has deleted the account. Its data is erased at the next sign-in or sign-out. */
+  isDeleted: z.boolean().optional(),
 });
 
 export type Account = z.infer<typeof accountSchema>;

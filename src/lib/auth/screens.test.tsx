@@ -12,6 +12,7 @@ import {
   signInAndSync,
   syncDevices,
 } from "@/dev/testing/sync-device";
+import { TestServices } from "@/dev/testing/test-services";
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole("button", { name }));
@@ -53,6 +54,16 @@ test("a wrong code shows an inline error", async () => {
   await typeCode("000000");
 
   expect(await screen.findByRole("alert")).toHaveTextContent("That code is wrong or has expired.");
+});
+
+test("going back from the code returns to the typed address", async () => {
+  renderApp(await loadTestApp(), "/sign-in");
+  await submitEmail();
+  await screen.findByLabelText("6-digit code");
+
+  await pressButton("Back");
+
+  expect(await screen.findByLabelText("E-mail address")).toHaveDisplayValue(EMAIL);
 });
 
 test("a new code is offered after the countdown", async () => {
@@ -120,6 +131,23 @@ test("reconnecting pulls another device's changes", async () => {
   await act(async () => onlineManager.setOnline(true));
 
   await waitFor(() => expect(listFavourites(app)).toEqual(["router"]));
+});
+
+test("the account's field order replaces the one chosen at a later first run", async () => {
+  const app = await loadTestApp(new TestServices(), { hasCompletedFirstRun: false });
+  const otherDevice = await launchSignedInDevice({ server: app.services.server });
+  const fieldOrder = { name: "fieldOrder", value: ["law"] };
+  await otherDevice.session.userData.preferences.edit(() => [fieldOrder]);
+  await syncDevices(otherDevice);
+  renderApp(app);
+  await pressButton("Get started");
+  fireEvent.press(await screen.findByRole("checkbox", { name: /Aerospace/ }));
+  await pressButton("Start without downloading");
+  await screen.findByRole("button", { name: "Menu" });
+
+  await act(() => signInAndSync(app));
+
+  expect(app.session.userData.preferences.get("fieldOrder")).toMatchObject(fieldOrder);
 });
 
 test("a content notification requests the catalogue again", async () => {

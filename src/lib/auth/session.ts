@@ -1,17 +1,23 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { ApiClient, ApiSchemas } from "@/src/lib/api/api-client";
+import type { ApiError } from "@/src/lib/api/api-error";
 import { logError, runInBackground } from "@/src/lib/log/log";
 import type { SecureStore } from "@/src/lib/platform/secure-store";
-import { type KeyValueStorage, listKeys } from "@/src/lib/storage/key-value-storage";
+import type { KeyValueStorage } from "@/src/lib/storage/key-value-storage";
 import { TaskQueue } from "@/src/lib/storage/task-queue";
 import { ServerClock } from "@/src/lib/sync/server-clock";
 import { SyncScheduler } from "@/src/lib/sync/sync-scheduler";
 import { Synchronizer } from "@/src/lib/sync/synchronizer";
 import { moveSignedOutData } from "@/src/lib/user-data/move-signed-out-data";
-import { loadUserData, SIGNED_OUT_NAMESPACE, type UserData } from "@/src/lib/user-data/user-data";
+import {
+  eraseUserData,
+  loadUserData,
+  SIGNED_OUT_NAMESPACE,
+  type UserData,
+} from "@/src/lib/user-data/user-data";
 
-import { attachBearerToken, revokeToken } from "./bearer-token";
+import { attachBearerToken, isAccountDeletedError, revokeToken } from "./bearer-token";
 import { type Account, loadDeviceId, readAccount, saveAccount } from "./credentials";
 
 export interface SessionOptions {
@@ -41,7 +47,7 @@ export class Session {
   ) {
     attachBearerToken(options.api, {
       getToken: () => store.getState().account?.token ?? null,
-      onTokenRefused: () => runInBackground("drop token", this.dropToken()),
+      onTokenRefused: (error) => runInBackground("handle 401", this.handleRefusedToken(error)),
     });
   }
 
@@ -65,13 +71,13 @@ export class Session {
   }
 
   async signIn(request: ApiSchemas["VerifyRequest"]): Promise<void> {
-    const { api, storage, secureStore } = this.options;
+    const { api, storage } = this.options;
     const { data } = await api.post<ApiSchemas["VerifyResponse"]>("/auth/verify", request);
     const account = { userId: data.user.id, email: data.user.email, token: data.token };
     await this.queue.run(async () => {
-      const userData = await this.loadDataOf(account);
-      await saveAccount(secureStore, account);
-      // The code is spent, so a failed move does not fail the sign-in. Each sync tries it again.
+      const userData = await this.loadAccountData(account);
+      await this.replaceStoredAccount(account);
+      // The code is spent, so a failed move does not fail the sign-in. The next sync retries it.
       await moveSignedOutData(storage, userData).catch((error) => logError("move data", error));
       this.replaceState({ account, userData, syncScheduler: await this.loadScheduler(userData) });
     });
@@ -88,32 +94,59 @@ export class Session {
 
   /** Erases the account on the server, and then its data on this device. */
   async deleteAccount(): Promise<void> {
-    const { api, storage } = this.options;
-    const { userData, syncScheduler } = this.store.getState();
+    const { api, secureStore } = this.options;
+    const state = this.store.getState();
     await this.queue.run(async () => {
-      await api.delete("/account");
-      await this.switchToSignedOutUser();
+      this.store.setState(({ account }) => ({
+        account: account && { ...account, isDeletionRequested: true },
+      }));
+      await saveAccount(secureStore, this.store.getState().account);
     });
-    await syncScheduler?.stop();
-    const keys = await listKeys(storage, `${userData.namespace}/`);
-    if (keys.length > 0) await storage.multiRemove(keys);
+    await api.delete("/account").catch((error: unknown) => {
+      if (!isAccountDeletedError(error)) throw error;
+    });
+    await this.finishDeletion(state);
   }
 
-  /** Stops syncing until the next sign-in. The account's data stays in use. */
-  private dropToken(): Promise<void> {
-    return this.queue.run(async () => {
-      const { account, userData } = this.store.getState();
-      if (!account?.token) return;
-      const expiredAccount = { ...account, token: null };
+  private async finishDeletion({ userData, syncScheduler }: SessionState): Promise<void> {
+    // Outside the queue, because a running attempt may be waiting in it.
+    await syncScheduler?.stop();
+    await this.queue.run(async () => {
+      if (userData !== this.userData) return;
+      // The token is removed last: after a crash, its 401 leads here again.
+      await eraseUserData(this.options.storage, userData);
+      await this.switchToSignedOutUser();
+    });
+  }
+
+  /** Stops syncing until the next sign-in, unless the 401 confirms this device's deletion. */
+  private async handleRefusedToken(error: ApiError): Promise<void> {
+    const state = this.store.getState();
+    const { account, userData } = state;
+    if (!account?.token || !error.wasSentWithToken(account.token)) return;
+    const isDeleted = isAccountDeletedError(error);
+    if (isDeleted && account.isDeletionRequested) return this.finishDeletion(state);
+    await this.queue.run(async () => {
+      if (this.store.getState().account?.token !== account.token) return;
+      const expiredAccount = { ...account, token: null, isDeleted };
       this.replaceState({ account: expiredAccount, userData, syncScheduler: null });
       await saveAccount(this.options.secureStore, expiredAccount);
     });
   }
 
   private async switchToSignedOutUser(): Promise<void> {
-    const userData = await this.loadDataOf(null);
-    await saveAccount(this.options.secureStore, null);
+    const userData = await this.loadAccountData(null);
+    await this.replaceStoredAccount(null);
     this.replaceState({ account: null, userData, syncScheduler: null });
+  }
+
+  private async replaceStoredAccount(account: Account | null): Promise<void> {
+    const { storage, secureStore } = this.options;
+    const previous = this.store.getState().account;
+    if (previous?.isDeleted && previous.userId !== account?.userId) {
+      await eraseUserData(storage, this.userData);
+    }
+    await saveAccount(secureStore, account);
   }
 
   private replaceState(state: SessionState): void {
@@ -121,7 +154,7 @@ export class Session {
     this.store.setState(state);
   }
 
-  private async loadDataOf(account: Account | null): Promise<UserData> {
+  private async loadAccountData(account: Account | null): Promise<UserData> {
     const namespace = getNamespace(account);
     // Two objects over one namespace would overwrite each other's shards.
     if (namespace === this.userData.namespace) return this.userData;

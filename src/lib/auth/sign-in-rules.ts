@@ -9,7 +9,12 @@ export const emailSchema = z
   .transform((text) => text.normalize("NFKC").replaceAll("。", ".").trim().toLowerCase())
   .pipe(z.email());
 
-/** Returns the digits of typed or pasted `text`, such as "123 456" or the mail's subject. */
-export function extractCode(text: string): string {
-  return text.normalize("NFKC").replace(/\D/g, "").slice(0, CODE_LENGTH);
+/**
+ * Returns the code in typed or pasted `text`, such as "123 456" or the mail's subject. A whole code
+ * that is pasted after `previousCode` replaces it.
+ */
+export function extractCode(text: string, previousCode: string): string {
+  const digits = text.normalize("NFKC").replace(/\D/g, "");
+  const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : "";
+  return (appendedDigits.length >= CODE_LENGTH ? appendedDigits : digits).slice(0, CODE_LENGTH);
 }

@@ -1,3 +1,5 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,14 +11,23 @@ import { CodeForm } from "./code-form";
 import { EmailForm } from "./email-form";
 import type { SentCode } from "./request-code";
 import { SignInLayout } from "./sign-in-layout";
-import { useSessionState } from "./use-session";
+import { getSignInReason } from "./sign-in-reason";
+import { useSession, useSessionState } from "./use-session";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useSession();
   const { account } = useSessionState();
   const [email, setEmail] = useState(account?.email ?? "");
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
-  const isExpired = account?.token === null;
+  const reason = getSignInReason(account);
+
+  // The back arrow, button and gesture lead from the code form to the address form.
+  usePreventRemove(sentCode !== null, ({ data }) => {
+    if (session.store.getState().account?.token) navigation.dispatch(data.action);
+    else setSentCode(null);
+  });
 
   function finishSignIn(): void {
     showToast(t("auth.signedIn"));
@@ -42,9 +53,9 @@ export function SignInScreen(): ReactElement {
           </SignInLayout>
         ) : (
           <SignInLayout
-            title={t(isExpired ? "auth.expired.title" : "auth.email.title")}
-            message={t(isExpired ? "auth.expired.message" : "auth.email.message")}
-            note={isExpired ? undefined : t("auth.email.note")}
+            title={t(`auth.${reason ?? "email"}.title`)}
+            message={t(`auth.${reason ?? "email"}.message`)}
+            note={reason ? undefined : t("auth.email.note")}
           >
             <EmailForm email={email} onChangeEmail={setEmail} onCodeSent={setSentCode} />
           </SignInLayout>

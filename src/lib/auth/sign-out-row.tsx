@@ -13,15 +13,20 @@ import { useSession, useSessionState } from "./use-session";
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const { syncScheduler } = useSessionState();
+  const { account, syncScheduler } = useSessionState();
   const pendingCount = usePendingCount();
-  const hasPendingChanges = pendingCount > 0;
   const finalSync = useMutation({
     mutationFn: async () => {
-      if (hasPendingChanges) await syncScheduler?.requestSync();
+      if (pendingCount > 0) await syncScheduler?.requestSync();
     },
   });
 
+  function getWarning(): string | null {
+    if (account?.isDeleted) return t("auth.signOut.deletedMessage");
+    return pendingCount > 0 ? t("auth.signOut.unsentMessage", { count: pendingCount }) : null;
+  }
+
+  const warning = getWarning();
   return (
     <>
       <ListRow
@@ -34,13 +39,9 @@ export function SignOutRow(): ReactElement {
       {finalSync.isSuccess && (
         <ConfirmDialog
           title={t("auth.signOut.title")}
-          message={
-            hasPendingChanges
-              ? t("auth.signOut.unsentMessage", { count: pendingCount })
-              : t("auth.signOut.message")
-          }
-          confirmLabel={t(hasPendingChanges ? "auth.signOut.unsentAction" : "auth.signOut.action")}
-          isDestructive={hasPendingChanges}
+          message={warning ?? t("auth.signOut.message")}
+          confirmLabel={t(warning ? "auth.signOut.destructiveAction" : "auth.signOut.action")}
+          isDestructive={warning !== null}
           onConfirm={() => session.signOut()}
           onClose={finalSync.reset}
         />

@@ -21,8 +21,8 @@ export class CollectionSync<Name extends CollectionName> {
     this.collection = collections[name];
   }
 
-  countUnsent(): number {
-    return this.listUnsent().length;
+  hasUnsentRecords(): boolean {
+    return this.collection.listPending().some((record) => !this.rejectedVersions.has(record));
   }
 
   /**
@@ -31,7 +31,7 @@ export class CollectionSync<Name extends CollectionName> {
    */
   clampFutureEdits(now: number): Promise<void> {
     return this.collection.write(() =>
-      this.listUnsent()
+      this.listUnsentRecords()
         .filter((record) => record.updatedAt > now + CLOCK_TOLERANCE_MS)
         .map((record) => ({ ...record, updatedAt: now })),
     );
@@ -39,7 +39,7 @@ export class CollectionSync<Name extends CollectionName> {
 
   /** Adds at most `limit` pending records to `changes`, and returns their count. */
   addChanges(changes: RecordSet, limit: number): number {
-    this.sentVersions = new Set(this.listUnsent().slice(0, limit));
+    this.sentVersions = new Set(this.listUnsentRecords().slice(0, limit));
     this.sentVersions.forEach((record) => changes[this.name].push(toApiRecord(record)));
     return this.sentVersions.size;
   }
@@ -64,7 +64,7 @@ export class CollectionSync<Name extends CollectionName> {
     }
   }
 
-  private listUnsent(): StoredRecord<RecordTypes[Name]>[] {
+  private listUnsentRecords(): StoredRecord<RecordTypes[Name]>[] {
     return this.collection.listPending().filter((record) => !this.rejectedVersions.has(record));
   }
 }

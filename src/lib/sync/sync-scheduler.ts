@@ -20,7 +20,7 @@ export interface SyncStatus {
 interface SyncSchedulerOptions {
   userData: UserData;
   synchronizer: Synchronizer;
-  /** Runs before each attempt. Its failure is reported and retried like any other. */
+  /** Must succeed once before any sync. Its failure is reported and retried like any other. */
   prepareRecords: () => Promise<void>;
 }
 
@@ -33,6 +33,7 @@ export class SyncScheduler {
   private queuedAttempt: Promise<void> | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
+  private isPrepared = false;
 
   constructor(private readonly options: SyncSchedulerOptions) {
     const { lastSyncedAt } = options.synchronizer;
@@ -68,7 +69,8 @@ export class SyncScheduler {
     this.cancelTimer();
     this.store.setState({ isSyncing: true });
     try {
-      await prepareRecords();
+      if (!this.isPrepared) await prepareRecords();
+      this.isPrepared = true;
       await synchronizer.syncRecords(signal);
       this.failureCount = 0;
       const { lastSyncedAt } = synchronizer;

@@ -7,6 +7,7 @@ import {
   TODAY,
 } from "@/dev/fixtures/study-records";
 import {
+  interceptNextSync,
   launchDevice,
   launchSignedInDevice,
   listFavourites,
@@ -31,18 +32,6 @@ async function launchTwoDevices(hardwareOfA = {}) {
 
 function advanceClock(durationMs) {
   jest.setSystemTime(Date.now() + durationMs);
-}
-
-/** Calls `callback(responseBody)` after the server has handled the next sync request. */
-function interceptNextResponse(server, callback) {
-  const route = server.routes["/sync"];
-  const handleSync = route.post;
-  route.post = async (request) => {
-    route.post = handleSync;
-    const response = await handleSync(request);
-    await callback(response.body);
-    return response;
-  };
 }
 
 function listPushes(server) {
@@ -108,7 +97,7 @@ test("a device that was offline for 90 days does not restore a deleted favourite
 
 test("a favourite added during a request is sent by the next one", async () => {
   const [a, b] = await launchTwoDevices();
-  interceptNextResponse(a.server, () => saveFavourites(a, ["router"]));
+  interceptNextSync(a.server, () => saveFavourites(a, ["router"]));
 
   await syncDevices(a, b);
 
@@ -118,7 +107,7 @@ test("a favourite added during a request is sent by the next one", async () => {
 test("the acknowledgement of a record does not undo its edit during the request", async () => {
   const [a, b] = await launchTwoDevices();
   await saveFavourites(a, ["router"]);
-  interceptNextResponse(a.server, () => saveFavourites(a, ["router"], { deleted: true }));
+  interceptNextSync(a.server, () => saveFavourites(a, ["router"], { deleted: true }));
 
   await syncDevices(a, b);
 
@@ -189,7 +178,7 @@ test("a large upload is paged, with the plan in the first page", async () => {
 test("a record that the server finds invalid stays pending but is not sent again", async () => {
   const device = await launchSignedInDevice();
   await saveFavourites(device, ["invalid", "router"]);
-  interceptNextResponse(device.server, ({ winners }) => winners.favourites.shift());
+  interceptNextSync(device.server, ({ winners }) => winners.favourites.shift());
 
   await syncDevices(device, device);
 
@@ -201,7 +190,7 @@ test("a page that could not be stored is pulled again after a restart", async ()
   const [a, b] = await launchTwoDevices();
   await saveFavourites(a, ["router"]);
   await syncDevices(a);
-  interceptNextResponse(b.server, () => {
+  interceptNextSync(b.server, () => {
     jest.spyOn(b.session.userData.favourites, "write").mockRejectedValue(new Error("disk full"));
   });
   await syncDevices(b);

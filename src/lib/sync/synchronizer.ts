@@ -63,7 +63,7 @@ export class Synchronizer {
   async syncRecords(signal?: AbortSignal): Promise<void> {
     // Until a response has verified the clock, edits dated in the future cannot be recognized.
     let hasMore = await this.exchangePage(this.options.clock.isVerified() ? PAGE_SIZE : 0, signal);
-    while (hasMore || this.collections.some((collection) => collection.countUnsent() > 0)) {
+    while (hasMore || this.collections.some((collection) => collection.hasUnsentRecords())) {
       hasMore = await this.exchangePage(PAGE_SIZE, signal);
     }
   }

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "@/src/lib/storage/key-value-storage";
+import { type KeyValueStorage, listKeys } from "@/src/lib/storage/key-value-storage";
 
 import { type ChangeListener, RecordCollection } from "./record-collection";
 import { COLLECTION_NAMES, type CollectionName, KEY_GETTERS, type RecordTypes } from "./records";
@@ -54,6 +54,12 @@ export async function loadUserData(
   ]);
   const collections = { plans, cards, studyDays, favourites, dailyDone, preferences };
   return { namespace, deviceId, getNow, ...collections };
+}
+
+/** Removes the user's records and unsynced values from `storage`. */
+export async function eraseUserData(storage: KeyValueStorage, userData: UserData): Promise<void> {
+  const keys = await listKeys(storage, `${userData.namespace}/`);
+  if (keys.length > 0) await storage.multiRemove(keys);
 }
 
 /** Calls `listener` after a change to any collection. Returns a function that unsubscribes. */
