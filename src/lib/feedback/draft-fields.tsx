@@ -13,10 +13,16 @@ import { CATEGORIES, type Draft, type DraftErrors, MAX_TEXT_LENGTH } from "./dra
 interface DraftFieldsProps {
   draft: Draft;
   errors: DraftErrors | null;
+  isReadOnly: boolean;
   onChange: (changes: Partial<Draft>) => void;
 }
 
-export function DraftFields({ draft, errors, onChange }: DraftFieldsProps): ReactElement {
+export function DraftFields({
+  draft,
+  errors,
+  isReadOnly,
+  onChange,
+}: DraftFieldsProps): ReactElement {
   const { t } = useTranslation();
   const length = countCodePoints(draft.text.trim());
   return (
@@ -41,6 +47,7 @@ export function DraftFields({ draft, errors, onChange }: DraftFieldsProps): Reac
             label={t("feedback.headword")}
             autoCapitalize="none"
             autoCorrect={false}
+            readOnly={isReadOnly}
             value={draft.headword}
             error={errors?.headword?.[0]}
             onChangeText={(headword) => onChange({ headword })}
@@ -50,6 +57,7 @@ export function DraftFields({ draft, errors, onChange }: DraftFieldsProps): Reac
           multiline
           label={t("feedback.message")}
           placeholder={t(`feedback.placeholders.${draft.category}`)}
+          readOnly={isReadOnly}
           value={draft.text}
           error={errors?.text?.[0]}
           counter={t("feedback.counter", { length, max: MAX_TEXT_LENGTH })}

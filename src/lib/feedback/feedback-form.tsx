@@ -54,7 +54,12 @@ export function FeedbackForm({ initialDraft, onSaveDraft }: FeedbackFormProps): 
   }
   return (
     <>
-      <DraftFields draft={draft} errors={hasSubmitted ? errors : null} onChange={changeDraft} />
+      <DraftFields
+        draft={draft}
+        errors={hasSubmitted ? errors : null}
+        isReadOnly={sending.isPending}
+        onChange={changeDraft}
+      />
       <ListCard>
         <ScreenshotRow uri={screenshotUri} onChange={setScreenshotUri} />
       </ListCard>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { loadTestApp, renderApp } from "@/dev/testing/render-app";
 
@@ -38,6 +38,16 @@ test("a report on an entry is sent with its headword and screenshot", async () =
       screenshot: "file:///screenshot.jpg",
     },
   ]);
+});
+
+test("the message cannot be edited while it is being sent", async () => {
+  const app = await loadTestApp();
+  app.services.server.routes["/feedback"] = { post: () => new Promise(() => {}) };
+  renderApp(app, "/feedback");
+
+  await sendMessage();
+
+  await waitFor(() => expect(screen.getByLabelText("Message")).toHaveProp("readOnly", true));
 });
 
 test.each([
