@@ -4,7 +4,7 @@ from collections.abc import Callable
 from pathlib import Path
 from typing import Annotated
 
-import httpx
+import httpx2
 import typer
 from rich.console import Console
 from rich.table import Table
@@ -37,7 +37,7 @@ def evaluate_routes(
     if only and only not in EVALUATORS_BY_ROUTE:
         raise typer.BadParameter(f"--only must be one of {', '.join(EVALUATORS_BY_ROUTE)}")
     table = Table("Route", "Metric", "Samples", "Result", "Target", "")
-    with httpx.Client(base_url=api_url, timeout=REQUEST_TIMEOUT_SECONDS) as http_client:
+    with httpx2.Client(base_url=api_url, timeout=REQUEST_TIMEOUT_SECONDS) as http_client:
         client = TimedClient(http_client)
         for route in [only] if only else EVALUATORS_BY_ROUTE:
             for row in EVALUATORS_BY_ROUTE[route](client, evaluation_directory):

@@ -5,7 +5,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
-import httpx
+import httpx2
 from pydantic import TypeAdapter
 
 BodyT = TypeVar("BodyT")
@@ -18,7 +18,7 @@ class TimedResponse(Generic[BodyT]):
 
 
 class TimedClient:
-    def __init__(self, http_client: httpx.Client) -> None:
+    def __init__(self, http_client: httpx2.Client) -> None:
         self._http_client = http_client
 
     def send_request(
@@ -36,7 +36,7 @@ class TimedClient:
             response = self._http_client.request(
                 method, path, params=params, json=json, files=files
             )
-            if response.status_code != httpx.codes.TOO_MANY_REQUESTS:
+            if response.status_code != httpx2.codes.TOO_MANY_REQUESTS:
                 break
             time.sleep(int(response.headers["Retry-After"]))
         body = TypeAdapter(body_type).validate_json(response.raise_for_status().content)
