@@ -9,7 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy.orm import sessionmaker
 
-from gewu.api.access_log import hide_query_strings
+from gewu.api.access_log import redact_query_strings
 from gewu.api.error_handling import ErrorResponse, install_error_handling
 from gewu.api.rate_limits import RateLimiter
 from gewu.auth.router import router as auth_router
@@ -79,7 +79,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Content-Range", "Date", "ETag", "Retry-After"],
     )
-    hide_query_strings()
+    redact_query_strings()
     return app
 
 

@@ -9,6 +9,9 @@ import typer
 from gewu.queues import Queue
 from gewu.settings import Settings
 
+# A client sends only its token. Uvicorn's default is 16 MiB.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
 app = typer.Typer()
 
 
@@ -21,7 +24,14 @@ def serve_api(
     """Serve the HTTP API."""
     import uvicorn
 
-    uvicorn.run("gewu.app:create_app", factory=True, host=host, port=port, workers=processes)
+    uvicorn.run(
+        "gewu.app:create_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=processes,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+    )
 
 
 @app.command("worker")

@@ -52,7 +52,10 @@ class MethodNotAllowedError(ApiError):
 class ContentTooLargeError(ApiError):
     status_code = 413
     code = "content_too_large"
-    message = LocalizedText(en="This is too large to send.", zh="内容过大，无法发送。")
+    message = LocalizedText(
+        en="This is too large to send. The limit is {max_size}.",
+        zh="内容过大，无法发送，上限为 {max_size}。",
+    )
 
 
 class RangeNotSatisfiableError(ApiError):

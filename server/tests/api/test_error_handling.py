@@ -3,6 +3,7 @@ from typing import Annotated
 import pytest
 from fastapi.testclient import TestClient
 
+from gewu.app import DEFAULT_MAX_BODY_BYTES
 from gewu.errors import NotFoundError
 from gewu.localization import LocalizedText
 from gewu.schemas import Schema, TrimmedText
@@ -74,10 +75,18 @@ def test_a_validation_message_names_the_limit(client):
 
 
 @pytest.mark.parametrize("content", [b"x" * 101, [b"x" * 60] * 2], ids=["declared", "chunked"])
-def test_a_body_over_the_limit_gets_413(client, content):
+def test_a_body_over_the_limit_gets_a_413_that_names_the_limit(client, content):
     response = client.post("/notes", content=content, headers=JSON_HEADERS)
 
     assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
+    assert "100 B" in response.json()["message"]
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/suggest"), ("GET", "/fields")])
+def test_a_route_without_its_own_body_limit_has_the_default(client, method, path):
+    response = client.request(method, path, content=bytes(DEFAULT_MAX_BODY_BYTES + 1))
+
+    assert "64.0 KiB" in response.json()["message"]
 
 
 def test_a_browser_can_read_an_internal_error(client):

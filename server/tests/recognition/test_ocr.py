@@ -56,7 +56,7 @@ def test_applies_exif_rotation(client):
 
 
 @pytest.mark.parametrize("degrees", [8, 90, 180, 270])
-def test_reads_a_turned_page(client, degrees):
+def test_reads_a_rotated_page(client, degrees):
     page = render_text("The router forwards packets\nto the next network.")
 
     result = recognize_image(client, page.rotate(degrees, expand=True, fillcolor="white"))
@@ -146,5 +146,8 @@ def test_rejects_too_many_pixels_and_names_the_limit(client, size):
     assert "1,600 pixels" in response.json()["message"]
 
 
-def test_rejects_too_many_bytes(client):
-    assert post_image(client, bytes(MAX_IMAGE_BYTES + 1)).status_code == 413
+def test_rejects_too_many_bytes_and_names_the_limit(client):
+    response = post_image(client, bytes(MAX_IMAGE_BYTES + 1))
+
+    assert response.status_code == 413
+    assert "8.0 MiB" in response.json()["message"]

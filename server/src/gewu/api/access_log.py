@@ -3,7 +3,7 @@
 import logging
 
 
-def hide_query_strings() -> None:
+def redact_query_strings() -> None:
     logging.getLogger("uvicorn.access").addFilter(_strip_query_string)
 
 

@@ -8,8 +8,10 @@ from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.requests import HTTPConnection
 from fastapi.responses import JSONResponse
+from pydantic import ByteSize
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from gewu import errors
@@ -25,7 +27,6 @@ _ERRORS_BY_STATUS_CODE: dict[int, type[errors.ApiError]] = {
     401: errors.UnauthorizedError,
     404: errors.NotFoundError,
     405: errors.MethodNotAllowedError,
-    413: errors.ContentTooLargeError,
     416: errors.RangeNotSatisfiableError,
 }
 
@@ -43,21 +44,26 @@ def install_error_handling(app: FastAPI) -> None:
 
 
 async def _handle_exception(connection: HTTPConnection, exception: Exception) -> JSONResponse:
-    return _build_response(connection, _convert_exception(exception))
+    return _build_response(connection, _convert_exception(connection.scope, exception))
 
 
-def _convert_exception(exception: Exception) -> errors.ApiError:
+def _convert_exception(scope: Scope, exception: Exception) -> errors.ApiError:
     if isinstance(exception, errors.ApiError):
         return exception
     if isinstance(exception, RequestValidationError):
         return convert_validation_error(exception)
     if isinstance(exception, HTTPException):
-        return _convert_status_code(exception.status_code, exception.headers or {})
+        return _convert_status_code(scope, exception.status_code, exception.headers or {})
     logger.error("PostgreSQL is unavailable: %s", exception)
     return errors.DatabaseUnavailableError()
 
 
-def _convert_status_code(status_code: int, headers: Mapping[str, str]) -> errors.ApiError:
+def _convert_status_code(
+    scope: Scope, status_code: int, headers: Mapping[str, str]
+) -> errors.ApiError:
+    if status_code == errors.ContentTooLargeError.status_code:
+        max_size = ByteSize(scope[MAX_BODY_SIZE_SCOPE_KEY]).human_readable(separator=" ")
+        return errors.ContentTooLargeError(max_size=max_size)
     error = _ERRORS_BY_STATUS_CODE.get(status_code, errors.BadRequestError)()
     error.status_code = status_code
     error.headers |= {name: value for name, value in headers.items() if name not in _BODY_HEADERS}
@@ -98,7 +104,7 @@ class _ErrorBodyMiddleware:
                 headers = Headers(raw=message["headers"])
                 if message["status"] >= 400 and headers.get("content-type") != "application/json":
                     is_replaced = True
-                    await send_error(_convert_status_code(message["status"], headers))
+                    await send_error(_convert_status_code(scope, message["status"], headers))
             if not is_replaced:
                 await send(message)
 
