@@ -145,6 +145,7 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "id ~ '^[a-z0-9-]{1,64}$'", name=op.f("word_books_id_is_lowercase_with_hyphens")
         ),
+        sa.CheckConstraint("id <> 'my-words'", name=op.f("word_books_id_is_not_reserved")),
         sa.CheckConstraint("title_en ~ '\\S'", name=op.f("word_books_title_en_not_blank")),
         sa.CheckConstraint("title_zh ~ '\\S'", name=op.f("word_books_title_zh_not_blank")),
         sa.ForeignKeyConstraint(["field_id"], ["fields.id"], name=op.f("word_books_field_id_fkey")),

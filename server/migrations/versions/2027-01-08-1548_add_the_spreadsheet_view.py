@@ -22,7 +22,7 @@ LEFT JOIN examples ON (examples.entry_id, examples.sense_position) = (entries.id
 ORDER BY entries.id, senses.position, examples.position;
 
 -- Collapses white space, including line breaks within a cell. An empty cell becomes NULL.
-CREATE FUNCTION clean_cell(cell text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
+CREATE FUNCTION normalize_cell(cell text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
     SELECT nullif(btrim(regexp_replace(cell, '[\s\u00a0\u200b\u3000\ufeff]+', ' ', 'g')), '')
 $$;
 
@@ -30,9 +30,9 @@ $$;
 CREATE FUNCTION insert_spreadsheet_row() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
     cells spreadsheet_rows := ROW(
-        clean_cell(NEW.dictionary_id), clean_cell(NEW.headword), clean_cell(NEW.pos),
-        clean_cell(NEW.gloss_zh), clean_cell(NEW.gloss_en), clean_cell(NEW.example_en),
-        clean_cell(NEW.example_zh), clean_cell(NEW.ipa_uk), clean_cell(NEW.ipa_us)
+        normalize_cell(NEW.dictionary_id), normalize_cell(NEW.headword), normalize_cell(NEW.pos),
+        normalize_cell(NEW.gloss_zh), normalize_cell(NEW.gloss_en), normalize_cell(NEW.example_en),
+        normalize_cell(NEW.example_zh), normalize_cell(NEW.ipa_uk), normalize_cell(NEW.ipa_us)
     );
     row_entry_id entries.id%TYPE;
     row_sense_position integer;
@@ -89,4 +89,4 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.execute("DROP VIEW spreadsheet_rows")
-    op.execute("DROP FUNCTION insert_spreadsheet_row, clean_cell")
+    op.execute("DROP FUNCTION insert_spreadsheet_row, normalize_cell")

@@ -23,11 +23,12 @@ ADD_ROW = "INSERT INTO spreadsheet_rows VALUES "
         ("""UPDATE entries SET inflections = '["routers"]'""", "inflections_have_kind_and_form"),
         ("UPDATE daily_items SET kind = 'word'", "daily_items_word_has_only_an_entry"),
         ("UPDATE daily_items SET target_zh = NULL", "translation_has_field_and_sentences"),
+        ("UPDATE word_books SET id = 'my-words'", "word_books_id_is_not_reserved"),
         ("DELETE FROM entries", "word_book_items_entry_id_fkey"),
         ("TRUNCATE examples", "would bypass change tracking"),
     ],
 )
-def test_a_bad_change_is_refused_by_name(session, statement, expected_error):
+def test_an_invalid_change_is_refused_by_name(session, statement, expected_error):
     create_book(session, [create_entry(session, "router")])
     create_daily_sentence(session, "2027-03-01")
     session.execute(text("SET CONSTRAINTS ALL IMMEDIATE"))

@@ -107,7 +107,7 @@ def test_loading_a_file_again_keeps_the_pack_version(run_psql, client):
     assert client.get("/packs").json()[0]["packVersion"] == 1
 
 
-def test_one_bad_row_refuses_the_whole_file_and_names_its_line(run_psql, client):
+def test_one_invalid_row_refuses_the_whole_file_and_names_its_line(run_psql, client):
     result = run_psql(LOAD_COMMAND, build_csv("networks,hub,,集线器,,,,,", "networks,port,,,,,,,"))
 
     assert "COPY spreadsheet_rows, line 3" in result.stderr

@@ -1,14 +1,21 @@
-from sqlalchemy import Computed, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gewu.catalogue.models import DEFAULT_SORT_INDEX, KeyText, build_entry_foreign_key
 from gewu.database import Base
 from gewu.editing.constraints import require_slug, require_text
 
+# The app's id for the book of a user's own words.
+RESERVED_BOOK_ID = "my-words"
+
 
 class WordBook(Base):
     __tablename__ = "word_books"
-    __table_args__ = (require_slug("id"), *require_text("title_zh", "title_en"))
+    __table_args__ = (
+        require_slug("id"),
+        CheckConstraint(f"id <> '{RESERVED_BOOK_ID}'", name="id_is_not_reserved"),
+        *require_text("title_zh", "title_en"),
+    )
 
     id: Mapped[str] = mapped_column(primary_key=True)
     field_id: Mapped[str | None] = mapped_column(ForeignKey("fields.id"))

@@ -12,15 +12,26 @@ from gewu.localization import Language, LocalizedText
 _IS_ITEM_PUBLISHED = WordBookItem.dictionary_id.in_(
     select(Dictionary.id).where(Dictionary.is_published)
 )
+# Counted before the join, so that `array_agg` gets one row for each dictionary, not each word.
+_WORD_COUNTS = (
+    select(WordBookItem.book_id, WordBookItem.dictionary_id, func.count().label("word_count"))
+    .where(_IS_ITEM_PUBLISHED)
+    .group_by(WordBookItem.book_id, WordBookItem.dictionary_id)
+    .subquery()
+)
 
 
 def list_books(
     session: Session, language: Language, *conditions: ColumnElement[bool]
 ) -> list[schemas.WordBook]:
     rows = session.execute(
-        select(WordBook, func.count(), func.array_agg(WordBookItem.dictionary_id.distinct()))
-        .join(WordBookItem)
-        .where(WordBook.is_published, _IS_ITEM_PUBLISHED, *conditions)
+        select(
+            WordBook,
+            func.sum(_WORD_COUNTS.c.word_count),
+            func.array_agg(_WORD_COUNTS.c.dictionary_id),
+        )
+        .join(_WORD_COUNTS)
+        .where(WordBook.is_published, *conditions)
         .group_by(WordBook.id)
         .order_by(WordBook.sort_index, WordBook.id)
     )
