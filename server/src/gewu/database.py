@@ -3,14 +3,19 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
+from itertools import chain
+from typing import TypeVarTuple
 
-from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy import URL, DateTime, Engine, MetaData, Row, Select, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 from gewu.settings import Settings
 
 POOL_SIZE = 15
 CONNECT_TIMEOUT_SECONDS = 3
+STREAM_BATCH_SIZE = 5000
+
+ColumnTs = TypeVarTuple("ColumnTs")
 
 NAMING_CONVENTION = {
     "pk": "%(table_name)s_pkey",
@@ -53,3 +58,9 @@ def open_session(settings: Settings) -> Iterator[Session]:
             session.commit()
     finally:
         engine.dispose()
+
+
+def stream_rows(session: Session, statement: Select[*ColumnTs]) -> Iterator[Row[*ColumnTs]]:
+    """Read a large result in batches, without the ORM's cost for each row."""
+    result = session.connection().execute(statement.execution_options(yield_per=STREAM_BATCH_SIZE))
+    return chain.from_iterable(result.partitions())

@@ -56,7 +56,7 @@ def test_an_empty_canvas_or_a_single_tap_gives_no_candidates(client, strokes):
     ("stroke_count", "point_count", "expected_limit"),
     [(MAX_STROKE_COUNT + 1, 1, "200"), (1, MAX_POINTS_PER_STROKE + 1, "2,000")],
 )
-def test_rejects_too_much_ink_and_names_the_limit(
+def test_rejects_oversized_input_and_names_the_limit(
     client, stroke_count, point_count, expected_limit
 ):
     response = post_strokes(client, [[{"x": 0, "y": 0}] * point_count] * stroke_count)
@@ -65,7 +65,7 @@ def test_rejects_too_much_ink_and_names_the_limit(
     assert expected_limit in response.json()["message"]
 
 
-def test_search_adds_up_the_paths_of_one_text():
+def test_search_sums_the_paths_of_one_text():
     frames = [{"a": 0.5, BLANK: 0.5}, {"a": 0.5, BLANK: 0.5}]
 
     assert search_texts(frames) == {"a": 0.75, "": 0.25}

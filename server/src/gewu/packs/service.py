@@ -19,6 +19,9 @@ IS_CURRENT_PACK = (Pack.dictionary_id == Dictionary.id) & (
     .correlate(Dictionary)
     .scalar_subquery()
 )
+_SELECT_PUBLISHED_CHECKSUMS = (
+    select(Pack.checksum).join(Dictionary, IS_CURRENT_PACK).where(Dictionary.is_published)
+)
 
 
 def list_published_dictionaries(session: Session, language: Language) -> list[schemas.Dictionary]:
@@ -48,9 +51,7 @@ def get_published_pack(session: Session, dictionary_id: str, version: int | None
 
 def get_catalogue_revision(session: Session) -> str:
     """Return a value that changes whenever a dictionary is rebuilt, published or withdrawn."""
-    checksums = session.scalars(
-        select(Pack.checksum).join(Dictionary, IS_CURRENT_PACK).where(Dictionary.is_published)
-    )
+    checksums = session.scalars(_SELECT_PUBLISHED_CHECKSUMS)
     return hashlib.sha256("".join(sorted(checksums)).encode()).hexdigest()
 
 

@@ -52,7 +52,9 @@ def match_glosses(senses: Iterable[SenseRow], queries: Sequence[str]) -> list[Gl
 def rank_matches(matches: Iterable[GlossMatch]) -> list[GlossMatch]:
     """Return the best match of each headword, by kind and then by the weight of evidence."""
     groups: defaultdict[str, list[GlossMatch]] = defaultdict(list)
-    for match in sorted(matches, key=lambda match: (_get_tier(match), -_weigh_match(match))):
+    for match in sorted(
+        matches, key=lambda match: (_get_tier(match), -_compute_match_weight(match))
+    ):
         groups[match.sense.headword].append(match)
 
     def is_covered_by_lemma(match: GlossMatch) -> bool:
@@ -83,10 +85,10 @@ def list_synonym_terms(whole_matches: Sequence[GlossMatch]) -> list[str]:
 
 
 def is_synonym(match: GlossMatch, best_match: GlossMatch) -> bool:
-    """Tell whether a synonym term is the main meaning of a current word of the same class."""
+    """Tell whether a synonym term is the main meaning of a common word of the same class."""
     is_main_meaning = match.kind == "whole" and match.term_index == 0
-    is_current = match.sense.frequency >= MIN_SYNONYM_FREQUENCY
-    return is_main_meaning and is_current and match.sense.pos == best_match.sense.pos
+    is_common = match.sense.frequency >= MIN_SYNONYM_FREQUENCY
+    return is_main_meaning and is_common and match.sense.pos == best_match.sense.pos
 
 
 def _get_source_weight(sense: SenseRow) -> float:
@@ -103,7 +105,7 @@ def _get_tier(match: GlossMatch) -> tuple[int, int]:
     return _MATCH_KINDS.index(match.kind), -match.query_count
 
 
-def _weigh_match(match: GlossMatch) -> float:
+def _compute_match_weight(match: GlossMatch) -> float:
     weight = _get_source_weight(match.sense)
     if match.sense.pos == "abbr.":
         weight *= ABBREVIATION_FACTOR
@@ -112,5 +114,5 @@ def _weigh_match(match: GlossMatch) -> float:
 
 def _get_sort_key(group: Sequence[GlossMatch]) -> tuple[tuple[int, int], float]:
     best_match = group[0]
-    evidence = sum(_weigh_match(match) for match in group if match.kind == best_match.kind)
+    evidence = sum(_compute_match_weight(match) for match in group if match.kind == best_match.kind)
     return _get_tier(best_match), -evidence - FREQUENCY_WEIGHT * best_match.sense.frequency

@@ -6,10 +6,10 @@ from sqlalchemy import ColumnElement, func, select, true, union_all
 from sqlalchemy.orm import Session
 
 from gewu.catalogue.models import Dictionary, Entry, Sense
+from gewu.database import stream_rows
 from gewu.suggestions.records import SenseRow
 from gewu.suggestions.spelling_index import Spelling
 
-BATCH_SIZE = 5000
 # An inflected form or an alias is rarer than its headword.
 VARIANT_FREQUENCY_PENALTY = 7
 
@@ -46,7 +46,7 @@ def iterate_spellings(session: Session) -> Iterator[Spelling]:
     )
     forms = union_all(headwords, variants).subquery()
     statement = select(forms.c.search_key, func.max(forms.c.frequency)).group_by(forms.c.search_key)
-    return map(Spelling._make, session.execute(statement.execution_options(yield_per=BATCH_SIZE)))
+    return map(Spelling._make, stream_rows(session, statement))
 
 
 def iterate_glosses(session: Session) -> Iterator[tuple[str, str]]:
@@ -56,7 +56,7 @@ def iterate_glosses(session: Session) -> Iterator[tuple[str, str]]:
         .order_by(None)
         .order_by(Entry.frequency.desc(), func.length(Sense.gloss_zh))
     )
-    yield from session.execute(statement.execution_options(yield_per=BATCH_SIZE))
+    yield from stream_rows(session, statement)
 
 
 def find_senses(

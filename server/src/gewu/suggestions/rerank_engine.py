@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from opencc import OpenCC
 from sqlalchemy.orm import Session
 
+from gewu.packs.refreshing_index import RefreshingIndex
 from gewu.settings import Settings
 from gewu.suggestions.gloss_index import GlossIndex
 from gewu.suggestions.gloss_ranking import (
@@ -17,7 +18,6 @@ from gewu.suggestions.gloss_ranking import (
 from gewu.suggestions.glosses import list_term_keys, shorten_gloss
 from gewu.suggestions.queries import find_senses, iterate_glosses
 from gewu.suggestions.query_key import build_query_key
-from gewu.suggestions.refreshing_index import RefreshingIndex
 from gewu.suggestions.schemas import (
     MAX_CANDIDATE_COUNT,
     RankedCandidate,

@@ -18,7 +18,7 @@ MAX_EDIT_COUNT = 2
 # A query of this length may have one more error.
 LONG_QUERY_LENGTH = 8
 MAX_HOMOPHONE_LENGTH_DIFFERENCE = 3
-SHORTLIST_SIZE = 15
+MAX_CANDIDATES_PER_METHOD = 15
 LETTER_MASK_BITS = 32
 
 # In the units of compute_typo_cost.
@@ -43,18 +43,20 @@ class SpellingIndex:
 
     def rank_corrections(self, typed: str) -> list[str]:
         """Return the search keys that the search key `typed` may stand for, likeliest first."""
-        sounds = build_phonetic_key(typed)
+        phonetic_key = build_phonetic_key(typed)
         max_edit_count = MAX_EDIT_COUNT + (len(typed) >= LONG_QUERY_LENGTH)
         similar_spellings: list[Spelling] = []
         homophones: list[Spelling] = []
         for length, bucket in self._buckets.items():
             if abs(length - len(typed)) <= max_edit_count:
                 similar_spellings += bucket.find_similar(typed, max_edit_count)
-            if abs(length - len(typed)) <= MAX_HOMOPHONE_LENGTH_DIFFERENCE and sounds:
-                homophones += bucket.find_homophones(sounds)
+            if abs(length - len(typed)) <= MAX_HOMOPHONE_LENGTH_DIFFERENCE and phonetic_key:
+                homophones += bucket.find_homophones(phonetic_key)
 
-        shortlist = _select_closest(typed, similar_spellings) | _select_closest(typed, homophones)
-        costs = sorted((_compute_cost(typed, sounds, item), item.search_key) for item in shortlist)
+        candidates = _select_closest(typed, similar_spellings) | _select_closest(typed, homophones)
+        costs = sorted(
+            (_compute_cost(typed, phonetic_key, item), item.search_key) for item in candidates
+        )
         return [search_key for _, search_key in costs if search_key != typed]
 
 
@@ -73,14 +75,17 @@ class _LengthBucket:
         self._frequencies.append(frequency)
         self._letter_masks.append(_build_letter_mask(search_key))
         # Sound alone is too weak a reason to suggest an unattested word.
-        sounds = build_phonetic_key(search_key) if frequency else ""
-        self._phonetic_hashes.append(zlib.crc32(sounds.encode()))
+        phonetic_key = build_phonetic_key(search_key) if frequency else ""
+        self._phonetic_hashes.append(zlib.crc32(phonetic_key.encode()))
 
     def find_similar(self, typed: str, max_edit_count: int) -> list[Spelling]:
-        # One edit adds at most one letter and removes at most one, which rules out most keys.
+        # One edit adds at most one letter and removes at most one, and an edit that changes the
+        # length does only one of these. That rules out most keys.
+        length_difference = len(self._search_keys[0]) - len(typed)
         masks, typed_mask = np.asarray(self._letter_masks), np.uint32(_build_letter_mask(typed))
         min_edit_counts = np.maximum(
-            np.bitwise_count(masks & ~typed_mask), np.bitwise_count(typed_mask & ~masks)
+            np.bitwise_count(masks & ~typed_mask) + max(-length_difference, 0),
+            np.bitwise_count(typed_mask & ~masks) + max(length_difference, 0),
         )
         # Scanning the many unattested keys for a third error is not worth its time.
         edit_limits = np.where(np.asarray(self._frequencies) > 0, max_edit_count, MAX_EDIT_COUNT)
@@ -91,8 +96,10 @@ class _LengthBucket:
         )
         return [self._get_spelling(indexes[key_index]) for _, _, key_index in matches]
 
-    def find_homophones(self, sounds: str) -> list[Spelling]:
-        indexes = np.flatnonzero(np.asarray(self._phonetic_hashes) == zlib.crc32(sounds.encode()))
+    def find_homophones(self, phonetic_key: str) -> list[Spelling]:
+        indexes = np.flatnonzero(
+            np.asarray(self._phonetic_hashes) == zlib.crc32(phonetic_key.encode())
+        )
         return [self._get_spelling(index) for index in indexes.tolist()]
 
     def _get_spelling(self, index: int) -> Spelling:
@@ -104,18 +111,18 @@ def _build_letter_mask(search_key: str) -> int:
 
 
 def _select_closest(typed: str, spellings: Iterable[Spelling]) -> set[Spelling]:
-    """Shortlist by a rough cost, since the full one is too slow for thousands of spellings."""
+    """Select by an estimated cost, since the full one is too slow for thousands of spellings."""
 
     def estimate_cost(spelling: Spelling) -> float:
         edit_cost = TYPICAL_EDIT_COST * OSA.distance(typed, spelling.search_key)
         return edit_cost - FREQUENCY_DISCOUNT * spelling.frequency
 
-    return set(heapq.nsmallest(SHORTLIST_SIZE, spellings, key=estimate_cost))
+    return set(heapq.nsmallest(MAX_CANDIDATES_PER_METHOD, spellings, key=estimate_cost))
 
 
-def _compute_cost(typed: str, typed_sounds: str, spelling: Spelling) -> float:
+def _compute_cost(typed: str, typed_phonetic_key: str, spelling: Spelling) -> float:
     intended, frequency = spelling
-    sound_edit_count = OSA.distance(typed_sounds, build_phonetic_key(intended))
+    sound_edit_count = OSA.distance(typed_phonetic_key, build_phonetic_key(intended))
     # A misplaced letter is likelier than one omitted letter plus another that is extra.
     unshared_letter_count = Indel.distance(sorted(typed), sorted(intended))
     return (

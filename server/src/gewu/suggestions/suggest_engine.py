@@ -2,12 +2,12 @@
 
 from sqlalchemy.orm import Session
 
+from gewu.packs.refreshing_index import RefreshingIndex
 from gewu.settings import Settings
 from gewu.suggestions.glosses import shorten_gloss
 from gewu.suggestions.queries import find_senses_with_forms, iterate_spellings
 from gewu.suggestions.query_key import build_query_key
 from gewu.suggestions.records import SenseRow
-from gewu.suggestions.refreshing_index import RefreshingIndex
 from gewu.suggestions.schemas import Suggestion, SuggestRequest, SuggestResponse
 from gewu.suggestions.spelling_index import SpellingIndex
 from gewu.text.normalization import build_search_key
@@ -34,11 +34,11 @@ class SuggestEngine:
         for form, sense in sorted(options, key=lambda option: _get_sort_key(*option)):
             options_by_key.setdefault(build_search_key(form), (form, sense))
 
-        chosen = [options_by_key[key] for key in search_keys if key in options_by_key]
+        ranked_options = [options_by_key[key] for key in search_keys if key in options_by_key]
         return SuggestResponse(
             suggestions=[
                 Suggestion(text=form, short_gloss=shorten_gloss(sense.gloss_zh), **sense._asdict())
-                for form, sense in chosen[:MAX_SUGGESTIONS]
+                for form, sense in ranked_options[:MAX_SUGGESTIONS]
             ]
         )
 

@@ -26,10 +26,15 @@ def normalize_headword(headword: str) -> str:
 
 def build_spelling(text: str) -> str:
     """Return `text` normalized and folded, with one space for each run of spaces and dashes."""
-    folded = normalize_headword(unicodedata.normalize("NFKD", text))
-    return _SEPARATORS.sub(" ", folded.translate(_LIGATURES_AND_QUOTES)).strip()
+    # Imports and workers call this for every headword, and nearly all of those are ASCII.
+    folded = text.lower() if text.isascii() else _fold_unicode(text)
+    return _SEPARATORS.sub(" ", folded).strip()
 
 
 def build_search_key(text: str) -> str:
     """Return the key on which queries match headwords: the spelling of `text` without spaces."""
     return build_spelling(text).replace(" ", "")
+
+
+def _fold_unicode(text: str) -> str:
+    return normalize_headword(unicodedata.normalize("NFKD", text)).translate(_LIGATURES_AND_QUOTES)

@@ -1,13 +1,12 @@
 """PocketSphinx with two searches: one for any sentence, and one for a single dictionary term."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from itertools import chain, islice
-from pathlib import Path
-from tempfile import TemporaryDirectory
+from tempfile import NamedTemporaryFile
 
 import pocketsphinx  # type: ignore[import-untyped]  # It ships no py.typed marker.
 
-from gewu.recognition.asr.lexicon import WORD_SEPARATOR, Lexicon
+from gewu.recognition.asr.lexicon import WORD_SEPARATOR, format_language_model, register_terms
 from gewu.recognition.asr.ranking import Hypotheses
 from gewu.recognition.jobs import BYTES_PER_SECOND
 from gewu.recognition.vocabulary import Term
@@ -27,20 +26,12 @@ CEPSTRAL_MEAN_SHARE = 0.5
 
 class SpeechDecoder:
     def __init__(self, terms: Iterable[Term]) -> None:
-        stock_config = pocketsphinx.Config()
-        with Path(stock_config["dict"]).open(encoding="utf-8") as stock_dictionary:
-            lexicon = Lexicon(terms, stock_dictionary)
-        with TemporaryDirectory() as directory:
-            dictionary_path, model_path = Path(directory, "terms.dict"), Path(directory, "terms.lm")
-            _write_lines(dictionary_path, lexicon.format_dictionary())
-            _write_lines(model_path, lexicon.format_language_model())
-            self._decoder = pocketsphinx.Decoder(
-                dict=str(dictionary_path), lm=None, loglevel="FATAL"
-            )
-            self._decoder.add_lm_file(TERM_SEARCH, str(model_path))
-        self._add_sentence_search(stock_config["lm"], lexicon)
+        self._decoder = pocketsphinx.Decoder(lm=None, loglevel="FATAL")
+        terms_by_token = register_terms(self._decoder, terms)
+        self._add_term_search(terms_by_token)
+        self._add_sentence_search(terms_by_token)
         self._spellings = {
-            token: term.text for token, term in lexicon.terms_by_token.items() if term.text != token
+            token: term.text for token, term in terms_by_token.items() if term.text != token
         }
 
     def decode_speech(self, samples: bytes) -> tuple[Hypotheses, Hypotheses]:
@@ -57,10 +48,17 @@ class SpeechDecoder:
         terms = [self._spellings.get(text, text) for text in paths.texts if " " not in text]
         return sentences, Hypotheses(terms, paths.score)
 
-    def _add_sentence_search(self, stock_model_path: str, lexicon: Lexicon) -> None:
+    def _add_term_search(self, terms_by_token: Mapping[str, Term]) -> None:
+        with NamedTemporaryFile("w", encoding="utf-8", suffix=".lm") as file:
+            file.writelines(f"{line}\n" for line in format_language_model(terms_by_token))
+            file.flush()
+            self._decoder.add_lm_file(TERM_SEARCH, file.name)
+
+    def _add_sentence_search(self, terms_by_token: Mapping[str, Term]) -> None:
+        stock_model_path = pocketsphinx.Config()["lm"]
         logmath = self._decoder.logmath
         model = pocketsphinx.NGramModel(self._decoder.config, logmath, stock_model_path)
-        for token, term in lexicon.terms_by_token.items():
+        for token, term in terms_by_token.items():
             is_missing = WORD_SEPARATOR not in token and model.prob([token]) == logmath.get_zero()
             if is_missing and term.frequency >= MIN_ADDED_WORD_FREQUENCY:
                 model.add_word(token, ADDED_WORD_WEIGHT)
@@ -85,8 +83,3 @@ class SpeechDecoder:
 def _reduce_cepstral_mean(cepstral_mean: str) -> str:
     loudness, *shape = cepstral_mean.split(",")
     return ",".join([loudness, *(str(CEPSTRAL_MEAN_SHARE * float(value)) for value in shape)])
-
-
-def _write_lines(path: Path, lines: Iterable[str]) -> None:
-    with path.open("w", encoding="utf-8") as file:
-        file.writelines(f"{line}\n" for line in lines)

@@ -2,8 +2,9 @@
 
 import math
 import re
-from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Mapping
+
+from pocketsphinx import Decoder  # type: ignore[import-untyped]  # It ships no py.typed marker.
 
 from gewu.recognition.asr.pronunciation import convert_ipa_to_phones
 from gewu.recognition.vocabulary import Term
@@ -21,45 +22,47 @@ WORD_SEPARATOR = "_"
 _TOKEN = re.compile(r"\w[\w'./+#&]*")
 
 
-class Lexicon:
-    def __init__(self, terms: Iterable[Term], stock_dictionary: Iterable[str]) -> None:
-        """`stock_dictionary` has lines such as "read(2) R IY D"."""
-        self.terms_by_token: dict[str, Term] = {}
-        self._pronunciations: dict[str, list[str]] = defaultdict(list)
-        for line in stock_dictionary:
-            word, phones = line.strip().split(maxsplit=1)
-            self._pronunciations[word.partition("(")[0]].append(phones)
-        for term in terms:
-            self._add_term(term)
-
-    def format_dictionary(self) -> Iterator[str]:
-        for token, pronunciations in self._pronunciations.items():
-            for number, phones in enumerate(dict.fromkeys(pronunciations), start=1):
-                yield f"{token} {phones}" if number == 1 else f"{token}({number}) {phones}"
-
-    def format_language_model(self) -> Iterator[str]:
-        """Yield the lines of an ARPA bigram model in which every sentence is one term."""
-        terms = self.terms_by_token
-        total_weight = sum(map(_compute_weight, terms.values()))
-        yield from ("\\data\\", f"ngram 1={len(terms) + 2}", f"ngram 2={len(terms) + 1}", "")
-        yield from ("\\1-grams:", "-99 <s> 0", "-5 </s> 0")
-        for token, term in terms.items():
-            yield f"{math.log10(_compute_weight(term) / total_weight):.3f} {token} {BACKOFF_WEIGHT}"
-        yield from ("", "\\2-grams:", "-5 <s> </s>")
-        yield from (f"0 {token} </s>" for token in terms)
-        yield from ("", "\\end\\")
-
-    def _add_term(self, term: Term) -> None:
-        token = build_spelling(term.text).replace(" ", WORD_SEPARATOR)
+def register_terms(decoder: Decoder, terms: Iterable[Term]) -> dict[str, Term]:
+    """Add `terms` to the dictionary of `decoder`, and return each token's most frequent term."""
+    terms_by_token: dict[str, Term] = {}
+    for text, frequency, ipa_us in terms:
+        token = build_spelling(text).replace(" ", WORD_SEPARATOR)
         if not _TOKEN.fullmatch(token):
-            return
+            continue
         # The stock dictionary reads an abbreviation as the word that has the same letters.
-        needs_pronunciation = token not in self._pronunciations or term.text.isupper()
-        if needs_pronunciation and (phones := convert_ipa_to_phones(term.ipa_us or "")):
-            self._pronunciations[token].append(phones)
-        is_most_frequent = term.frequency >= self.terms_by_token.get(token, term).frequency
-        if token in self._pronunciations and is_most_frequent:
-            self.terms_by_token[token] = term
+        if ipa_us and (text.isupper() or not decoder.lookup_word(token)):
+            _add_pronunciation(decoder, token, convert_ipa_to_phones(ipa_us))
+        is_most_frequent = (
+            token not in terms_by_token or frequency >= terms_by_token[token].frequency
+        )
+        if is_most_frequent and decoder.lookup_word(token):
+            terms_by_token[token] = Term(text, frequency)
+    return terms_by_token
+
+
+def format_language_model(terms_by_token: Mapping[str, Term]) -> Iterator[str]:
+    """Yield the lines of an ARPA bigram model in which every sentence is one term."""
+    term_count = len(terms_by_token)
+    total_weight = sum(map(_compute_weight, terms_by_token.values()))
+    yield from ("\\data\\", f"ngram 1={term_count + 2}", f"ngram 2={term_count + 1}", "")
+    yield from ("\\1-grams:", "-99 <s> 0", "-5 </s> 0")
+    for token, term in terms_by_token.items():
+        yield f"{math.log10(_compute_weight(term) / total_weight):.3f} {token} {BACKOFF_WEIGHT}"
+    yield from ("", "\\2-grams:", "-5 <s> </s>")
+    yield from (f"0 {token} </s>" for token in terms_by_token)
+    yield from ("", "\\end\\")
+
+
+def _add_pronunciation(decoder: Decoder, token: str, phones: str) -> None:
+    """Add `phones` unless `token` has them. Further pronunciations are named like "read(2)"."""
+    name, number = token, 1
+    while known_phones := decoder.lookup_word(name):
+        if known_phones == phones:
+            return
+        number += 1
+        name = f"{token}({number})"
+    if phones:
+        decoder.add_word(name, phones, update=False)
 
 
 def _compute_weight(term: Term) -> float:

@@ -8,13 +8,14 @@ import numpy as np
 from sqlalchemy.orm import Session
 
 from gewu.inference.engines import register_engine
+from gewu.packs.refreshing_index import RefreshingIndex
 from gewu.recognition.handwriting.decoding import build_frames, search_texts
 from gewu.recognition.handwriting.lexicon import Lexicon, convert_to_symbol
 from gewu.recognition.handwriting.rendering import Points, Style, render_strokes
 from gewu.recognition.jobs import HANDWRITING
 from gewu.recognition.line_model import MODEL_NAME, load_line_model
 from gewu.recognition.schemas import MAX_CANDIDATE_COUNT, Handwriting, RecognizedHandwriting
-from gewu.recognition.vocabulary import VocabularyCache
+from gewu.recognition.vocabulary import iterate_terms
 from gewu.settings import Settings
 
 # Three quarters of the entries have frequency 0. They are read without the lexicon's help.
@@ -35,7 +36,7 @@ class HandwritingEngine:
     def __init__(self, session: Session, settings: Settings) -> None:
         self._model = load_line_model()
         self._symbols = [convert_to_symbol(character) for character in self._model.characters]
-        self._vocabulary = VocabularyCache(session, Lexicon, MIN_TERM_FREQUENCY)
+        self._lexicon = RefreshingIndex(session, settings, _load_lexicon)
 
     def run(self, session: Session, request: Handwriting) -> RecognizedHandwriting:
         strokes = [
@@ -46,7 +47,7 @@ class HandwritingEngine:
         if not strokes or not np.ptp(np.concatenate(strokes), axis=0).any():  # At most one dot.
             return RecognizedHandwriting(candidates=[])
 
-        lexicon = self._vocabulary.get_index(session)
+        lexicon = self._lexicon.get_index(session)
         probabilities = self._read_strokes(strokes, lexicon)
         best_keys = nlargest(
             MAX_CANDIDATE_COUNT,
@@ -69,6 +70,10 @@ class HandwritingEngine:
                 if key and probability > 0 and (allows_chinese or key.isascii()):
                     probabilities[key] += probability
         return probabilities
+
+
+def _load_lexicon(session: Session) -> Lexicon:
+    return Lexicon(iterate_terms(session, MIN_TERM_FREQUENCY))
 
 
 register_engine(HANDWRITING, HandwritingEngine)

@@ -38,8 +38,8 @@ def load_detector() -> RapidOCR:
 def detect_lines(detector: RapidOCR, image: Image.Image) -> list[Quad]:
     scale = min(1, math.sqrt(MAX_DETECTION_PIXELS / (image.width * image.height)))
     scaled_image = ImageOps.scale(image, scale)
-    paper_color = tuple(ImageStat.Stat(scaled_image).median)
-    output = detector(ImageOps.expand(scaled_image, MARGIN_PIXELS, paper_color))
+    background_color = tuple(ImageStat.Stat(scaled_image).median)
+    output = detector(ImageOps.expand(scaled_image, MARGIN_PIXELS, background_color))
     if not isinstance(output, TextDetOutput) or output.boxes is None:
         return []
     return list((output.boxes.astype(np.float64) - MARGIN_PIXELS) / scale)

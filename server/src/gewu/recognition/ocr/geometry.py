@@ -29,7 +29,7 @@ def estimate_text_angle(quads: Sequence[Quad]) -> float:
     return float(np.angle(sum(edge**2 for edge in edges))) / 2
 
 
-def straighten_quad(quad: Quad, text_angle: float) -> Quad:
+def deskew_quad(quad: Quad, text_angle: float) -> Quad:
     """Return `quad` in the coordinates in which text runs from left to right."""
     cosine, sine = math.cos(text_angle), math.sin(text_angle)
     return quad @ np.array([[cosine, -sine], [sine, cosine]], dtype=np.float64)
@@ -37,7 +37,7 @@ def straighten_quad(quad: Quad, text_angle: float) -> Quad:
 
 def orient_quad(quad: Quad, text_angle: float) -> Quad:
     """Start the corners of `quad` with the edge that points in the direction of the text."""
-    edges = straighten_quad(np.roll(quad, -1, axis=0) - quad, text_angle)
+    edges = deskew_quad(np.roll(quad, -1, axis=0) - quad, text_angle)
     deviations = np.abs(np.arctan2(edges[:, 1], edges[:, 0]))
     return np.roll(quad, -int(deviations.argmin()), axis=0)
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from itertools import groupby, pairwise
 from statistics import median_low
 
-from gewu.recognition.ocr.geometry import Quad, measure_quad, straighten_quad
+from gewu.recognition.ocr.geometry import Quad, deskew_quad, measure_quad
 
 MIN_COLUMN_LINE_COUNT = 2
 # Perspective slants a gutter, so this share of each end of a line may reach into it.
@@ -21,7 +21,7 @@ SENTENCE_ENDINGS = tuple(".!?:。！？：")
 
 @dataclass(frozen=True)
 class LineBox:
-    """The position of a line on the straightened page."""
+    """The position of a line on the deskewed page."""
 
     left: float
     right: float
@@ -48,7 +48,7 @@ class LineBox:
 
 
 def build_line_box(quad: Quad, text_angle: float) -> LineBox:
-    xs, ys = straighten_quad(quad, text_angle).T
+    xs, ys = deskew_quad(quad, text_angle).T
     _, height = measure_quad(quad)
     return LineBox(left=xs.min(), right=xs.max(), center_y=ys.mean(), height=height)
 

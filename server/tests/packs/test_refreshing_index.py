@@ -4,7 +4,7 @@ import pytest
 
 from gewu.database import open_session
 from gewu.packs.building import build_pack
-from gewu.suggestions.refreshing_index import RefreshingIndex
+from gewu.packs.refreshing_index import RefreshingIndex
 from tests.factories import create_entry
 
 LOAD_TIMEOUT_SECONDS = 10
