@@ -142,7 +142,7 @@ def test_a_successful_build_clears_the_failure(committing_settings):
     assert get_failure_message(committing_settings) is None
 
 
-def test_a_lost_file_is_rebuilt_with_the_same_bytes(client, committing_settings):
+def test_a_missing_file_is_rebuilt_with_the_same_bytes(client, committing_settings):
     original = client.get("/packs/networks").content
     shutil.rmtree(committing_settings.data_directory)
 
@@ -151,7 +151,17 @@ def test_a_lost_file_is_rebuilt_with_the_same_bytes(client, committing_settings)
     assert client.get("/packs/networks").content == original
 
 
-def test_a_lost_file_that_rebuilds_differently_gets_a_new_version(
+def test_a_truncated_file_is_rebuilt(client, committing_settings):
+    original = client.get("/packs/networks").content
+    [path] = committing_settings.data_directory.rglob("*.sqlite")
+    path.write_bytes(original[:100])
+
+    publish_changes(committing_settings)
+
+    assert client.get("/packs/networks").content == original
+
+
+def test_a_missing_file_that_rebuilds_differently_gets_a_new_version(
     client, committing_settings, monkeypatch
 ):
     shutil.rmtree(committing_settings.data_directory)

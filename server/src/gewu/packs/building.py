@@ -13,7 +13,7 @@ from gewu.packs.format.writer import PACK_FORMAT_VERSION, PackMetadata, write_pa
 from gewu.packs.models import Pack, PackBuildFailure, PackBuildRequest
 from gewu.packs.service import IS_CURRENT_PACK
 from gewu.packs.snapshot import DictionarySnapshot, read_snapshot
-from gewu.packs.storage import get_pack_directory, get_pack_path
+from gewu.packs.storage import get_pack_directory, get_pack_path, has_complete_file
 from gewu.settings import Settings
 
 MAX_PACK_BYTES = 32 * 1024 * 1024
@@ -82,7 +82,7 @@ def _is_usable(settings: Settings, pack: Pack | None) -> bool:
     return (
         pack is not None
         and pack.format_version == PACK_FORMAT_VERSION
-        and get_pack_path(settings, pack).is_file()
+        and has_complete_file(settings, pack)
     )
 
 

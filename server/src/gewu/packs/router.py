@@ -8,7 +8,7 @@ from gewu.catalogue.schemas import Slug
 from gewu.packs import service
 from gewu.packs.errors import PackNotFoundError
 from gewu.packs.schemas import Dictionary
-from gewu.packs.storage import get_pack_path
+from gewu.packs.storage import get_pack_path, has_complete_file
 
 router = APIRouter(tags=["packs"])
 
@@ -44,11 +44,10 @@ def download_pack(
     To resume, send `Range`, with the quoted checksum as `If-Range`.
     """
     pack = service.get_published_pack(session, dictionary_id, version)
-    path = get_pack_path(settings, pack)
-    if not path.is_file():
+    if not has_complete_file(settings, pack):
         raise PackNotFoundError
     headers = {
         "ETag": f'"{pack.checksum}"',
         "Cache-Control": PINNED_CACHE_CONTROL if version else "no-cache",
     }
-    return FileResponse(path, media_type=PACK_MEDIA_TYPE, headers=headers)
+    return FileResponse(get_pack_path(settings, pack), media_type=PACK_MEDIA_TYPE, headers=headers)

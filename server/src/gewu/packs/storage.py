@@ -12,3 +12,9 @@ def get_pack_directory(settings: Settings, dictionary_id: str) -> Path:
 
 def get_pack_path(settings: Settings, pack: Pack) -> Path:
     return get_pack_directory(settings, pack.dictionary_id) / f"{pack.checksum}.sqlite"
+
+
+def has_complete_file(settings: Settings, pack: Pack) -> bool:
+    """A power failure or an interrupted copy can leave a truncated file."""
+    path = get_pack_path(settings, pack)
+    return path.is_file() and path.stat().st_size == pack.size_bytes

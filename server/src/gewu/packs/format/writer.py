@@ -73,7 +73,7 @@ def _insert_rows(connection: sqlite3.Connection, table_name: str, rows: Rows) ->
 
 
 def _encode_metadata(metadata: PackMetadata, ranked_entries: Sequence[EntryRecord]) -> str:
-    trusted_count = sum(not entry.is_suspected_misspelling for entry in ranked_entries)
+    first_suspected_rank = sum(not entry.is_suspected_misspelling for entry in ranked_entries)
     return json.dumps(
         {
             "formatVersion": PACK_FORMAT_VERSION,
@@ -88,7 +88,7 @@ def _encode_metadata(metadata: PackMetadata, ranked_entries: Sequence[EntryRecor
                 for source in metadata.sources
             ],
             "entryCount": len(ranked_entries),
-            "firstSuspectedRank": trusted_count,
+            "firstSuspectedRank": first_suspected_rank,
             "frequencyRuns": _list_frequency_runs(ranked_entries),
         }
     )
