@@ -6,6 +6,7 @@ import alembic.command
 import psycopg
 from alembic.config import Config
 from psycopg import sql
+from sqlalchemy.orm import Session
 
 from gewu.database import CONNECT_TIMEOUT_SECONDS, build_database_url, open_session
 from gewu.settings import Settings
@@ -39,5 +40,8 @@ def create_database_if_missing(settings: Settings) -> None:
 
 def migrate_database(settings: Settings) -> None:
     with open_session(settings) as session:
-        config = Config(ALEMBIC_CONFIG_PATH, attributes={"connection": session.connection()})
-        alembic.command.upgrade(config, "heads")
+        alembic.command.upgrade(build_alembic_config(session), "head")
+
+
+def build_alembic_config(session: Session) -> Config:
+    return Config(ALEMBIC_CONFIG_PATH, attributes={"connection": session.connection()})

@@ -3,7 +3,6 @@
 import gc
 from concurrent.futures import ProcessPoolExecutor, as_completed
 from datetime import UTC, datetime, timedelta
-from pathlib import Path
 
 import typer
 from sqlalchemy import select
@@ -15,31 +14,16 @@ from gewu.importers.content import SourcePaths
 from gewu.loading import history
 from gewu.loading.fingerprint import compute_fingerprint
 from gewu.loading.service import load_content
-from gewu.loading.settings import SourceSettings
 from gewu.packs.building import build_pack, list_stale_dictionary_ids
 from gewu.packs.models import PackBuildFailure
 from gewu.provisioning.database import migrate_database
 from gewu.provisioning.errors import ProvisioningError
 from gewu.provisioning.services import check_redis, prepare_postgresql
+from gewu.provisioning.sources import get_optional_source_directory
 from gewu.settings import Settings
 
 # Limited by memory: the build of a large pack takes several hundred megabytes.
 PACK_BUILD_PROCESS_COUNT = 2
-
-
-def get_optional_source_directory(settings: Settings) -> Path:
-    return settings.data_directory / "sources"
-
-
-def locate_sources(settings: Settings, source_settings: SourceSettings) -> SourcePaths:
-    """Return the required sources, and the optional ones that the data directory holds."""
-    naer_directory = get_optional_source_directory(settings) / "naer"
-    tatoeba_file = get_optional_source_directory(settings) / "tatoeba/cmn.txt"
-    return SourcePaths(
-        **source_settings.model_dump(),
-        naer_directory=naer_directory if naer_directory.is_dir() else None,
-        tatoeba_file=tatoeba_file if tatoeba_file.is_file() else None,
-    )
 
 
 def prepare_server(settings: Settings, paths: SourcePaths) -> None:
