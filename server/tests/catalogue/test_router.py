@@ -14,7 +14,7 @@ def test_fields_are_in_their_sort_order(client, session):
     assert [field["id"] for field in client.get("/fields").json()] == ["it", "aerospace"]
 
 
-def test_a_sense_carries_its_source_and_examples(client, session):
+def test_a_sense_includes_its_source_and_examples(client, session):
     create_entry(session, "router", gloss_zh="路由器", example_en="A & B?", example_zh="甲和乙？")
 
     [entry] = client.get("/entries?headword=router").json()

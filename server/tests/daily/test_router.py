@@ -19,7 +19,7 @@ def test_both_dates_are_inclusive(client, session):
     assert [item["date"] for item in client.get(MARCH).json()] == ["2027-03-01", "2027-03-31"]
 
 
-def test_a_word_carries_what_its_card_shows(client, session):
+def test_a_word_includes_a_summary_of_its_entry(client, session):
     entry = create_entry(session, "router", gloss_zh="路由器", example_en="It routes.")
     create_daily_word(session, date(2027, 3, 1), entry)
 
@@ -29,7 +29,7 @@ def test_a_word_carries_what_its_card_shows(client, session):
     assert (item["entry"]["glossZh"], item["entry"]["example"]["en"]) == ("路由器", "It routes.")
 
 
-def test_the_word_of_a_withdrawn_dictionary_is_left_out(client, session):
+def test_the_word_of_a_withdrawn_dictionary_is_omitted(client, session):
     create_dictionary(session, "law", is_published=False)
     create_daily_word(session, date(2027, 3, 1), create_entry(session, dictionary_id="law"))
 
@@ -45,7 +45,7 @@ def test_the_word_of_a_withdrawn_dictionary_is_left_out(client, session):
         ("from=2027-03-01", "invalid_input"),
     ],
 )
-def test_a_bad_range_gets_422(client, query, code):
+def test_an_invalid_range_gets_422(client, query, code):
     response = client.get(f"/daily?{query}")
 
     assert (response.status_code, response.json()["code"]) == (422, code)

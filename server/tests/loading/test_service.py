@@ -35,7 +35,7 @@ def first_import(session):
     import_content(session, build_content(HUB, ROUTER))
 
 
-def test_every_part_of_an_entry_survives_the_database(session):
+def test_every_part_of_an_entry_round_trips_through_the_database(session):
     example = ExampleRecord('Type "C:\\N".', "输入\t路径。", "glossary", "A. Author")
     entry = EntryRecord(
         dictionary_id="networks",
@@ -98,7 +98,7 @@ def test_an_import_is_not_recorded_as_an_editors_change(session):
         ("UPDATE sources SET licence = 'CC0'", "SELECT licence FROM sources"),
     ],
 )
-def test_an_editors_change_survives_an_import(session, edit, query):
+def test_an_import_preserves_an_editors_change(session, edit, query):
     session.execute(text(edit))
     edited_values = query_values(session, query)
 
@@ -107,7 +107,7 @@ def test_an_editors_change_survives_an_import(session, edit, query):
     assert query_values(session, query) == edited_values
 
 
-def test_the_entries_beside_an_edited_one_are_still_updated(session):
+def test_unedited_entries_of_the_same_dictionary_are_updated(session):
     session.execute(text("UPDATE senses SET gloss_zh = '中枢' WHERE entry_id = 'networks:hub'"))
 
     import_content(session, build_content(HUB, REVISED_ROUTER))
@@ -115,7 +115,7 @@ def test_the_entries_beside_an_edited_one_are_still_updated(session):
     assert query_values(session, "SELECT gloss_zh FROM senses") == ["中枢", "选路器"]
 
 
-def test_an_entry_that_an_editor_hands_back_is_restored(session):
+def test_an_entry_whose_change_record_is_deleted_is_restored(session):
     session.execute(text("UPDATE senses SET gloss_zh = '网关'"))
     session.execute(text("UPDATE entries SET import_checksum = NULL; DELETE FROM editor_changes"))
 
@@ -132,7 +132,7 @@ def test_an_entry_in_an_editors_book_is_not_removed(session):
     assert query_values(session, "SELECT headword FROM word_book_items") == ["hub", "router"]
 
 
-def test_a_removed_entry_takes_its_automatic_daily_items_along(session):
+def test_removing_an_entry_deletes_its_automatic_daily_items(session):
     fill_daily_items(session, date(2027, 3, 1))
 
     import_content(session, build_content(ROUTER))
@@ -141,7 +141,7 @@ def test_a_removed_entry_takes_its_automatic_daily_items_along(session):
     assert query_values(session, query) == ["networks:router"]
 
 
-def test_a_dictionary_that_left_the_content_is_removed(session):
+def test_a_dictionary_missing_from_the_content_is_removed(session):
     import_content(session, replace(build_content(), dictionaries=(), word_books=()))
 
     assert query_values(session, "SELECT id FROM dictionaries") == []

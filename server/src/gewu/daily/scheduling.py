@@ -13,7 +13,7 @@ from gewu.daily.models import DailyItem, DailyKind, DailyPoolItem
 from gewu.editing.service import get_edited_ids, suspend_edit_tracking
 
 # 30 days, and one more because a device's date can differ from the server's.
-FILLED_DAYS_EACH_WAY = 31
+MAX_DAY_OFFSET = 31
 
 
 def build_daily_item_id(day: date, kind: DailyKind) -> str:
@@ -23,7 +23,7 @@ def build_daily_item_id(day: date, kind: DailyKind) -> str:
 
 def fill_daily_items(session: Session, today: date) -> None:
     """Give each day around `today` the items that it lacks, unless an editor deleted them."""
-    offsets = range(-FILLED_DAYS_EACH_WAY, FILLED_DAYS_EACH_WAY + 1)
+    offsets = range(-MAX_DAY_OFFSET, MAX_DAY_OFFSET + 1)
     days = [today + timedelta(days=offset) for offset in offsets]
     edited_ids = get_edited_ids(session, DailyItem)
     with suspend_edit_tracking(session):

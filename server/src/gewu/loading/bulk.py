@@ -20,7 +20,7 @@ def copy_rows(session: Session, table_name: str, column_names: str, rows: Iterab
 
 
 @contextmanager
-def postpone_foreign_keys(session: Session, *models: type[Base]) -> Iterator[None]:
+def defer_foreign_keys(session: Session, *models: type[Base]) -> Iterator[None]:
     """Check the foreign keys of empty tables once after the block, instead of row by row.
 
     If the block raises, the transaction's rollback restores them.

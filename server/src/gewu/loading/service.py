@@ -10,10 +10,10 @@ from gewu.catalogue.records import DictionaryRecord, EntryRecord, FieldRecord, S
 from gewu.editing.service import get_edited_ids, suspend_edit_tracking
 from gewu.importers.content import Content
 from gewu.loading import study
-from gewu.loading.bulk import postpone_foreign_keys
+from gewu.loading.bulk import defer_foreign_keys
 from gewu.loading.entries import load_entries
 
-# Readers carry on. An editor's write waits, so none falls between the import's read and write.
+# Reads are not blocked. An editor's write is, so none occurs between the import's read and write.
 _LOCK_EDITABLE_TABLES = """
 LOCK TABLE fields, sources, dictionaries, entries, senses, examples,
     word_books, word_book_items, daily_items
@@ -32,7 +32,7 @@ def load_content(session: Session, content: Content) -> None:
         books = [record for record in content.word_books if record.field_id in field_ids]
 
         _merge_records(session, Dictionary, dictionaries, is_published=True)
-        with postpone_foreign_keys(session, Entry, Sense):
+        with defer_foreign_keys(session, Entry, Sense):
             _load_all_entries(session, content.entries)
         _delete_obsolete_dictionaries(session, dictionaries)
         study.replace_word_books(session, books)

@@ -1,7 +1,7 @@
 from typing import Annotated
 
+import aiofiles.os
 from fastapi import APIRouter, Depends
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
 from gewu.api.dependencies import AppSettings, Inference, SessionFactory
@@ -46,9 +46,9 @@ async def download_clip(
 ) -> FileResponse:
     """Download an MP3 of `text`, which must be a published headword, example or daily sentence."""
     path = get_clip_path(settings, request)
-    if not await run_in_threadpool(path.is_file):
+    if not await aiofiles.os.path.isfile(path):
         clip = await inference.run_job(SYNTHESIZE, request)
-        await run_in_threadpool(save_clip, path, clip.mp3)
+        await save_clip(path, clip.mp3)
     return FileResponse(
         path, media_type=CLIP_MEDIA_TYPE, headers={"Cache-Control": CLIP_CACHE_CONTROL}
     )

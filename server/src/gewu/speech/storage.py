@@ -2,7 +2,11 @@
 
 import hashlib
 import uuid
+from contextlib import suppress
 from pathlib import Path
+
+import aiofiles
+import aiofiles.os
 
 from gewu.settings import Settings
 from gewu.speech.jobs import ClipRequest
@@ -14,12 +18,14 @@ def get_clip_path(settings: Settings, request: ClipRequest) -> Path:
     return settings.data_directory / "clips" / request.accent / digest[:2] / f"{digest}.mp3"
 
 
-def save_clip(path: Path, mp3: bytes) -> None:
+async def save_clip(path: Path, mp3: bytes) -> None:
     """Write `mp3` to `path` atomically, so that a concurrent request never reads part of it."""
-    path.parent.mkdir(parents=True, exist_ok=True)
+    await aiofiles.os.makedirs(path.parent, exist_ok=True)
     temporary_path = path.with_name(f"{uuid.uuid4()}.tmp")
     try:
-        temporary_path.write_bytes(mp3)
-        temporary_path.replace(path)
+        async with aiofiles.open(temporary_path, "wb") as file:
+            await file.write(mp3)
+        await aiofiles.os.replace(temporary_path, path)
     finally:
-        temporary_path.unlink(missing_ok=True)
+        with suppress(FileNotFoundError):
+            await aiofiles.os.remove(temporary_path)
