@@ -11,15 +11,22 @@ import { useInstalledPacks } from "@/src/lib/packs/use-packs";
 import { spacing } from "@/src/lib/theme/metrics";
 
 import type { Word } from "./book";
+import { formatGloss } from "./format-gloss";
 
-interface WordListProps {
-  words: readonly Word[];
+interface WordListProps<Item> {
+  words: readonly Item[];
+  /** Returns the text at the trailing edge of a word's row. */
+  describeWord?: (word: Item) => string;
   /** The cards that scroll above the words. */
   children: ReactNode;
 }
 
 /** Words with their glosses, where their packs are installed. A tap opens the lookup sheet. */
-export function WordList({ words, children }: WordListProps): ReactElement {
+export function WordList<Item extends Word>({
+  words,
+  describeWord,
+  children,
+}: WordListProps<Item>): ReactElement {
   return (
     <FlatList
       data={words}
@@ -28,14 +35,18 @@ export function WordList({ words, children }: WordListProps): ReactElement {
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       renderItem={({ item, index }) => (
         <ListCardItem isFirst={index === 0} isLast={index === words.length - 1}>
-          <WordRow headword={item.headword} entryId={item.entryId} />
+          <WordRow headword={item.headword} entryId={item.entryId} detail={describeWord?.(item)} />
         </ListCardItem>
       )}
     />
   );
 }
 
-const WordRow = memo(function WordRow({ headword, entryId }: Word): ReactElement {
+interface WordRowProps extends Word {
+  detail: string | undefined;
+}
+
+const WordRow = memo(function WordRow({ headword, entryId, detail }: WordRowProps): ReactElement {
   const { packs, packsKey } = useInstalledPacks();
   const { data: summary } = useQuery({
     queryKey: ["word-summary", entryId, packsKey],
@@ -48,7 +59,8 @@ const WordRow = memo(function WordRow({ headword, entryId }: Word): ReactElement
   return (
     <ListRow
       title={headword}
-      subtitle={summary ? `${summary.pos} ${summary.shortGloss}`.trim() : undefined}
+      subtitle={summary ? formatGloss(summary) : undefined}
+      value={detail}
       onPress={() => openLookupSheet(headword, 0, { entryId })}
     />
   );

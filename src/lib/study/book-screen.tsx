@@ -14,15 +14,17 @@ import { MissingPacksBanner } from "@/src/lib/lookup/missing-packs-banner";
 import { spacing } from "@/src/lib/theme/metrics";
 import { useRecords, useUserData } from "@/src/lib/user-data/use-user-data";
 
-import { openPlanEditor, openPlanSetup } from "./navigation";
+import { openPlanSetup } from "./navigation";
+import { PlanScreen } from "./plan-screen";
 import { findBookPlan } from "./plans/plan-edits";
 import { RequestStatusScreen } from "./status-screen";
 
-/** A book's preview, from which its plan is created or opened. */
+/** A book's preview, from which its plan is created. A book with a plan shows that instead. */
 export function BookScreen({ bookId }: { bookId: string }): ReactElement {
   const { t } = useTranslation();
   const { value: book, ...request } = useBook(bookId);
   const plan = findBookPlan(useRecords(useUserData().plans), bookId);
+  if (plan) return <PlanScreen planId={plan.id} />;
   if (!book) return <RequestStatusScreen {...request} />;
 
   return (
@@ -30,7 +32,7 @@ export function BookScreen({ bookId }: { bookId: string }): ReactElement {
       <TopBar title={t("books.book")} />
       <WordList words={book.words}>
         <ListCard>
-          <BookRow book={book} hasPlan={plan !== undefined} />
+          <BookRow book={book} />
         </ListCard>
         <MissingPacksBanner
           dictionaryIds={book.dictionaryIds}
@@ -39,8 +41,8 @@ export function BookScreen({ bookId }: { bookId: string }): ReactElement {
         <SectionHeading title={t("books.wordList")} />
       </WordList>
       <Button
-        label={t(plan ? "study.plan.open" : "study.plan.create")}
-        onPress={() => (plan ? openPlanEditor(plan.id) : openPlanSetup(bookId))}
+        label={t("study.plan.create")}
+        onPress={() => openPlanSetup(bookId)}
         style={styles.button}
       />
     </Screen>

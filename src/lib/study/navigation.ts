@@ -15,6 +15,10 @@ export function openPlanSetup(bookId: string): void {
   router.navigate({ pathname: "/plan-setup", params: { bookId } });
 }
 
+export function openPlan(planId: string): void {
+  router.navigate({ pathname: "/plan", params: { planId } });
+}
+
 export function openPlanEditor(planId: string): void {
   router.navigate({ pathname: "/plan-edit", params: { planId } });
 }

@@ -10,7 +10,7 @@ import { Text } from "@/src/lib/components/text";
 import { TabTopBar } from "@/src/lib/components/top-bar";
 import { MissingPacksBanner } from "@/src/lib/lookup/missing-packs-banner";
 
-import { openBook } from "./navigation";
+import { openBook, openPlan } from "./navigation";
 import { usePlanOverviews } from "./plans/use-plans";
 import { hasCardsToday } from "./rules/plan-progress";
 import { TodayCard } from "./today-card";
@@ -39,6 +39,7 @@ export function StudyScreen({ shortcuts }: StudyScreenProps): ReactElement {
             key={overview.plan.id}
             overview={overview}
             isPrimary={overview === primaryOverview}
+            onOpen={() => openPlan(overview.plan.id)}
           />
         ))}
         <MissingPacksBanner dictionaryIds={dictionaryIds} message={t("study.today.missingPacks")} />

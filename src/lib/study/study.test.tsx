@@ -1,6 +1,13 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
-import { buildCard, buildCards, buildPlan, buildWord, TODAY } from "@/dev/fixtures/study-records";
+import {
+  buildCard,
+  buildCards,
+  buildPlan,
+  buildWord,
+  PLAN_ID,
+  TODAY,
+} from "@/dev/fixtures/study-records";
 import { mockAppState } from "@/dev/testing/app-state";
 import {
   loadTestApp,
@@ -41,6 +48,15 @@ async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(button);
 }
 
+/** Lets the pending requests finish, and then launches the app at `url` without a network. */
+async function restartOffline(url: string): Promise<void> {
+  await advanceTime(1_000);
+  await advanceTime(1_000);
+  screen.unmount();
+  app.services.server.mode = "offline";
+  renderApp(await loadTestApp(app.services), url);
+}
+
 describe("plan setup", () => {
   test("saves the picked pace, time and start date", async () => {
     renderApp(app, "/plan-setup?bookId=networks");
@@ -73,6 +89,22 @@ describe("plan setup", () => {
 
     expect(await screen.findByRole("heading", { name: "Word book" })).toBeOnTheScreen();
     expect(app.session.userData.plans.list()).toEqual([]);
+  });
+
+  test("works offline for a book of the installed packs that was never opened", async () => {
+    renderApp(app, "/translate");
+    await restartOffline("/study");
+    await pressButton(/Network Terms/);
+    await pressButton("Create plan");
+    await pressButton("Create plan");
+    expect(await screen.findByText("Today: 7 new · 0 to review")).toBeOnTheScreen();
+  });
+
+  test("shows no finish date that has passed", async () => {
+    await storePlan(MY_WORDS_PLAN, [buildCard("router")]);
+    renderApp(app, `/plan-edit?planId=${PLAN_ID}`);
+    await screen.findByRole("heading", { name: "Edit plan" });
+    expect(screen.queryByText("Estimated finish of new words")).toBeNull();
   });
 
   test("opens the existing plan of the book", async () => {
@@ -141,14 +173,10 @@ describe("a session", () => {
   });
 
   test("works offline after a restart for a plan that arrived by sync", async () => {
+    app = await loadTestApp();
     renderApp(app, "/translate");
     await act(() => storePlan(buildPlan()));
-    await advanceTime(1_000);
-    screen.unmount();
-
-    app.services.server.mode = "offline";
-    renderApp(await loadTestApp(app.services), "/session");
-
+    await restartOffline("/session");
     expect(await screen.findByText("1 / 5")).toBeOnTheScreen();
   });
 });
@@ -186,6 +214,24 @@ describe("cards that become due at midnight", () => {
     await resumeAfterMidnight();
     expect(await screen.findByText("1 / 12")).toBeOnTheScreen();
   });
+
+  describe("during a session", () => {
+    beforeEach(async () => {
+      await storePlan(MY_WORDS_PLAN, [buildCard("router")]);
+      renderApp(app, "/session");
+      await pressButton("Show answer");
+    });
+
+    test("do not interrupt it", async () => {
+      await advanceTime(10 * 60_000);
+      expect(screen.getByText("1 / 1")).toBeOnTheScreen();
+    });
+
+    test("join it when the app resumes", async () => {
+      await resumeAfterMidnight();
+      expect(await screen.findByText("1 / 13")).toBeOnTheScreen();
+    });
+  });
 });
 
 describe("progress", () => {
@@ -206,6 +252,40 @@ describe("progress", () => {
     await pressButton("Delete");
     expect(await screen.findByText("No plans yet")).toBeOnTheScreen();
   });
+});
+
+describe("a plan's screen", () => {
+  beforeEach(async () => {
+    await storePlan(MY_WORDS_PLAN, [
+      buildCard("router", { nextDue: "2027-03-05" }),
+      buildCard("packet", { stage: 0, lastGrade: null, addedAt: TODAY }),
+      buildCard("port", { stage: 7 }),
+    ]);
+    renderApp(app, "/study");
+    await pressButton(/My words/);
+  });
+
+  test("shows when a learned word returns", async () => {
+    expect(await screen.findByRole("button", { name: "router" })).toHaveTextContent(/Review Mar 5/);
+  });
+
+  test.each([
+    ["New 1", "packet"],
+    ["Mastered 1", "port"],
+  ])("lists the words of %s", async (groupName, expectedHeadword) => {
+    await userEvent.press(await screen.findByRole("radio", { name: groupName }));
+    expect(await screen.findByText(expectedHeadword)).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ["Resume plan", buildPlan({ status: "paused" })],
+  ["Start today", buildPlan({ startDate: "2027-03-10" })],
+])("%s on the Study tab offers the plan's words at once", async (label, plan) => {
+  await storePlan(plan);
+  renderApp(app, "/study");
+  await pressButton(label);
+  expect(await screen.findByText("Today: 5 new · 0 to review")).toBeOnTheScreen();
 });
 
 describe("adding words", () => {

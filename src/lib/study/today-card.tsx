@@ -10,10 +10,11 @@ import { ListRow } from "@/src/lib/components/list-row";
 import { LoadingState } from "@/src/lib/components/loading-state";
 import { saveWithRetryToast } from "@/src/lib/components/toast";
 import { formatDate } from "@/src/lib/dates/calendar";
-import { useToday } from "@/src/lib/dates/use-today";
+import { getToday, useToday } from "@/src/lib/dates/use-today";
+import type { Plan } from "@/src/lib/user-data/records";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
-import { openPlanEditor, openSession } from "./navigation";
+import { openSession } from "./navigation";
 import { PlanProgressBar } from "./plan-progress-bar";
 import { updatePlan } from "./plans/plan-edits";
 import type { PlanOverview } from "./plans/use-plans";
@@ -23,13 +24,15 @@ interface TodayCardProps {
   overview: PlanOverview;
   /** Whether this card has the screen's one filled button. */
   isPrimary: boolean;
+  onOpen?: () => void;
 }
 
 /** What a plan asks of the user today. */
-export function TodayCard({ overview, isPrimary }: TodayCardProps): ReactElement {
+export function TodayCard({ overview, isPrimary, onOpen }: TodayCardProps): ReactElement {
   const { t, i18n } = useTranslation();
   const today = useToday();
-  const { plan, title, book, status, newCount, dueCount, learnedCount } = overview;
+  const { plan, title, book, status, newCount, dueCount } = overview;
+  const action = useNextAction(overview);
   if (overview.isBookLoading) return <LoadingState rowCount={2} />;
 
   function describeToday(): string {
@@ -49,15 +52,15 @@ export function TodayCard({ overview, isPrimary }: TodayCardProps): ReactElement
         leading={<BookTile book={book?.value} />}
         title={title}
         subtitle={describeToday()}
-        trailing={<StatusAccessory overview={overview} />}
+        trailing={action ? undefined : <Icon name="check-circle" color="success" />}
+        onPress={onOpen}
       />
       <PlanProgressBar overview={overview} />
-      {hasCardsToday(overview) && (
+      {action && (
         <Button
+          {...action}
           variant={isPrimary ? "filled" : "tonal"}
-          label={t(learnedCount === 0 ? "study.today.start" : "study.today.continue")}
           accessibilityHint={title}
-          onPress={() => openSession(plan.id)}
           style={styles.button}
         />
       )}
@@ -65,24 +68,26 @@ export function TodayCard({ overview, isPrimary }: TodayCardProps): ReactElement
   );
 }
 
-/** The action that gets a stopped plan going, or a check mark once today's cards are finished. */
-function StatusAccessory({ overview }: { overview: PlanOverview }): ReactElement | null {
+/** The next step in a plan, or null once today's cards are finished. */
+function useNextAction(overview: PlanOverview): { label: string; onPress: () => void } | null {
   const { t } = useTranslation();
   const userData = useUserData();
-  const { plan, book, status } = overview;
-  const renderButton = (label: string, onPress: () => void) => (
-    <Button variant="tonal" isCompact label={label} onPress={onPress} />
-  );
+  const { plan, book, status, learnedCount } = overview;
+  const savePlan = (changes: Partial<Plan>) =>
+    saveWithRetryToast(() => updatePlan(userData, plan.id, changes));
 
-  if (status === "paused") {
-    return renderButton(t("study.today.resume"), () =>
-      saveWithRetryToast(() => updatePlan(userData, plan.id, { status: "active" })),
-    );
+  if (hasCardsToday(overview)) {
+    const label = t(learnedCount === 0 ? "study.today.start" : "study.today.continue");
+    return { label, onPress: () => openSession(plan.id) };
   }
-  if (status === "upcoming")
-    return renderButton(t("study.today.edit"), () => openPlanEditor(plan.id));
-  if (book?.error) return renderButton(t("common.retry"), book.refresh);
-  return hasCardsToday(overview) ? null : <Icon name="check-circle" color="success" />;
+  if (status === "paused") {
+    return { label: t("study.plan.resume"), onPress: () => savePlan({ status: "active" }) };
+  }
+  if (status === "upcoming") {
+    const label = t("study.today.startToday");
+    return { label, onPress: () => savePlan({ startDate: getToday() }) };
+  }
+  return book?.error ? { label: t("common.retry"), onPress: book.refresh } : null;
 }
 
 const styles = StyleSheet.create({

@@ -41,6 +41,17 @@ test("adding a learned word keeps its progress", async () => {
   expect(userData.cards.list()).toMatchObject([{ stage: 4 }]);
 });
 
+test("a word whose first grade was undone can be added", async () => {
+  await userData.cards.edit(() => [buildCard("router", { stage: 0, lastGrade: null })]);
+  const [{ updatedAt }] = userData.cards.list();
+
+  await addWordsToPlan(userData, PLAN_ID, [buildWord("router")], TODAY);
+
+  expect(userData.cards.list()).toMatchObject([
+    { addedAt: expect.any(String), updatedAt: updatedAt + 1 },
+  ]);
+});
+
 test("an added card is older than any grade from another device", async () => {
   await addWordsToPlan(userData, PLAN_ID, [buildWord("router")], TODAY);
   expect(userData.cards.list()).toMatchObject([{ lastGrade: null, updatedAt: 0, isPending: true }]);

@@ -4,7 +4,7 @@ import { uniqueBy } from "@/src/lib/dictionary/collections";
 import { getCardKey, type Plan } from "@/src/lib/user-data/records";
 import type { UserData } from "@/src/lib/user-data/user-data";
 
-import { createCard } from "../rules/schedule";
+import { createCard, isReverted } from "../rules/schedule";
 
 /** Older than any edit, so that an added card loses every merge against a graded one. */
 const ADDED_CARD_UPDATED_AT = 0;
@@ -43,18 +43,19 @@ export async function addWordsToPlan(
   today: DateString,
 ): Promise<number> {
   const addedAt = new Date(getNow()).toISOString();
+  const getCard = ({ headword }: Word) => cards.get(getCardKey({ planId, headword }));
   let addedCount = 0;
   await cards.write(() => {
-    const missingWords = uniqueBy(words, (word) => word.headword).filter(
-      ({ headword }) => !cards.get(getCardKey({ planId, headword })),
-    );
+    const missingWords = uniqueBy(words, (word) => word.headword).filter((word) => {
+      const card = getCard(word);
+      return !card || isReverted(card);
+    });
     addedCount = missingWords.length;
-    return missingWords.map((word) => ({
-      ...createCard(planId, word, today),
-      addedAt,
-      updatedAt: ADDED_CARD_UPDATED_AT,
-      isPending: true,
-    }));
+    return missingWords.map((word) => {
+      const revertedCard = getCard(word);
+      const updatedAt = revertedCard ? revertedCard.updatedAt + 1 : ADDED_CARD_UPDATED_AT;
+      return { ...createCard(planId, word, today), addedAt, updatedAt, isPending: true };
+    });
   });
   return addedCount;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { CachedRequestState } from "@/src/lib/api/use-cached-request";
 import { type Book, MY_WORDS_BOOK_ID } from "@/src/lib/books/book";
+import { useBookPrefetch } from "@/src/lib/books/use-book-prefetch";
 import { useBooks } from "@/src/lib/books/use-books";
 import { useToday } from "@/src/lib/dates/use-today";
 import { useLocalize } from "@/src/lib/i18n/language";
@@ -33,8 +34,14 @@ export function usePlanDecks(): PlanDeck[] {
   return useMemo(() => listPlanDecks(planRecords, deckIndex), [planRecords, deckIndex]);
 }
 
-/** The books of all plans, by id. It keeps each on the device, also for a plan from a sync. */
-export function usePlanBooks(): Map<string, CachedRequestState<Book>> {
+/** Keeps on the device the book of each plan, also one from a sync, and the books for new plans. */
+export function usePlanBooks(): void {
+  useBooksInUse();
+  useBookPrefetch();
+}
+
+/** The books of all plans, by id. */
+function useBooksInUse(): Map<string, CachedRequestState<Book>> {
   const bookIds = useRecords(useUserData().plans)
     .filter(({ deleted, bookId }) => !deleted && bookId !== MY_WORDS_BOOK_ID)
     .map(({ bookId }) => bookId);
@@ -46,7 +53,7 @@ export function usePlanOverviews(): PlanOverview[] {
   const { t } = useTranslation();
   const localize = useLocalize();
   const today = useToday();
-  const books = usePlanBooks();
+  const books = useBooksInUse();
   const studyDays = useRecords(useUserData().studyDays).filter(({ date }) => date === today);
 
   function getTitle(book: PlanOverview["book"]): string {

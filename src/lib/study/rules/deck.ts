@@ -4,7 +4,7 @@ import { groupBy } from "@/src/lib/dictionary/collections";
 import { parseEntryId } from "@/src/lib/dictionary/entry-id";
 import type { CardState } from "@/src/lib/user-data/records";
 
-import { isLearned, isMastered } from "./schedule";
+import { isLearned, isMastered, isReverted } from "./schedule";
 
 /** The cards of one plan, grouped by state so that counting them does not visit each one. */
 export class Deck {
@@ -29,8 +29,8 @@ export class Deck {
     const previousCard = this.cardsByHeadword.get(card.headword);
     if (previousCard) this.getGroup(previousCard).delete(previousCard);
 
-    if (!isLearned(card) && card.addedAt === null) {
-      // A first grade was undone, so the word returns to its position in the book.
+    if (isReverted(card)) {
+      // The word returns to its position in the book.
       this.cardsByHeadword.delete(card.headword);
       this.unseenCache = null;
       return;
@@ -53,8 +53,17 @@ export class Deck {
 
   /** The longest overdue first. */
   listDueCards(date: DateString): CardState[] {
-    const dueDates = [...this.cardsByDueDate.keys()].filter((dueDate) => dueDate <= date).sort();
+    return this.listScheduledCards().filter(({ nextDue }) => nextDue <= date);
+  }
+
+  /** The cards that are learned but not mastered, in order of their due dates. */
+  listScheduledCards(): CardState[] {
+    const dueDates = [...this.cardsByDueDate.keys()].sort();
     return dueDates.flatMap((dueDate) => [...(this.cardsByDueDate.get(dueDate) ?? [])]);
+  }
+
+  listMasteredCards(): CardState[] {
+    return [...this.masteredCards];
   }
 
   countNewWords(bookWords: readonly Word[]): number {

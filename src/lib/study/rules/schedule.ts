@@ -42,6 +42,11 @@ export function isLearned(card: CardState): boolean {
   return card.lastGrade !== null;
 }
 
+/** Whether `card` only records that the first grade of a book's word was undone. */
+export function isReverted(card: CardState): boolean {
+  return !isLearned(card) && card.addedAt === null;
+}
+
 export function isMastered(card: CardState): boolean {
   return card.stage === MASTERED_STAGE;
 }

@@ -8,6 +8,7 @@ import { LoadingState } from "@/src/lib/components/loading-state";
 import { Screen } from "@/src/lib/components/screen";
 import { hideToast, saveWithRetryToast } from "@/src/lib/components/toast";
 import { getToday, useToday } from "@/src/lib/dates/use-today";
+import { useForegroundEffect } from "@/src/lib/hooks/use-foreground-effect";
 import { runInBackground } from "@/src/lib/log/log";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
@@ -24,10 +25,12 @@ import { StatusScreen } from "../status-screen";
 
 /** Today's cards of the plan with `planId`, or of all plans. */
 export function SessionScreen({ planId }: { planId?: string }): ReactElement {
-  const today = useToday();
+  // A session in use runs past midnight. One that the user returns to on a later date restarts.
+  const [foregroundDate, setForegroundDate] = useState(getToday);
+  useForegroundEffect(() => setForegroundDate(getToday()));
   const { namespace } = useUserData();
   const plans = usePlanOverviews().filter(({ plan }) => planId === undefined || plan.id === planId);
-  return <SessionLoader key={[namespace, planId, today].join()} plans={plans} />;
+  return <SessionLoader key={[namespace, planId, foregroundDate].join()} plans={plans} />;
 }
 
 /** Starts the session once its books are read. Later changes to `plans` do not restart it. */

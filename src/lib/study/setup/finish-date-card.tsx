@@ -14,10 +14,12 @@ interface FinishDateCardProps {
   wordCount: number;
 }
 
-export function FinishDateCard({ settings, wordCount }: FinishDateCardProps): ReactElement {
+export function FinishDateCard({ settings, wordCount }: FinishDateCardProps): ReactElement | null {
   const { t, i18n } = useTranslation();
   const today = useToday();
   const finishDate = computeFinishDate(settings, wordCount);
+  // The date counts from the start date, so a running plan's can be in the past.
+  if (wordCount === 0 || finishDate < today) return null;
   return (
     <Card accessible aria-live="polite" style={styles.card}>
       <Text variant="label" color="secondaryText" isCentered>

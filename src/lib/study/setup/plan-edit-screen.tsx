@@ -7,26 +7,16 @@ import { goBack } from "@/src/lib/components/top-bar";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
 import { PlanForm } from "./plan-form";
-import { ChooseBookState } from "../choose-book-state";
+import { DeletedPlanScreen } from "../deleted-plan-screen";
 import { describePlanCounts } from "../plans/describe-counts";
 import { updatePlan } from "../plans/plan-edits";
 import { usePlanOverviews } from "../plans/use-plans";
-import { StatusScreen } from "../status-screen";
 
 export function PlanEditScreen({ planId }: { planId: string }): ReactElement {
   const { t } = useTranslation();
   const userData = useUserData();
   const overview = usePlanOverviews().find(({ plan }) => plan.id === planId);
-  if (!overview) {
-    return (
-      <StatusScreen>
-        <ChooseBookState
-          title={t("study.plan.missingTitle")}
-          message={t("study.plan.missingMessage")}
-        />
-      </StatusScreen>
-    );
-  }
+  if (!overview) return <DeletedPlanScreen />;
 
   const { title, book, wordCount } = overview;
   const { newPerDay, reminderTime, startDate } = overview.plan;

@@ -77,7 +77,7 @@ export function PlanForm(props: PlanFormProps): ReactElement {
             onChange={(value) => setStartDate(toDateString(value))}
           />
         </ListCard>
-        {settings && wordCount > 0 && <FinishDateCard settings={settings} wordCount={wordCount} />}
+        {settings && <FinishDateCard settings={settings} wordCount={wordCount} />}
         <MissingPacksBanner dictionaryIds={dictionaryIds} message={t("study.plan.missingPacks")} />
       </ScreenScrollView>
       <View style={styles.footer}>
