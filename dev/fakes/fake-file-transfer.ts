@@ -1,7 +1,7 @@
 import type { FileTransfer, PickedFile } from "@/src/lib/platform/file-transfer";
 
 export function buildPickedFile(bytes: Uint8Array): PickedFile {
-  return { sizeBytes: bytes.length, readBytes: async () => bytes };
+  return { sizeBytes: bytes.length, readBytes: async () => bytes, deleteCopy: () => {} };
 }
 
 export class FakeFileTransfer implements FileTransfer {

@@ -12,6 +12,8 @@ export function createBrowserFileTransfer(): FileTransfer {
       return {
         sizeBytes: file.size,
         readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        // A browser reads the original file.
+        deleteCopy: () => {},
       };
     },
 

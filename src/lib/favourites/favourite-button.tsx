@@ -10,7 +10,7 @@ import { addFavourites, buildFavouriteId } from "./favourite-edits";
 import { deleteWithUndo } from "./undoable-edits";
 
 interface FavouriteButtonProps {
-  entry: Entry;
+  entry: Pick<Entry, "id" | "headword">;
   /** The sentence in which the word was tapped. */
   sentence?: string | null;
 }

@@ -11,18 +11,30 @@ const BATCH_SIZE = 500;
  * Returns an array parallel to `words`: the saved entry, or else the same headword in another of
  * `packs`, or else null.
  */
-export async function findFavouriteEntries(
+export function findFavouriteEntries(
   packs: readonly Pack[],
   words: readonly Word[],
 ): Promise<(Entry | null)[]> {
+  return findHeadwordEntries(packs, words, (entry, { entryId }) => entry.id === entryId);
+}
+
+/**
+ * Returns an array parallel to `items`: an entry with exactly the item's headword, or else null.
+ * Of several such entries it takes the one that satisfies `isPreferred`, or else the first.
+ */
+export async function findHeadwordEntries<Item extends { headword: string }>(
+  packs: readonly Pack[],
+  items: readonly Item[],
+  isPreferred: (entry: Entry, item: Item) => boolean,
+): Promise<(Entry | null)[]> {
   const index = new FormIndex(new PackSet(packs));
-  for (let start = 0; start < words.length; start += BATCH_SIZE) {
-    await index.loadForms(words.slice(start, start + BATCH_SIZE).map(({ headword }) => headword));
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    await index.loadForms(items.slice(start, start + BATCH_SIZE).map(({ headword }) => headword));
   }
-  return words.map(({ headword, entryId }) => {
+  return items.map((item) => {
     const entries = index
-      .getEntries(headword, "headword")
-      .filter((entry) => entry.headword === headword);
-    return entries.find(({ id }) => id === entryId) ?? entries[0] ?? null;
+      .getEntries(item.headword, "headword")
+      .filter(({ headword }) => headword === item.headword);
+    return entries.find((entry) => isPreferred(entry, item)) ?? entries[0] ?? null;
   });
 }

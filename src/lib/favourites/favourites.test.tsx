@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from "@testing-library/react-native
 
 import { buildPickedFile } from "@/dev/fakes/fake-file-transfer";
 import { buildFavourite } from "@/dev/fixtures/build-favourite";
+import type { EntryFixture } from "@/dev/fixtures/dictionary-fixture";
 import { NETWORKS } from "@/dev/fixtures/sample/networks";
 import { buildWords } from "@/dev/fixtures/study-records";
 import { loadTestAppWithPacks, renderApp, type TestApp } from "@/dev/testing/render-app";
@@ -40,15 +41,17 @@ async function pressControl(name: string | RegExp, role = "button") {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
-async function installUpdatedNetworksPack() {
-  const earlierEntries = Array.from({ length: 100 }, (_, index) => ({
-    headword: `access${index}`,
-    glossZh: "接入",
-  }));
-  const entries = [...earlierEntries, { headword: "router", glossZh: "选路器" }];
+async function installNetworksPack(contentVersion: number, entries: EntryFixture[]) {
   const { catalogue } = app.services.server;
-  catalogue.fixtures = [{ ...NETWORKS, contentVersion: 2, entries }];
+  catalogue.fixtures = [{ ...NETWORKS, contentVersion, entries }];
   await app.packManager.downloadPacks(catalogue.listDictionaries());
+}
+
+async function submitSearch(text: string) {
+  renderApp(app);
+  const searchBox = await screen.findByRole("searchbox");
+  fireEvent.changeText(searchBox, text);
+  fireEvent(searchBox, "submitEditing");
 }
 
 describe("an entry", () => {
@@ -94,24 +97,68 @@ test("the lookup sheet saves the sentence in which the word was tapped", async (
   ]);
 });
 
-describe("the list", () => {
-  test("opens a headword that contains a slash", async () => {
+describe("a headword with a slash opens its entry", () => {
+  async function expectEntryScreen() {
+    expect(await screen.findByRole("heading", { name: "TCP/IP" })).toBeOnTheScreen();
+    expect(screen).toHavePathname("/entry");
+  }
+
+  test("from Results", async () => {
+    await submitSearch("TCP/IP");
+    await pressControl(/传输控制协议/);
+    await expectEntryScreen();
+  });
+
+  test("from the lookup sheet", async () => {
+    await storeFavourites(buildFavourite("router", { sentence: "It speaks TCP/IP." }));
+    renderApp(app, "/favourites");
+    await pressControl("TCP", "link");
+    await pressControl(/TCP\/IP/);
+    await pressControl("Full entry");
+    await expectEntryScreen();
+  });
+
+  test("from Favourites", async () => {
     await storeFavourites(buildFavourite("TCP/IP"));
     renderApp(app, "/favourites");
     await pressControl(/传输控制协议/);
-    expect(await screen.findByRole("heading", { name: "TCP/IP" })).toBeOnTheScreen();
+    await expectEntryScreen();
+  });
+});
+
+test("a favourite opens its entry after a pack update adds 100 entries before it", async () => {
+  const earlierEntries = Array.from({ length: 100 }, (_, index) => ({
+    headword: `access${index}`,
+    glossZh: "接入",
+  }));
+  await storeFavourites(buildFavourite("router"));
+  await installNetworksPack(2, [...earlierEntries, { headword: "router", glossZh: "路由器" }]);
+  renderApp(app, "/favourites");
+  await pressControl(/路由器/);
+  expect(await screen.findByRole("heading", { name: "router" })).toBeOnTheScreen();
+});
+
+describe("after a pack update edits the gloss of a favourite", () => {
+  beforeEach(async () => {
+    await installNetworksPack(2, [{ headword: "cache", glossZh: "快取" }]);
+    await storeFavourites(buildFavourite("cache"));
+    await installNetworksPack(3, [{ headword: "cache", glossZh: "高速缓存" }]);
   });
 
-  test("follows a pack update that moves the entry and edits its gloss", async () => {
-    await storeFavourites(buildFavourite("router"));
-    await installUpdatedNetworksPack();
+  test("a search leads to it as a favourite", async () => {
+    await submitSearch("cache");
+    await pressControl(/高速缓存/);
+    expect(await screen.findByRole("button", { name: "Remove from favourites" })).toBeOnTheScreen();
+  });
+
+  test("the list has one row, with the new gloss", async () => {
     renderApp(app, "/favourites");
-    await pressControl(/选路器/);
-
-    expect(await screen.findByRole("heading", { name: "router" })).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Remove from favourites" })).toBeOnTheScreen();
+    expect(await screen.findByText("n. 高速缓存")).toBeOnTheScreen();
+    expect(screen.getAllByText("cache")).toHaveLength(1);
   });
+});
 
+describe("the list", () => {
   test("keeps a favourite whose pack is missing, and offers the pack", async () => {
     await storeFavourites(
       buildFavourite("angle of attack", { entryId: "aviation:angle of attack" }),

@@ -9,21 +9,31 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const fileTransfer = createExpoFileTransfer();
 
+function mockPickedCopy(bytes: Uint8Array): File {
+  const file = new File(Paths.cache, "picked.txt");
+  file.create({ overwrite: true });
+  file.write(bytes);
+  const assets = [{ name: "words.txt", uri: file.uri, lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+  return file;
+}
+
 test("a cancelled picker gives no file", async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
   expect(await fileTransfer.pickTextFile()).toBeNull();
 });
 
 test("a picked file gives its size and its bytes", async () => {
-  const file = new File(Paths.cache, "picked.txt");
-  file.create();
-  file.write(Uint8Array.of(1, 2, 3));
-  const assets = [{ name: "words.txt", uri: file.uri, lastModified: 0 }];
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
-
+  mockPickedCopy(Uint8Array.of(1, 2, 3));
   const pickedFile = await fileTransfer.pickTextFile();
   expect(pickedFile.sizeBytes).toBe(3);
   expect([...(await pickedFile.readBytes())]).toEqual([1, 2, 3]);
+});
+
+test("deleteCopy removes the picked file from the cache", async () => {
+  const file = mockPickedCopy(Uint8Array.of(1));
+  (await fileTransfer.pickTextFile()).deleteCopy();
+  expect(file.exists).toBe(false);
 });
 
 test("a shared file replaces the previous one and keeps its byte order mark", async () => {

@@ -13,7 +13,11 @@ export function createExpoFileTransfer(): FileTransfer {
       const asset = (await getDocumentAsync({ type: TEXT_MIME_TYPES })).assets?.[0];
       if (!asset) return null;
       const file = new File(asset.uri);
-      return { sizeBytes: file.size, readBytes: () => file.bytes() };
+      return {
+        sizeBytes: file.size,
+        readBytes: () => file.bytes(),
+        deleteCopy: () => file.delete(),
+      };
     },
 
     async shareCsvFile(name, text) {

@@ -1,6 +1,8 @@
+/** The app's temporary copy of a file that the user picked. */
 export interface PickedFile {
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
+  deleteCopy: () => void;
 }
 
 /** Moves files between the app and the rest of the phone. */

@@ -1,10 +1,10 @@
+import { FORMULA_ESCAPE } from "@/src/lib/favourites/favourites-csv";
+
 // Far longer than any headword. It bounds the time that the patterns below take.
 const MAX_CELL_LENGTH = 200;
 
 // "1.", "(2)", "3 ", "④", "- ", "•"
 const LIST_MARKER = /^(?:[(（[]?\d+[.．)）\]:：](?![\d-])|\d+\s|[①-⑳•·●▪□☐]|[-*+–]\s)/;
-// The apostrophe with which a spreadsheet or our export keeps "-ase" from being a formula.
-const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
 // Quotes, Markdown's emphasis and the HTML of an Anki export
 const MARKUP = /["“”`]|\*\*|<[^<>]+>|&nbsp;?/g;
 // The "路由器：" of "路由器：router"

@@ -14,7 +14,7 @@ import { AddToPlanSheet } from "@/src/lib/study/add-to-plan-sheet";
 import { returnToTab } from "@/src/lib/study/navigation";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
-import type { MatchResult } from "./match-terms";
+import type { MatchResult } from "./match-word-list";
 import { PreviewList } from "./preview-list";
 
 interface ImportPreviewProps {

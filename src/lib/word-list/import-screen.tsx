@@ -17,8 +17,7 @@ import { useServices } from "@/src/lib/platform/services";
 
 import { ImportPreview } from "./import-preview";
 import { MAX_MEGABYTES, MAX_ROW_COUNT, WordListError } from "./limits";
-import { type MatchResult, matchTerms } from "./match-terms";
-import { parseWordList } from "./parse-word-list";
+import { type MatchResult, matchWordList } from "./match-word-list";
 import { readTextFile } from "./read-text-file";
 import { useDraft } from "./use-draft";
 
@@ -33,10 +32,10 @@ export function ImportScreen(): ReactElement {
   const { packs } = useInstalledPacks();
   const [draft, setDraft] = useDraft();
 
-  async function matchList(source: ListSource): Promise<MatchResult | null> {
-    if (source === "text") return matchTerms(packs, parseWordList(draft));
+  async function matchSource(source: ListSource): Promise<MatchResult | null> {
+    if (source === "text") return matchWordList(packs, draft);
     const file = await fileTransfer.pickTextFile();
-    return file && matchTerms(packs, parseWordList(await readTextFile(file)));
+    return file && matchWordList(packs, await readTextFile(file));
   }
 
   const {
@@ -46,7 +45,7 @@ export function ImportScreen(): ReactElement {
     error,
     isPending,
     variables: source,
-  } = useMutation({ mutationFn: matchList });
+  } = useMutation({ mutationFn: matchSource });
 
   function pruneDraft(): void {
     // The terms that were not found stay in the draft, to be corrected.

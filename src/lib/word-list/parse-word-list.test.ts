@@ -92,9 +92,15 @@ test.each([
 });
 
 test("an oversized file is refused without being read", async () => {
-  const file = { sizeBytes: MAX_SIZE_BYTES + 1, readBytes: jest.fn() };
+  const file = { sizeBytes: MAX_SIZE_BYTES + 1, readBytes: jest.fn(), deleteCopy: jest.fn() };
   await expect(readTextFile(file)).rejects.toThrow("tooLarge");
   expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+test.each([1, MAX_SIZE_BYTES + 1])("the copy of a %i-byte file is deleted", async (sizeBytes) => {
+  const file = { ...buildPickedFile(Buffer.from("a")), sizeBytes, deleteCopy: jest.fn() };
+  await Promise.allSettled([readTextFile(file)]);
+  expect(file.deleteCopy).toHaveBeenCalledTimes(1);
 });
 
 test("the header does not count towards the row limit", () => {

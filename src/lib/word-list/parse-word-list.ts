@@ -1,3 +1,5 @@
+import { parseFavouritesCsv } from "@/src/lib/favourites/favourites-csv";
+
 import { extractTerm } from "./extract-term";
 import { MAX_ROW_COUNT, MAX_SIZE_BYTES, WordListError } from "./limits";
 import { listRowTerms } from "./row-terms";
@@ -17,7 +19,8 @@ export function parseWordList(text: string): string[] {
   // English text in UTF-16 is also valid UTF-8, with a NUL beside every letter.
   if (text.includes("\0")) throw new WordListError("notUtf8");
 
-  const terms = listTerms(parseTable(normalizeLines(text)));
+  const exportedHeadwords = parseFavouritesCsv(text)?.map(({ headword }) => headword);
+  const terms = exportedHeadwords ?? listTerms(parseTable(normalizeLines(text)));
   checkRowCount(terms);
   if (terms.length === 0) throw new WordListError("noWords");
   return terms;

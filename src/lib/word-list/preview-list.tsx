@@ -2,6 +2,7 @@ import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { formatGloss } from "@/src/lib/books/format-gloss";
 import { Banner } from "@/src/lib/components/banner";
 import { ListCardItem } from "@/src/lib/components/card";
 import { CheckboxRow } from "@/src/lib/components/checkbox-row";
@@ -10,7 +11,7 @@ import { ListRow } from "@/src/lib/components/list-row";
 import { Text } from "@/src/lib/components/text";
 import { spacing } from "@/src/lib/theme/metrics";
 
-import type { FoundWord, MatchResult } from "./match-terms";
+import type { FoundWord, MatchResult } from "./match-word-list";
 
 interface PreviewListProps {
   result: MatchResult;
@@ -96,12 +97,12 @@ interface FoundRowProps extends Pick<PreviewListProps, "onToggle"> {
 
 const FoundRow = memo(function FoundRow({ word, isChecked, onToggle }: FoundRowProps) {
   const { t } = useTranslation();
-  const { headword, term, pos, shortGloss } = word;
+  const { headword, term } = word;
   const isRespelled = term.toLowerCase() !== headword.toLowerCase();
   return (
     <CheckboxRow
       title={headword}
-      subtitle={`${pos} ${shortGloss}`.trim()}
+      subtitle={formatGloss(word)}
       value={isRespelled ? t("favourites.import.listedAs", { term }) : undefined}
       isChecked={isChecked}
       onPress={() => onToggle(headword)}

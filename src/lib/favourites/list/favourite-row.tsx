@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { formatGloss } from "@/src/lib/books/format-gloss";
 import { CheckboxRow } from "@/src/lib/components/checkbox-row";
 import { ListRow } from "@/src/lib/components/list-row";
 import { summarizeEntry } from "@/src/lib/dictionary/entry-summary";
@@ -35,7 +36,7 @@ export const FavouriteRow = memo(function FavouriteRow({
   const userData = useUserData();
   const entry = useFavouriteEntry(favourite);
   const { id, headword } = favourite;
-  const subtitle = entry === null ? t("favourites.missingGloss") : formatGloss(entry);
+  const subtitle = entry === null ? t("favourites.missingGloss") : describeEntry(entry);
   const sentence = <Sentence favourite={favourite} entry={entry ?? undefined} />;
   const toggleSelected = (): void => onToggleSelected(id);
 
@@ -107,11 +108,9 @@ function useFavouriteEntry({ headword, entryId }: Favourite): Entry | null | und
   }).data?.[0];
 }
 
-function formatGloss(entry: Entry | undefined): string {
+function describeEntry(entry: Entry | undefined): string {
   // A blank line keeps the row's height while its entry loads.
-  if (!entry) return " ";
-  const { pos, shortGloss } = summarizeEntry(entry);
-  return `${pos} ${shortGloss}`.trim();
+  return entry ? formatGloss(summarizeEntry(entry)) : " ";
 }
 
 const styles = StyleSheet.create({

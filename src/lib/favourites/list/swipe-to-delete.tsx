@@ -33,6 +33,8 @@ export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeletePr
       enabled={isEnabled}
       rightThreshold={MIN_SWIPE_DISTANCE}
       overshootRight={false}
+      // A drag to the right is left to the back gesture of iOS.
+      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={finishSwipe}
       onSwipeableWillClose={() => setIsSwiping(false)}
