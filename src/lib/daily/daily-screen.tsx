@@ -8,17 +8,15 @@ import { useToday } from "@/src/lib/dates/use-today";
 import { Archive } from "./archive";
 import { DayItems } from "./day-items";
 import { StreakCard } from "./streak-card";
-import { useDailyItems } from "./use-daily";
 
 export function DailyScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const isLoaded = useDailyItems(today).value !== undefined;
   return (
     <Screen>
       <TopBar title={t("daily.title")} />
       <ScreenScrollView>
-        {isLoaded && <StreakCard today={today} />}
+        <StreakCard today={today} />
         <DayItems date={today} />
         <Archive today={today} />
       </ScreenScrollView>

@@ -51,6 +51,19 @@ test("the translation is hidden until the user asks for it", async () => {
   expect(screen.getByText("酶能加快反应。")).toBeOnTheScreen();
 });
 
+test("the word of the day can be saved as a favourite without its pack", async () => {
+  renderComponent(app, <DailyCards />);
+  await pressButton("Add to favourites");
+  expect(app.session.userData.favourites.list()).toMatchObject([{ entryId: "networks:netmask" }]);
+});
+
+test("a day without items does not ask the user to finish them", async () => {
+  app.services.server.daily.unpublishedDates = [TODAY];
+  renderApp(app, "/daily");
+  await screen.findByText("Start a streak");
+  expect(screen.queryByText("Finish both to count today")).toBeNull();
+});
+
 test("the cards work offline 30 days later", async () => {
   renderComponent(app, <DailyCards />);
   await screen.findByText("Start a streak");

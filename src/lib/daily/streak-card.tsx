@@ -11,21 +11,25 @@ import { useLanguage } from "@/src/lib/i18n/language";
 import { DayProgressIcon } from "./day-progress-icon";
 import { ITEMS_PER_DAY } from "./streak";
 import { StreakLabel } from "./streak-label";
-import { useDoneCount } from "./use-daily";
+import { useDailyItems, useDoneCount } from "./use-daily";
 
 const WEEK_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
 /** The streak, above the progress of the last seven days. */
-export function StreakCard({ today }: { today: DateString }): ReactElement {
+export function StreakCard({ today }: { today: DateString }): ReactElement | null {
   const { t } = useTranslation();
   const isTodayDone = useDoneCount(today) === ITEMS_PER_DAY;
+  const items = useDailyItems(today).value;
+  if (!items) return null;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
         <StreakLabel variant="title" />
-        <Text aria-live="polite" variant="caption" color="secondaryText">
-          {t(isTodayDone ? "daily.todayDone" : "daily.streakHint")}
-        </Text>
+        {items.length === ITEMS_PER_DAY && (
+          <Text aria-live="polite" variant="caption" color="secondaryText">
+            {t(isTodayDone ? "daily.todayDone" : "daily.streakHint")}
+          </Text>
+        )}
       </View>
       <View style={styles.week}>
         {WEEK_OFFSETS.map((offset) => (
