@@ -5,8 +5,9 @@ import { buildPackFiles, openFixturePacks } from "@/dev/fixtures/fixture-packs";
 import { SAMPLE_DICTIONARIES } from "@/dev/fixtures/sample-dictionaries";
 import type { ApiSchemas } from "@/src/lib/api/api-client";
 import type { Entry } from "@/src/lib/dictionary/entry-types";
-import { findEntries } from "@/src/lib/dictionary/find-entries";
+import { FormIndex } from "@/src/lib/dictionary/form-index";
 import { PACK_FORMAT_VERSION } from "@/src/lib/dictionary/pack";
+import { PackSet } from "@/src/lib/dictionary/pack-set";
 
 import type { FakeRequest, FakeResponse, FakeRoutes } from "./fake-route";
 
@@ -30,10 +31,7 @@ export class FakeCatalogue {
     "/packs": { get: () => ({ body: this.listDictionaries() }) },
     "/packs/{dictionary_id}": { get: (request) => this.sendPackRange(request) },
     "/entries": {
-      get: async ({ parameters: { headword = "" } }) => {
-        const entries = await findEntries(await openFixturePacks(this.fixtures), headword);
-        return { body: entries.map(toApiEntry) };
-      },
+      get: async ({ parameters }) => ({ body: await this.findEntries(parameters.headword ?? "") }),
     },
   };
 
@@ -72,6 +70,13 @@ export class FakeCatalogue {
     return file.bytes;
   }
 
+  private async findEntries(form: string): Promise<ApiSchemas["Entry"][]> {
+    const index = new FormIndex(new PackSet(await openFixturePacks(this.fixtures)));
+    await index.loadForms([form]);
+    const formKinds = ["headword", "alias", "inflection"] as const;
+    return formKinds.flatMap((kind) => index.getEntries(form, kind)).map(buildApiEntry);
+  }
+
   private sendPackRange({ parameters, headers }: FakeRequest): FakeResponse<ArrayBuffer> {
     const bytes = this.getPackBytes(parameters.dictionary_id ?? "");
     const [start = 0, last = Infinity] =
@@ -82,7 +87,7 @@ export class FakeCatalogue {
   }
 }
 
-function toApiEntry(entry: Entry): ApiSchemas["Entry"] {
+function buildApiEntry(entry: Entry): ApiSchemas["Entry"] {
   const senses = entry.senses.map((sense) => ({
     ...sense,
     examples: sense.examples.map((example) => ({ ...example, ...buildAudioUrls(example.en) })),

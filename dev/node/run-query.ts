@@ -2,6 +2,7 @@ import type { EntrySummary } from "@/src/lib/dictionary/entry-types";
 import type { Pack } from "@/src/lib/dictionary/pack";
 import { searchPacks, suggestWords } from "@/src/lib/dictionary/search-packs";
 import type { SearchOptions, SearchResult } from "@/src/lib/dictionary/search-types";
+import { selectBestMatches } from "@/src/lib/search/results/best-matches";
 
 export const ALL_FIELDS: SearchOptions = { fieldOrder: [], selectedFieldIds: [] };
 
@@ -19,7 +20,7 @@ export async function runQuery(packs: readonly Pack[], query: string): Promise<Q
   const suggestions = result.queryType === "plain" ? await listSuggestions(packs, query) : [];
   return {
     queryType: result.queryType,
-    headwords: listHeadwords(result),
+    headwords: [...new Set([...listBestHeadwords(query, result), ...listHeadwords(result)])],
     suggestions,
     elapsedMs: Number((performance.now() - startMs).toFixed(3)),
   };
@@ -32,6 +33,11 @@ export async function searchAllFields(
   const result = await searchPacks(packs, query, ALL_FIELDS);
   reportFailures("failedDictionaryIds" in result ? result.failedDictionaryIds : []);
   return result;
+}
+
+function listBestHeadwords(query: string, result: SearchResult): string[] {
+  const rows = "groups" in result ? result.groups.flatMap((group) => group.rows) : [];
+  return selectBestMatches(query, rows).map(({ headword }) => headword);
 }
 
 async function listSuggestions(packs: readonly Pack[], query: string): Promise<string[]> {

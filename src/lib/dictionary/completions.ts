@@ -1,43 +1,38 @@
-import { SUMMARY_COLUMNS, summarizeRow, type SummaryRow } from "./entry-summary";
-import type { EntrySummary } from "./entry-types";
 import { FORM_KIND } from "./form-kind";
 import type { Pack } from "./pack";
+import { decodeResultRow, SUMMARY_COLUMNS, type SummaryRow } from "./result-rows";
+import type { ResultGroup } from "./search-types";
+
+/** Counting all the completions of a short prefix would double the time of its search. */
+export const MAX_COUNTED_MATCHES = 99;
 
 const LAST_CODE_POINT = "\u{10ffff}";
+// An entry can match by its headword and by aliases. Reading spare forms and then dropping the
+// duplicates costs half as much as DISTINCT over the whole range.
+const FORMS_READ_PER_ENTRY = 3;
 
-// An alias is skipped if its headword completes the query too, so that the entry counts once.
-// DISTINCT would do that at twice the cost.
-const COMPLETIONS = `
-  search_keys AS form
-  WHERE search_key > ?1 AND search_key < ?2 AND rank < ?3 AND (
-    kind = ${FORM_KIND.headword} OR kind = ${FORM_KIND.alias} AND (
-      SELECT replace(replace(lower(headword), ' ', ''), '-', '') NOT BETWEEN ?1 AND ?2
-      FROM entries WHERE rank = form.rank
-    )
-  )`;
+const MATCHING_FORMS = `
+  search_keys
+  WHERE search_key > ?1 AND search_key < ?2 AND rank < ?3 AND kind <> ${FORM_KIND.inflection}`;
+const COUNT_ENTRIES = `
+  SELECT count(*) FROM (SELECT DISTINCT rank FROM ${MATCHING_FORMS} LIMIT ${MAX_COUNTED_MATCHES + 1})`;
 const SELECT_COMPLETIONS = `
-  SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM ${COMPLETIONS}) AS totalCount
-  FROM (SELECT rank FROM ${COMPLETIONS} ORDER BY rank LIMIT ?4)
-  CROSS JOIN entries USING (rank)
-  ORDER BY rank`;
-
-interface Completions {
-  summaries: EntrySummary[];
-  totalCount: number;
-}
+  SELECT ${SUMMARY_COLUMNS}, (${COUNT_ENTRIES}) AS totalCount FROM entries
+  WHERE rank IN (SELECT rank FROM ${MATCHING_FORMS} ORDER BY rank LIMIT ?4 * ${FORMS_READ_PER_ENTRY})
+  ORDER BY rank LIMIT ?4`;
 
 /** Reads the `limit` most frequent entries whose search keys extend `searchKey`. */
 export async function readCompletions(
   pack: Pack,
   searchKey: string,
   limit: number,
-): Promise<Completions> {
+): Promise<Omit<ResultGroup, "dictionary">> {
   const rows = await pack.database.selectRows<SummaryRow & { totalCount: number }>(
     SELECT_COMPLETIONS,
     [searchKey, searchKey + LAST_CODE_POINT, pack.firstSuspectedRank, limit],
   );
   return {
-    summaries: rows.map((row) => summarizeRow(pack, row)),
+    rows: rows.map((row) => decodeResultRow(pack, row, "prefix")),
     totalCount: rows[0]?.totalCount ?? 0,
   };
 }

@@ -64,6 +64,10 @@ export function decodeGlosses(senses: string): SenseGloss[] {
   });
 }
 
+export function containsExample(senses: string): boolean {
+  return senses.includes(RECORD_SEPARATOR);
+}
+
 function decodeInflection(unit: string): Inflection {
   return { kind: getByCode(INFLECTION_KINDS_BY_CODE, unit.charAt(0)), form: unit.slice(1) };
 }

@@ -1,11 +1,7 @@
 import { buildEntryId } from "./entry-id";
-import { decodeGlosses, type EntryRow, type SenseGloss } from "./entry-rows";
+import type { SenseGloss } from "./entry-rows";
 import type { Entry, EntrySummary } from "./entry-types";
 import { shortenGloss } from "./gloss";
-import type { Pack } from "./pack";
-
-export const SUMMARY_COLUMNS = "headword, senses";
-export type SummaryRow = Pick<EntryRow, "headword" | "senses">;
 
 export function buildSummary(
   dictionaryId: string,
@@ -19,10 +15,6 @@ export function buildSummary(
     pos: sense?.pos ?? "",
     shortGloss: shortenGloss(sense?.glossZh ?? ""),
   };
-}
-
-export function summarizeRow(pack: Pack, { headword, senses }: SummaryRow): EntrySummary {
-  return buildSummary(pack.metadata.dictionaryId, headword, decodeGlosses(senses)[0]);
 }
 
 export function summarizeEntry({ dictionaryId, headword, senses }: Entry): EntrySummary {

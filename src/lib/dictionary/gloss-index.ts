@@ -71,6 +71,17 @@ export function listFullCandidates(
   return { pack, ranks: sortRanks(ranks) };
 }
 
+/** Lists the entries that may have a term of `termLength` characters that occurs in the query. */
+export function listContainedCandidates(
+  { pack, postings, countsByRank }: CharacterOccurrences,
+  termLength: number,
+): RankList {
+  const ranks = postings
+    .filter((posting) => posting.termLength === termLength)
+    .flatMap((posting) => posting.ranks.filter((rank) => (countsByRank[rank] ?? 0) >= termLength));
+  return { pack, ranks: sortRanks([...new Set(ranks)]) };
+}
+
 /** Lists the entries that have exactly `characterCount` of the distinct characters. */
 export function listPartialCandidates(
   { pack, countsByRank }: CharacterOccurrences,
@@ -90,12 +101,12 @@ function countCharacters(pack: Pack, postings: readonly Posting[]): Uint8Array {
   for (const characterPostings of groupBy(postings, ({ character }) => character).values()) {
     const isCounted = new Uint8Array(pack.metadata.entryCount);
     for (const { ranks } of characterPostings) {
-      ranks.forEach((rank) => {
+      for (const rank of ranks) {
         if (!isCounted[rank]) {
           isCounted[rank] = 1;
           countsByRank[rank] = (countsByRank[rank] ?? 0) + 1;
         }
-      });
+      }
     }
   }
   return countsByRank;

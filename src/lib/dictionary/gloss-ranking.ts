@@ -1,3 +1,4 @@
+import { isAbbreviation } from "@/src/lib/text/abbreviations";
 import { buildSearchKey } from "@/src/lib/text/normalization";
 
 import { groupBy } from "./collections";
@@ -7,8 +8,12 @@ import { isInflectionNote, listGlossTerms } from "./gloss";
 import type { PackMetadata } from "./pack";
 import type { GlossMatchKind, ReverseCandidate } from "./search-types";
 
+export const MIN_CONTAINED_TERM_LENGTH = 2;
+
 const MAX_REVERSE_CANDIDATES = 50;
 const MIN_NEAR_SIMILARITY = 0.4;
+// Lists "machine learning" before ML, but DNA before its much rarer full form.
+const ABBREVIATION_FREQUENCY_PENALTY = 5;
 const MATCH_KIND_ORDER = { whole: 0, prefix: 1, substring: 2, near: 3 };
 // Most glosses have only these characters, and so need no folding.
 const PLAIN_GLOSS = /^[\u4e00-\u9fff；，（）]*$/;
@@ -41,17 +46,27 @@ export function matchGlosses(entry: GlossedEntry, searchKeys: readonly string[])
     });
 }
 
-/** Returns a match for each sense of `entry` with a term that resembles `searchKey`. */
+/** Returns a match for each sense of `entry` with a term that resembles `searchKey` or occurs in it. */
 export function matchNearGlosses(entry: GlossedEntry, searchKey: string): GlossMatch[] {
-  const characters = Array.from(searchKey);
   return entry.senses
     .map(({ pos, glossZh }): GlossMatch => {
       const similarities = listGlossTerms(glossZh).map((term) =>
-        computeSimilarity(term, characters),
+        computeSimilarity(term, searchKey),
       );
       return { entry, pos, glossZh, matchKind: "near", similarity: Math.max(...similarities) };
     })
     .filter((match) => match.similarity >= MIN_NEAR_SIMILARITY);
+}
+
+/** Returns every sense of `entry` as a near match of the highest similarity. */
+export function matchAllGlosses(entry: GlossedEntry): GlossMatch[] {
+  return entry.senses.map(({ pos, glossZh }) => ({
+    entry,
+    pos,
+    glossZh,
+    matchKind: "near",
+    similarity: 1,
+  }));
 }
 
 /** Returns one candidate for each headword, by kind of match and then by frequency. */
@@ -83,18 +98,24 @@ function classifyMatch(glossZh: string, searchKeys: readonly string[]): GlossMat
   return isPrefix ? "prefix" : "substring";
 }
 
-/** The Dice coefficient of the two strings' characters. */
-function computeSimilarity(term: string, characters: readonly string[]): number {
-  const sharedCount = new Set(characters.filter((character) => term.includes(character))).size;
-  return (2 * sharedCount) / (term.length + characters.length);
+/** The Dice coefficient of the characters, moved halfway to 1 if `searchKey` contains all of `term`. */
+function computeSimilarity(term: string, searchKey: string): number {
+  const sharedCharacters = [...new Set(term)].filter((character) => searchKey.includes(character));
+  const coefficient = (2 * sharedCharacters.length) / (term.length + searchKey.length);
+  const isContained = term.length >= MIN_CONTAINED_TERM_LENGTH && searchKey.includes(term);
+  return isContained ? (coefficient + 1) / 2 : coefficient;
 }
 
 function compareMatches(left: GlossMatch, right: GlossMatch): number {
   return (
     MATCH_KIND_ORDER[left.matchKind] - MATCH_KIND_ORDER[right.matchKind] ||
     right.similarity - left.similarity ||
-    right.entry.frequency - left.entry.frequency
+    getRankingFrequency(right.entry) - getRankingFrequency(left.entry)
   );
+}
+
+function getRankingFrequency({ headword, frequency }: GlossedEntry): number {
+  return isAbbreviation(headword) ? frequency - ABBREVIATION_FREQUENCY_PENALTY : frequency;
 }
 
 /** A gerund such as "routing" names a concept, so it stays beside its lemma. */

@@ -1,5 +1,7 @@
 import type { PackDatabase } from "@/src/lib/platform/pack-storage";
 
+import { sortByFieldOrder } from "./field-order";
+
 export const PACK_FORMAT_VERSION = 2;
 
 export interface Source {
@@ -73,13 +75,8 @@ export function getFrequency(pack: Pack, rank: number): number {
 
 /** Orders packs by `fieldOrder`, then as the catalogue does. */
 export function sortPacks(packs: readonly Pack[], fieldOrder: readonly string[]): Pack[] {
-  function getFieldIndex({ metadata }: Pack): number {
-    const index = fieldOrder.indexOf(metadata.fieldId);
-    return index === -1 ? fieldOrder.length : index;
-  }
-  return [...packs].sort(
-    (left, right) =>
-      getFieldIndex(left) - getFieldIndex(right) ||
-      left.metadata.sortIndex - right.metadata.sortIndex,
+  const catalogueOrder = [...packs].sort(
+    (left, right) => left.metadata.sortIndex - right.metadata.sortIndex,
   );
+  return sortByFieldOrder(catalogueOrder, fieldOrder, ({ metadata }) => metadata.fieldId);
 }

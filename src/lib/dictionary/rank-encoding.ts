@@ -6,7 +6,9 @@ export function decodeRanks(bytes: Uint8Array): number[] {
   const ranks: number[] = [];
   let rank = 0;
   let shift = 0;
-  bytes.forEach((byte) => {
+  const byteCount = bytes.length;
+  for (let index = 0; index < byteCount; index++) {
+    const byte = bytes[index] ?? 0;
     rank += (byte % CONTINUATION_FLAG) << shift;
     if (byte < CONTINUATION_FLAG) {
       ranks.push(rank);
@@ -14,6 +16,6 @@ export function decodeRanks(bytes: Uint8Array): number[] {
     } else {
       shift += PAYLOAD_BITS;
     }
-  });
+  }
   return ranks;
 }

@@ -3,9 +3,8 @@ import { listWords, type TextToken, trimPunctuation } from "@/src/lib/text/token
 import { FormIndex } from "./form-index";
 import type { Pack } from "./pack";
 import { PackSet } from "./pack-set";
-import { resolveForms } from "./resolve-words";
+import { isResolvedPhrase, MAX_PHRASE_WORD_COUNT, resolveForms } from "./resolve-words";
 
-const MAX_PHRASE_WORD_COUNT = 6;
 // Search keys ignore dashes, so without this a phrase could span two clauses.
 const CLAUSE_BREAK = /[—―]|\s[–-]|--/;
 
@@ -36,10 +35,7 @@ export async function resolveTap(
   const spans = listSpans(text, words, words.indexOf(token));
   const resolved = await resolveForms(new FormIndex(new PackSet(packs)), [...readings, ...spans]);
   const word = resolved.slice(0, readings.length).find((reading) => reading !== null);
-  const phrase = resolved
-    .slice(readings.length)
-    // "a part" has the search key of "apart", which is no phrase.
-    .find((span) => span !== null && listWords(span.entry.headword).length > 1);
+  const phrase = resolved.slice(readings.length).find(isResolvedPhrase);
   return {
     token,
     headword: word?.entry.headword ?? token.text,

@@ -8,6 +8,8 @@ import { isInflectionNote } from "./gloss";
 import type { Pack } from "./pack";
 import { PackSet } from "./pack-set";
 
+export const MAX_PHRASE_WORD_COUNT = 6;
+
 // Bounds the rows in memory and the time between two yields of the JavaScript thread.
 const BATCH_SIZE = 500;
 // Sources repeat a lemma's senses under its plural ("matrices"). A plural that is a word of its own
@@ -49,6 +51,11 @@ export async function resolveForms(
   return lookups.map(({ form, lemmas }) => chooseEntry(index, form, lemmas));
 }
 
+/** Rejects a span of words that resolves to one word: "a part" has the search key of "apart". */
+export function isResolvedPhrase(span: ResolvedWord | null): boolean {
+  return span !== null && listWords(span.entry.headword).length > 1;
+}
+
 function listLemmaCandidates(index: FormIndex, form: string): string[] {
   const recordedLemmas = index.getLemmas(form);
   const isKnown =
@@ -70,7 +77,7 @@ function chooseEntry(index: FormIndex, form: string, lemmas: string[]): Resolved
   return entry ? { entry, lemma: lemmaEntry?.headword ?? null } : null;
 }
 
-/** Leaves out namesakes in another case: the abbreviation BITS is not the word "bits". */
+/** Leaves out headwords in another case: the abbreviation BITS is not the word "bits". */
 function listOwnEntries(index: FormIndex, form: string): Entry[] {
   const spelling = buildSpelling(form);
   return index

@@ -16,6 +16,9 @@ const NETWORK_ENTRIES = [
   { headword: "BW", glossZh: "带宽", frequency: 10 },
   { headword: "broadband", glossZh: "宽带", frequency: 70 },
   { headword: "IP address", glossZh: "IP 地址" },
+  { headword: "TCP", glossZh: "传输控制" },
+  { headword: "LAN", glossZh: "局域网", frequency: 33 },
+  { headword: "local area network", glossZh: "局域网", frequency: 29 },
   { headword: "packet", glossZh: "数据包" },
   { headword: "packets", glossZh: "数据包", lemma: "packet" },
   { headword: "route", glossZh: "路由", frequency: 40 },
@@ -98,4 +101,20 @@ test("a query that no gloss contains gives the nearest meaning", async () => {
     headword: "bandwidth allocation",
     matchKind: "near",
   });
+});
+
+test("a long query lists the terms that it contains, the longest first", async () => {
+  expect(await findHeadwords("如何估计每个数据包占用的带宽")).toEqual([
+    "packet",
+    "bandwidth",
+    "BW",
+  ]);
+});
+
+test("an unmatched mixed query leads with its English word", async () => {
+  expect(await findHeadwords("TCP数据包")).toEqual(["TCP", "packet"]);
+});
+
+test("a full form precedes an abbreviation of similar frequency", async () => {
+  expect(await findHeadwords("局域网")).toEqual(["local area network", "LAN"]);
 });

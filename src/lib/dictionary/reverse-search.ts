@@ -1,10 +1,13 @@
 import { listHanCharacters } from "@/src/lib/text/chinese";
 import { buildSearchKey } from "@/src/lib/text/normalization";
-import { trimPunctuation } from "@/src/lib/text/tokenizer";
+import { cleanQuery } from "@/src/lib/text/query-cleanup";
+import { listWords, trimPunctuation } from "@/src/lib/text/tokenizer";
 
 import { decodeGlosses, type EntryRow } from "./entry-rows";
+import { readFormMatches } from "./form-index";
 import {
   type CharacterOccurrences,
+  listContainedCandidates,
   listFullCandidates,
   listPartialCandidates,
   readOccurrences,
@@ -13,8 +16,10 @@ import {
 import {
   type GlossedEntry,
   type GlossMatch,
+  matchAllGlosses,
   matchGlosses,
   matchNearGlosses,
+  MIN_CONTAINED_TERM_LENGTH,
   rankGlossMatches,
 } from "./gloss-ranking";
 import { getFrequency } from "./pack";
@@ -39,7 +44,7 @@ const TERM_FILTERS_BY_MATCH_KIND = {
 
 /** Finds the headwords whose glosses contain the Chinese `query`, or else resemble it. */
 export async function searchGlosses(packSet: PackSet, query: string): Promise<ReverseMatches> {
-  const rawKey = buildSearchKey(trimPunctuation(query));
+  const rawKey = buildSearchKey(trimPunctuation(cleanQuery(query)));
   const simplifiedKey = await simplifyQuery(packSet, rawKey);
   const searchKeys = [...new Set([rawKey, simplifiedKey])];
   const occurrences = await packSet.collectResults((pack) =>
@@ -47,11 +52,14 @@ export async function searchGlosses(packSet: PackSet, query: string): Promise<Re
   );
 
   const fullMatches = await findFullMatches(packSet, occurrences, searchKeys);
-  const matches =
-    fullMatches.length > 0
-      ? fullMatches
-      : await findNearMatches(packSet, occurrences, simplifiedKey);
-  return { queryType: "reverse", candidates: rankGlossMatches(matches) };
+  if (fullMatches.length > 0) {
+    return { queryType: "reverse", candidates: rankGlossMatches(fullMatches) };
+  }
+  const nearMatches = await Promise.all([
+    findEnglishMatches(packSet, query),
+    findNearMatches(packSet, occurrences, simplifiedKey),
+  ]);
+  return { queryType: "reverse", candidates: rankGlossMatches(nearMatches.flat()) };
 }
 
 async function findFullMatches(
@@ -66,7 +74,27 @@ async function findFullMatches(
   return entries.flatMap((entry) => matchGlosses(entry, searchKeys));
 }
 
-/** Checks the entries that share the most characters with `searchKey`, down to half of them. */
+/** Looks up the English words of a mixed query such as "TCP协议". */
+async function findEnglishMatches(packSet: PackSet, query: string): Promise<GlossMatch[]> {
+  const searchKey = buildSearchKey(
+    listWords(query)
+      .map(({ text }) => text)
+      .join(" "),
+  );
+  // One letter is part of the Chinese term: "X光机".
+  if (searchKey.length <= 1) {
+    return [];
+  }
+  return packSet.collectResults(async (pack) => {
+    const matches = await readFormMatches(pack, [searchKey]);
+    return matches.flatMap(({ entry }) => matchAllGlosses({ ...entry, dictionary: pack.metadata }));
+  });
+}
+
+/**
+ * Checks the entries that share the most characters with `searchKey`: down to half of them, and
+ * below that if the shared characters may form a whole term.
+ */
 async function findNearMatches(
   packSet: PackSet,
   occurrences: readonly CharacterOccurrences[],
@@ -74,8 +102,13 @@ async function findNearMatches(
 ): Promise<GlossMatch[]> {
   const distinctCount = new Set(listHanCharacters(searchKey)).size;
   const tiers: CandidateTier[] = [];
-  for (let count = distinctCount; count >= Math.max(1, distinctCount / 2); count--) {
-    tiers.push(() => occurrences.map((item) => listPartialCandidates(item, count)));
+  for (let count = distinctCount; count >= 1; count--) {
+    if (count >= MIN_CONTAINED_TERM_LENGTH) {
+      tiers.push(() => occurrences.map((item) => listContainedCandidates(item, count)));
+    }
+    if (count >= distinctCount / 2) {
+      tiers.push(() => occurrences.map((item) => listPartialCandidates(item, count)));
+    }
   }
   const entries = await readCandidates(packSet, tiers);
   return entries.flatMap((entry) => matchNearGlosses(entry, searchKey));

@@ -1,3 +1,5 @@
+import fc from "fast-check";
+
 import { openFixturePacks } from "@/dev/fixtures/fixture-packs";
 import { ALL_FIELDS, listHeadwords, listRows } from "@/dev/node/run-query";
 
@@ -29,15 +31,9 @@ describe("classifying a query", () => {
     ["z*", "rejectedWildcard"],
     ["*?*", "rejectedWildcard"],
     ["带*", "reverse"],
+    ["what is latency?", "plain"],
   ])("%j is %s", async (query, queryType) => {
     expect(await searchSample(query)).toMatchObject({ queryType });
-  });
-
-  test.each([
-    [200, "reverse"],
-    [201, "tooLong"],
-  ])("%i astral characters are %s", async (count, queryType) => {
-    expect(await searchSample("𬭊".repeat(count))).toMatchObject({ queryType });
   });
 
   test.each(["'", '"', "%", "rou_er", "[a-z]ell", "rou%er", "🙂", "-", "\0", "\ud800", "カナ"])(
@@ -49,6 +45,19 @@ describe("classifying a query", () => {
       expect(result).toMatchObject({ failedDictionaryIds: [] });
     },
   );
+
+  test("no text makes a pack fail", async () => {
+    const anyCharacter = fc.oneof(
+      fc.constantFrom(..."ce ?*\\([{^$|带"),
+      fc.string({ unit: "binary", maxLength: 1 }),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.string({ unit: anyCharacter }), async (query) => {
+        expect(await searchSample(query)).not.toHaveProperty("failedDictionaryIds.0");
+      }),
+      { seed: 1 },
+    );
+  });
 });
 
 describe("matching headwords", () => {
@@ -60,6 +69,8 @@ describe("matching headwords", () => {
     ["band-width", "bandwidth"],
     ["“router”,", "router"],
     [".net", ".NET"],
+    ["latency [3–5].", "latency"],
+    ["(C#),", "C#"],
   ])("%s is an exact hit on %s", async (query, headword) => {
     expect(listRows(await searchSample(query))[0]).toMatchObject({ headword, matchKind: "exact" });
   });
@@ -118,9 +129,12 @@ describe("matching headwords", () => {
     expect(listHeadwords(await searchSample("protoc"))).toEqual(["protocol"]);
   });
 
-  test("an unmatched compound lists its parts", async () => {
-    expect(await searchSample("graph-based")).toMatchObject({
-      parts: [{ headword: "graph" }, { headword: "base" }],
+  test.each([
+    ["graph-based", ["graph", "base"]],
+    ["routing tables latency", ["routing table", "latency"]],
+  ])("the unmatched %s lists the parts %j", async (query, headwords) => {
+    expect(await searchSample(query)).toMatchObject({
+      parts: headwords.map((headword) => ({ headword })),
     });
   });
 });
@@ -191,10 +205,10 @@ test.each([
   ["c?ll", "biochemistry:cell"],
   ["元", "computing:cell"],
 ])("a corrupt pack is named, and %s still finds %s", async (query, entryId) => {
-  const damagedPacks = await openFixturePacks();
-  await damagedPacks[0]?.database.selectRows("DROP TABLE entries", []);
+  const corruptPacks = await openFixturePacks();
+  await corruptPacks[0]?.database.selectRows("DROP TABLE entries", []);
 
-  const result = await searchPacks(damagedPacks, query, ALL_FIELDS);
+  const result = await searchPacks(corruptPacks, query, ALL_FIELDS);
 
   expect(result).toMatchObject({ failedDictionaryIds: ["networks"] });
   expect(listRows(result)).toContainEqual(expect.objectContaining({ entryId }));

@@ -1,10 +1,10 @@
-import { containsCjk } from "@/src/lib/text/chinese";
-import { countCodePoints } from "@/src/lib/text/code-points";
-import { trimPunctuation } from "@/src/lib/text/tokenizer";
+import { cleanQuery } from "@/src/lib/text/query-cleanup";
 
+import { findEntries } from "./find-entries";
 import { searchHeadwords } from "./headword-search";
 import { type Pack, sortPacks } from "./pack";
 import { PackSet } from "./pack-set";
+import { classifyQuery } from "./query-classifier";
 import { searchGlosses } from "./reverse-search";
 import type {
   HeadwordMatches,
@@ -16,11 +16,13 @@ import type {
   WildcardMatches,
 } from "./search-types";
 import { searchSuggestions } from "./suggestion-search";
-import { hasEnoughLetters, hasWildcard, searchWildcard } from "./wildcard-search";
+import { searchWildcard } from "./wildcard-search";
 
-export const MAX_QUERY_LENGTH = 200;
 export const MAX_GROUP_ROWS = 5;
 export const MAX_DICTIONARY_ROWS = 500;
+
+// Its only wildcard is a final question mark.
+const QUESTION = /^[^?*？＊]+[?？]$/;
 
 type Matches =
   HeadwordMatches | WildcardMatches | ReverseMatches | { queryType: "rejectedWildcard" };
@@ -32,11 +34,9 @@ export async function searchPacks(
   options: SearchOptions,
 ): Promise<SearchResult> {
   const query = rawQuery.trim();
-  if (query === "") {
-    return { queryType: "empty" };
-  }
-  if (countCodePoints(query) > MAX_QUERY_LENGTH) {
-    return { queryType: "tooLong" };
+  const queryType = classifyQuery(query);
+  if (queryType === "empty" || queryType === "tooLong") {
+    return { queryType };
   }
 
   const { selected, hidden } = partitionPacks(packs, options);
@@ -86,32 +86,48 @@ export async function listDictionaryMatches(
   return groups.find(({ dictionary }) => dictionary.dictionaryId === dictionaryId)?.rows ?? [];
 }
 
-/** An exact headword wins over every other reading of the query: "A*", "C++", ".NET". */
 async function findMatches(
   packSet: PackSet,
   query: string,
   getRowLimit: (pack: Pack) => number,
 ): Promise<Matches> {
-  const matches = await searchHeadwords(packSet, query, getRowLimit);
-  if (matches.queryType === "exact") {
-    return matches;
+  const queryType = classifyQuery(query);
+  // An exact headword such as "A*" wins over every other reading of the query.
+  if (queryType === "plain" || (await findEntries(packSet.packs, query)).length > 0) {
+    return searchLiteralText(packSet, query, getRowLimit);
   }
-  if (containsCjk(query)) {
+  if (queryType === "reverse") {
     return searchGlosses(packSet, query);
   }
-  if (hasWildcard(query)) {
-    return hasEnoughLetters(query)
-      ? searchWildcard(packSet, query)
-      : { queryType: "rejectedWildcard" };
+  if (queryType !== "wildcard") {
+    return { queryType: "rejectedWildcard" };
   }
 
-  const trimmedQuery = trimPunctuation(query);
-  if (trimmedQuery === query) {
+  const wildcardMatches = await searchWildcard(packSet, query);
+  if (wildcardMatches.groups.length > 0) {
+    return wildcardMatches;
+  }
+  // After a miss the symbols may be text: "A* sea", "what is latency?".
+  const literalMatches = await searchLiteralText(packSet, query, getRowLimit);
+  return literalMatches.groups.length > 0 || QUESTION.test(query)
+    ? literalMatches
+    : wildcardMatches;
+}
+
+/** Searches `query` as typed, since its punctuation may be part of a headword, and then cleaned. */
+async function searchLiteralText(
+  packSet: PackSet,
+  query: string,
+  getRowLimit: (pack: Pack) => number,
+): Promise<HeadwordMatches> {
+  const matches = await searchHeadwords(packSet, query, getRowLimit);
+  const cleanedQuery = cleanQuery(query);
+  if (matches.queryType === "exact" || cleanedQuery === query) {
     return matches;
   }
-  const trimmedMatches = await searchHeadwords(packSet, trimmedQuery, getRowLimit);
-  return trimmedMatches.queryType === "exact" || matches.groups.length === 0
-    ? trimmedMatches
+  const cleanedMatches = await searchHeadwords(packSet, cleanedQuery, getRowLimit);
+  return cleanedMatches.queryType === "exact" || matches.groups.length === 0
+    ? cleanedMatches
     : matches;
 }
 

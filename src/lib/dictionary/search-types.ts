@@ -8,17 +8,27 @@ export interface SearchOptions {
   selectedFieldIds: readonly string[];
 }
 
-/** "alias" is another name of the entry ("Bohr"); "lemma" is the base form of the query. */
-export type MatchKind = "exact" | "alias" | "lemma" | "prefix" | "wildcard";
+/**
+ * "alias" is another name or spelling of the entry ("Bohr"), and "lemma" the base form of the query.
+ * "otherCase" has the query's letters but is probably not meant: TEH for "teh", Apis for "APIs".
+ */
+export type MatchKind = "exact" | "alias" | "lemma" | "otherCase" | "prefix" | "wildcard";
 
 export interface ResultRow extends EntrySummary {
   matchKind: MatchKind;
+  fieldId: string;
+  frequency: number;
+  /** Marks the core terms of a dictionary, since only they have examples. */
+  hasExample: boolean;
 }
 
 export interface ResultGroup {
   dictionary: PackMetadata;
   rows: ResultRow[];
-  /** The dictionary's matches in all. Above `rows.length`, `listDictionaryMatches` has more. */
+  /**
+   * The dictionary's matches in all; only a lower bound above `MAX_COUNTED_MATCHES`.
+   * Above `rows.length`, `listDictionaryMatches` has more.
+   */
   totalCount: number;
 }
 
@@ -44,7 +54,7 @@ export interface HeadwordMatches {
   groups: ResultGroup[];
   /** Headwords equal to the query that are probably misspelt in their source. */
   suspectedMisspellings: EntrySummary[];
-  /** The entries of the words of an unmatched phrase or hyphenated word. */
+  /** The entries of the terms within an unmatched phrase or hyphenated word. */
   parts: EntrySummary[];
 }
 

@@ -6,7 +6,7 @@ import { getFrequency, type Pack } from "./pack";
 import type { PackSet } from "./pack-set";
 import { decodeRanks } from "./rank-encoding";
 import { readListedRows, sortRanks, takeMostFrequent } from "./ranked-entries";
-import { type EditCount, findSimilarIndexes } from "./similar-spellings";
+import { type BlockScanner, createBlockScanner } from "./similar-spellings";
 import {
   countNonLetters,
   getRank,
@@ -16,6 +16,8 @@ import {
 } from "./spelling-blocks";
 import { MAX_EDIT_COUNT, type SpellingEvidence } from "./suggestion-ranking";
 
+// Two edits turn a shorter text into almost any short word.
+const MIN_TWO_EDIT_LENGTH = 4;
 const MAX_HOMOPHONES = 100;
 // The key reads "ch" as in "chip", so a typed /k/ is also tried as "ch": "kemistry".
 const FIRST_K_SOUND = /ck|k|c(?![ehiy])/;
@@ -30,12 +32,20 @@ export interface SuggestionCandidate extends SpellingEvidence {
 /** Returns the headwords, aliases and inflections within `MAX_EDIT_COUNT` edits of `typed`. */
 export function findSimilarForms(packSet: PackSet, typed: string): Promise<SuggestionCandidate[]> {
   // One of the edits may be a missing or an extra space.
-  const nonLetterCounts = [-1, 0, 1].map((difference) => countNonLetters(typed) + difference);
+  const nonLetterCounts = [-1, 0, 1]
+    .map((difference) => countNonLetters(typed) + difference)
+    .filter((count) => count >= 0);
+  const scanBlock = createBlockScanner(
+    typed,
+    typed.length < MIN_TWO_EDIT_LENGTH ? 1 : MAX_EDIT_COUNT,
+  );
   return packSet.collectResults(async (pack) => {
     const blocks = await Promise.all(
-      nonLetterCounts.map((count) => loadSpellingBlocks(pack, count)),
+      nonLetterCounts.map((count) =>
+        loadSpellingBlocks(pack, count, typed.length + MAX_EDIT_COUNT),
+      ),
     );
-    return blocks.flatMap((group) => scanBlocks(pack, group, typed, MAX_EDIT_COUNT));
+    return blocks.flatMap((group) => scanBlocks(pack, group, scanBlock));
   });
 }
 
@@ -68,23 +78,23 @@ export async function findHomophones(
 
 /** Returns the single-word headwords within one edit of `typed`. */
 export function findAdjacentWords(packSet: PackSet, typed: string): Promise<SuggestionCandidate[]> {
+  const scanBlock = createBlockScanner(typed, 1);
   return packSet.collectResults(async (pack) => {
-    const blocks = await loadSpellingBlocks(pack, 0);
+    const blocks = await loadSpellingBlocks(pack, 0, typed.length + 1);
     const headwordBlocks = blocks.filter(({ kind }) => kind === FORM_KIND.headword);
-    return scanBlocks(pack, headwordBlocks, typed, 1);
+    return scanBlocks(pack, headwordBlocks, scanBlock);
   });
 }
 
 function scanBlocks(
   pack: Pack,
   blocks: readonly SpellingBlock[],
-  typed: string,
-  maxEditCount: EditCount,
+  scanBlock: BlockScanner,
 ): SuggestionCandidate[] {
   const candidates: SuggestionCandidate[] = [];
   for (const block of blocks) {
     const isInflection = block.kind === FORM_KIND.inflection;
-    for (const index of findSimilarIndexes(block, typed, maxEditCount)) {
+    for (const index of scanBlock(block)) {
       const spelling = getSpelling(block, index);
       candidates.push(buildCandidate(pack, getRank(block, index), spelling, { isInflection }));
     }

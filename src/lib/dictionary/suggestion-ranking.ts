@@ -1,3 +1,4 @@
+import { respellBySound } from "@/src/lib/text/sound-spelling";
 import { computeTypoCost } from "@/src/lib/text/typo-cost";
 
 import { groupBy } from "./collections";
@@ -7,13 +8,15 @@ export const MAX_EDIT_COUNT = 2;
 
 // All in the units of computeTypoCost.
 const COSTS = {
-  distantHomophone: 4.6,
-  perUnsharedLetter: 0.6,
+  distantHomophone: 4.4,
+  perUnsharedLetter: 0.9,
   homophoneDiscount: 0.8,
   frequencyDiscount: 0.055,
   inflection: 0.4,
   unattested: 0.3,
 };
+// A spelling this much costlier than the best one is almost never the intended word.
+const MAX_COST_ABOVE_BEST = 3.5;
 
 export interface SpellingEvidence {
   spelling: string;
@@ -26,14 +29,16 @@ export interface SpellingEvidence {
 /** Returns the spellings that the user most probably meant by `typed`, the likeliest first. */
 export function rankSpellings(typed: string, evidence: readonly SpellingEvidence[]): string[] {
   const evidenceBySpelling = groupBy(evidence, ({ spelling }) => spelling);
-  evidenceBySpelling.delete(typed);
-  return Array.from(evidenceBySpelling, ([spelling, items]) => {
+  const ranked = Array.from(evidenceBySpelling, ([spelling, items]) => {
     const isHomophone = items.some((item) => item.isHomophone);
     const errorCost = computeErrorCost(typed, spelling, isHomophone);
     return { spelling, cost: errorCost + Math.min(...items.map(computeRarityCost)) };
   })
     .filter(({ cost }) => cost < Infinity)
-    .sort((left, right) => left.cost - right.cost)
+    .sort((left, right) => left.cost - right.cost);
+  const minCost = ranked[0]?.cost ?? 0;
+  return ranked
+    .filter(({ cost }) => cost <= minCost + MAX_COST_ABOVE_BEST)
     .slice(0, MAX_SUGGESTIONS)
     .map(({ spelling }) => spelling);
 }
@@ -43,8 +48,9 @@ function computeErrorCost(typed: string, intended: string, isHomophone: boolean)
   if (!isHomophone) {
     return typoCost;
   }
-  const letterCost = COSTS.perUnsharedLetter * countUnsharedLetters(typed, intended);
-  return Math.min(typoCost, COSTS.distantHomophone + letterCost) - COSTS.homophoneDiscount;
+  const unsharedCount = countUnsharedLetters(respellBySound(typed), respellBySound(intended));
+  const soundCost = COSTS.distantHomophone + COSTS.perUnsharedLetter * unsharedCount;
+  return Math.min(typoCost, soundCost) - COSTS.homophoneDiscount;
 }
 
 function countUnsharedLetters(first: string, second: string): number {

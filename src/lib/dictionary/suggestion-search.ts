@@ -1,6 +1,7 @@
 import { isWithinEditCount } from "@/src/lib/text/edit-distance";
 import { buildSpelling } from "@/src/lib/text/normalization";
-import { listWords, trimPunctuation } from "@/src/lib/text/tokenizer";
+import { cleanQuery } from "@/src/lib/text/query-cleanup";
+import { listWords } from "@/src/lib/text/tokenizer";
 
 import { uniqueBy } from "./collections";
 import { decodeEntry, ENTRY_COLUMNS, type EntryRow } from "./entry-rows";
@@ -8,6 +9,7 @@ import { summarizeEntry } from "./entry-summary";
 import type { Entry } from "./entry-types";
 import { getCaseDistance } from "./form-index";
 import type { PackSet } from "./pack-set";
+import { correctWords } from "./phrase-correction";
 import { readListedRows } from "./ranked-entries";
 import type { Suggestion } from "./search-types";
 import { correctStem } from "./stem-correction";
@@ -18,15 +20,34 @@ import {
 } from "./suggestion-candidates";
 import { rankSpellings } from "./suggestion-ranking";
 
+// The phonetic key ignores every other character, and packs have keys of single words only.
+const LATIN_WORD = /^[a-z']+$/;
+
 /** Finds the words that are spelt or pronounced like `query`, the likeliest first. */
 export async function searchSuggestions(packSet: PackSet, query: string): Promise<Suggestion[]> {
-  const typed = buildSpelling(trimPunctuation(query));
+  const typed = buildSpelling(cleanQuery(query));
   if (listWords(typed).length === 0) {
     return [];
   }
-  const candidates = await findCandidates(packSet, typed);
-  const spellings = rankSpellings(typed, candidates);
+  const candidates = (await findCandidates(packSet, typed)).filter(
+    ({ spelling }) => spelling !== typed,
+  );
+  if (candidates.length > 0) {
+    return selectSuggestions(packSet, typed, candidates);
+  }
+  // A phrase with an error in each word is too many edits away from its headword.
+  const corrected = await correctWords(packSet, typed);
+  return corrected === typed
+    ? []
+    : selectSuggestions(packSet, corrected, await findSimilarForms(packSet, corrected));
+}
 
+async function selectSuggestions(
+  packSet: PackSet,
+  typed: string,
+  candidates: readonly SuggestionCandidate[],
+): Promise<Suggestion[]> {
+  const spellings = rankSpellings(typed, candidates);
   const chosenCandidates = candidates.filter(({ spelling }) => spellings.includes(spelling));
   const options = await readSuggestions(packSet, chosenCandidates);
   options.sort(
@@ -41,7 +62,7 @@ export async function searchSuggestions(packSet: PackSet, query: string): Promis
 async function findCandidates(packSet: PackSet, typed: string): Promise<SuggestionCandidate[]> {
   const [similarForms, homophones] = await Promise.all([
     findSimilarForms(packSet, typed),
-    findHomophones(packSet, typed),
+    LATIN_WORD.test(typed) ? findHomophones(packSet, typed) : [],
   ]);
   // A derived form may not be a real word, so it is a last resort.
   const hasCloseForm = similarForms.some(({ spelling }) => isWithinEditCount(typed, spelling, 1));

@@ -65,6 +65,13 @@ function DownloadProgress({ dictionaryIds }: { dictionaryIds: string[] }): React
   );
 }
 
+/** Offers the missing packs of `dictionaryIds`, except those that `CorruptPackNotice` offers. */
+export function MissingPacksNotice({ dictionaryIds }: { dictionaryIds: string[] }): ReactElement {
+  const downloads = usePackState((state) => state.downloads);
+  const offeredIds = dictionaryIds.filter((id) => downloads.get(id)?.failure !== "corrupt");
+  return <MissingPacksBanner dictionaryIds={offeredIds} />;
+}
+
 interface CorruptPackNoticeProps {
   /** The packs that a search could not read. Those that did not even open are always included. */
   failedDictionaryIds?: readonly string[];

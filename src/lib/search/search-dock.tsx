@@ -1,23 +1,18 @@
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
 
 import { Icon } from "@/src/lib/components/icon";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { Input } from "@/src/lib/components/text-field";
+import { InputButtons } from "@/src/lib/recognition/input-buttons";
 import { radii, spacing } from "@/src/lib/theme/metrics";
 import { useColors } from "@/src/lib/theme/theme";
 
 import { FieldChips } from "./field-chips";
 import type { SearchInput } from "./use-search-input";
 
-interface SearchDockProps {
-  input: SearchInput;
-  /** Shown while the input is empty. */
-  inputButtons: ReactNode;
-}
-
-export function SearchDock({ input, inputButtons }: SearchDockProps): ReactElement {
+export function SearchDock({ input }: { input: SearchInput }): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useColors().surface;
   const inputRef = useRef<TextInput>(null);
@@ -48,7 +43,7 @@ export function SearchDock({ input, inputButtons }: SearchDockProps): ReactEleme
           style={styles.input}
         />
         {input.text === "" ? (
-          inputButtons
+          <InputButtons />
         ) : (
           <IconButton icon="close" label={t("search.input.clear")} onPress={clearInput} />
         )}

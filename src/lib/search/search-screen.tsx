@@ -1,9 +1,10 @@
 import { useIsFocused } from "expo-router";
-import { memo, type ReactElement, type ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { TabTopBar } from "@/src/lib/components/top-bar";
+import { DailyCards } from "@/src/lib/daily/daily-cards";
 import { useBackButton } from "@/src/lib/hooks/use-back-button";
 import { useReceivedText } from "@/src/lib/lookup/text-handoff";
 import { ReviewButton } from "@/src/lib/study/review-button";
@@ -14,14 +15,7 @@ import { SearchResults } from "./results/search-results";
 import { SearchDock } from "./search-dock";
 import { useSearchInput } from "./use-search-input";
 
-interface SearchScreenProps {
-  /** Shown below the review button while there is no query. */
-  dailyCards?: ReactNode;
-  /** Shown inside the empty search box. */
-  inputButtons?: ReactNode;
-}
-
-export function SearchScreen({ dailyCards, inputButtons }: SearchScreenProps): ReactElement {
+export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const input = useSearchInput();
@@ -34,26 +28,21 @@ export function SearchScreen({ dailyCards, inputButtons }: SearchScreenProps): R
       {hasQuery ? (
         <SearchResults query={input.query} />
       ) : (
-        <HomeContent dailyCards={dailyCards} onSearch={input.submitText} />
+        <HomeContent onSearch={input.submitText} />
       )}
-      <SearchDock input={input} inputButtons={inputButtons} />
+      <SearchDock input={input} />
       {hasQuery && isFocused && <BackButtonListener onPress={() => input.submitText("")} />}
     </Screen>
   );
 }
 
-interface HomeContentProps {
-  dailyCards: ReactNode;
-  onSearch: (text: string) => void;
-}
-
-const HomeContent = memo(function HomeContent({ dailyCards, onSearch }: HomeContentProps) {
+const HomeContent = memo(function HomeContent({ onSearch }: { onSearch: (text: string) => void }) {
   return (
     <ScreenScrollView>
       <ReviewButton />
       <DownloadNotice />
       <CorruptPackNotice />
-      {dailyCards}
+      <DailyCards />
       <RecentSearches onSelect={onSearch} />
     </ScreenScrollView>
   );

@@ -10,6 +10,7 @@ const PLURAL_RULES: readonly SuffixRule[] = [
   [/(?<![sxz'’]|[cs]h|[^aeou]y)s$/, ""],
   [/(?<=[sxz]|[cs]h)es$/, ""],
   [/ies$/, "y"],
+  [/ices$/, "ix"],
 ];
 const PARTICIPLE_RULES: readonly SuffixRule[] = [
   [/(?:ed|ing)$/, "e"],

@@ -23,15 +23,39 @@ test("tokens carry their UTF-16 offsets", () => {
   ]);
 });
 
-test("the tokens of any text join up to that text", () => {
-  const anyText = fc.string({ unit: fc.constantFrom(..."aZé1 .'’-+#&带𬭊\n") });
-  fc.assert(
-    fc.property(anyText, (text) => {
-      expect(
-        tokenizeText(text)
-          .map((token) => token.text)
-          .join(""),
-      ).toBe(text);
-    }),
-  );
+describe("for any text", () => {
+  const anyText = fc.string({
+    unit: fc.oneof(
+      fc.constantFrom(..."aZéσ1 .'’-+#&带𬭊\n"),
+      fc.string({ unit: "binary", maxLength: 1 }),
+    ),
+  });
+
+  function assertForAnyText(assertText: (text: string) => void) {
+    fc.assert(fc.property(anyText, assertText), { seed: 1, numRuns: 300 });
+  }
+
+  test("the tokens join up to the text", () => {
+    assertForAnyText((text) => {
+      const tokenTexts = tokenizeText(text).map((token) => token.text);
+
+      expect(tokenTexts.join("")).toBe(text);
+    });
+  });
+
+  test("each token's offsets select its text", () => {
+    assertForAnyText((text) => {
+      for (const token of tokenizeText(text)) {
+        expect(text.slice(token.start, token.end)).toBe(token.text);
+      }
+    });
+  });
+
+  test("no word contains white space or Chinese", () => {
+    assertForAnyText((text) => {
+      for (const word of listWords(text)) {
+        expect(word.text).not.toMatch(/[\s\p{Script=Han}]/u);
+      }
+    });
+  });
 });

@@ -1,36 +1,20 @@
 export const WILDCARDS = /[?*]/g;
 
+const REGEXP_SYNTAX = /[\\^$.+()[\]{}|]/g;
 const LETTERS_BY_RARITY = " eaiotnrslcpmudhgybfvkwxzqj";
 const BASE_LETTER_RARITY = 20;
 
-/**
- * Tells whether all of `text` matches `pattern`, where `?` is one character and `*` any number.
- * Only the last `*` is ever retried, so unlike a regular expression it cannot take exponential time.
- */
-export function matchesPattern(text: string, pattern: string): boolean {
-  let textIndex = 0;
-  let patternIndex = 0;
-  let retryTextIndex = 0;
-  let retryPatternIndex = -1;
-  while (textIndex < text.length) {
-    const symbol = pattern[patternIndex];
-    if (symbol === "*") {
-      retryPatternIndex = ++patternIndex;
-      retryTextIndex = textIndex;
-    } else if (symbol === "?" || symbol === text[textIndex]) {
-      patternIndex++;
-      textIndex++;
-    } else if (retryPatternIndex !== -1) {
-      patternIndex = retryPatternIndex;
-      textIndex = ++retryTextIndex;
-    } else {
-      return false;
-    }
-  }
-  while (pattern[patternIndex] === "*") {
-    patternIndex++;
-  }
-  return patternIndex === pattern.length;
+/** Returns an expression for all of a text, in which `?` is one character and `*` any number. */
+export function compilePattern(pattern: string): RegExp {
+  const [head = "", ...segments] = pattern
+    .replace(REGEXP_SYNTAX, "\\$&")
+    .replaceAll("?", ".")
+    .split(/\*+/);
+  const tail = segments.pop();
+  // A lookahead is never retried, so each inner segment takes its first occurrence. Plain `.*`
+  // between the segments would backtrack for exponential time.
+  const middle = segments.map((segment, index) => `(?=(.*?${segment}))\\${index + 1}`).join("");
+  return new RegExp(tail === undefined ? `^${head}$` : `^${head}${middle}.*${tail}$`);
 }
 
 /** Returns the run of literal characters in `pattern` that the fewest English words contain. */

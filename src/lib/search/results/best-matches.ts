@@ -1,74 +1,92 @@
 import { GENERAL_FIELD_ID } from "@/src/lib/catalogue/catalogue";
-import { groupBy } from "@/src/lib/dictionary/collections";
-import type { Entry } from "@/src/lib/dictionary/entry-types";
-import { readFormMatches } from "@/src/lib/dictionary/form-index";
-import type { Pack } from "@/src/lib/dictionary/pack";
-import { PackSet } from "@/src/lib/dictionary/pack-set";
-import type { MatchKind, ResultGroup } from "@/src/lib/dictionary/search-types";
-import { buildSearchKey } from "@/src/lib/text/normalization";
+import { groupBy, uniqueBy } from "@/src/lib/dictionary/collections";
+import type { EntrySummary } from "@/src/lib/dictionary/entry-types";
+import { listGlossTerms } from "@/src/lib/dictionary/gloss";
+import { isDirectMatch, MAX_OBSCURE_FREQUENCY } from "@/src/lib/dictionary/result-rows";
+import type { ResultRow } from "@/src/lib/dictionary/search-types";
 
 const MAX_BEST_MATCHES = 3;
+const MAX_TECHNICAL_MEANINGS = 5;
 /** From this frequency on, a word is an everyday word before it is any field's term. */
 const MIN_EVERYDAY_FREQUENCY = 50;
-const MAX_OBSCURE_FREQUENCY = 5;
+/** From this frequency on, a word is known outside its field. */
+const MIN_COMMON_FREQUENCY = 35;
 /** Ten times as frequent, on the logarithmic scale of `Entry.frequency`. */
 const COMPLETION_FREQUENCY_MARGIN = 10;
 
-export interface EntryMatch {
-  entry: Entry;
-  matchKind: MatchKind;
-}
-
-/** Reads the entries of each group's leading rows, in the order of `groups`. */
-export async function readLeadingMatches(
-  packs: readonly Pack[],
-  groups: readonly ResultGroup[],
-): Promise<EntryMatch[]> {
-  const rows = groups.flatMap((group) => group.rows.slice(0, MAX_BEST_MATCHES));
-  const rowsByDictionaryId = groupBy(rows, (row) => row.dictionaryId);
-  const formMatches = await new PackSet(packs).collectResults(async (pack) => {
-    const packRows = rowsByDictionaryId.get(pack.metadata.dictionaryId);
-    const searchKeys = packRows?.map((row) => buildSearchKey(row.headword));
-    return searchKeys ? readFormMatches(pack, searchKeys) : [];
-  });
-  const entriesById = new Map(formMatches.map(({ entry }) => [entry.id, entry]));
-  return rows.flatMap(({ entryId, matchKind }) => {
-    const entry = entriesById.get(entryId);
-    return entry ? [{ entry, matchKind }] : [];
-  });
+export interface FieldMeaning {
+  fieldId: string;
+  terms: string[];
 }
 
 /** Returns the distinct headwords that `query` most probably means, across all dictionaries. */
-export function selectBestMatches(query: string, matches: readonly EntryMatch[]): EntryMatch[] {
-  const candidates = Array.from(groupBy(matches, ({ entry }) => entry.headword).values())
+export function selectBestMatches(query: string, rows: readonly ResultRow[]): ResultRow[] {
+  const candidates = Array.from(groupBy(rows, (row) => row.headword).values())
     .map(selectUsualMeaning)
-    .sort((left, right) => right.entry.frequency - left.entry.frequency);
-  const directMatches = [
-    ...candidates.filter(({ entry }) => entry.headword === query),
-    ...candidates.filter(
-      (match) => isDirectMatch(match) && match.entry.frequency > MAX_OBSCURE_FREQUENCY,
-    ),
-  ];
+    .sort((left, right) => right.frequency - left.frequency);
+  const directMatches = candidates.filter(isDirectMatch);
+  const likelyMatches = selectLikelyMatches(query, directMatches);
   // A rare word such as "algor" is more often the start of a common one.
   const minFrequency = Math.max(
     0,
-    ...directMatches.map(({ entry }) => entry.frequency + COMPLETION_FREQUENCY_MARGIN),
+    ...likelyMatches.map((row) => row.frequency + COMPLETION_FREQUENCY_MARGIN),
   );
-  const completions = candidates.filter(({ entry }) => entry.frequency >= minFrequency);
-  return [...new Set([...directMatches, ...completions])].slice(0, MAX_BEST_MATCHES);
+  const otherMatches = [
+    ...candidates.filter((row) => row.frequency >= MIN_COMMON_FREQUENCY),
+    ...directMatches,
+    ...candidates,
+  ].filter((row) => row.frequency >= minFrequency);
+  return [...new Set([...likelyMatches, ...otherMatches])].slice(0, MAX_BEST_MATCHES);
 }
 
-/** Whether the query is the headword itself, an alias or an inflection. */
-export function isDirectMatch({ matchKind }: { matchKind: MatchKind }): boolean {
-  return matchKind !== "prefix" && matchKind !== "wildcard";
+/** Returns the distinct meanings of `headword` in the fields that have it as a core term. */
+export function listFieldMeanings(headword: string, rows: readonly ResultRow[]): FieldMeaning[] {
+  const headwordRows = rows.filter((row) => row.headword === headword);
+  const termRows = selectDistinctTerms(
+    headwordRows.filter((row) => row.fieldId !== GENERAL_FIELD_ID && row.hasExample),
+  );
+  // For a rarer word, general English only rephrases the technical meaning.
+  const generalRows = headwordRows.filter(
+    (row) => row.fieldId === GENERAL_FIELD_ID && row.frequency >= MIN_COMMON_FREQUENCY,
+  );
+  const everydayRows = generalRows.filter((row) => row.frequency >= MIN_EVERYDAY_FREQUENCY);
+  const distinctRows = uniqueBy([...everydayRows, ...termRows, ...generalRows], getLeadingTerm);
+  return Array.from(
+    groupBy(distinctRows, (row) => row.fieldId),
+    ([fieldId, fieldRows]) => ({
+      fieldId,
+      terms: fieldRows.map(getLeadingTerm),
+    }),
+  );
 }
 
-/** Chooses among the dictionaries that have one headword. Only a core term has an example. */
-function selectUsualMeaning(matches: [EntryMatch, ...EntryMatch[]]): EntryMatch {
-  const generalMatch = matches.find(({ entry }) => entry.fieldId === GENERAL_FIELD_ID);
-  if (generalMatch && generalMatch.entry.frequency >= MIN_EVERYDAY_FREQUENCY) return generalMatch;
-  const coreTermMatch = matches.find(({ entry }) =>
-    entry.senses.some(({ examples }) => examples.length > 0),
+export function getLeadingTerm({ shortGloss }: EntrySummary): string {
+  return listGlossTerms(shortGloss)[0] ?? "";
+}
+
+/** Keeps the order of `rows`. No field gets a second term before every field has one. */
+function selectDistinctTerms(rows: readonly ResultRow[]): ResultRow[] {
+  const rowsByPriority = [...uniqueBy(rows, (row) => row.fieldId), ...rows];
+  const selectedRows = uniqueBy(rowsByPriority, getLeadingTerm).slice(0, MAX_TECHNICAL_MEANINGS);
+  return rows.filter((row) => selectedRows.includes(row));
+}
+
+/** Orders the matches that are not obscure: as typed, common words, other cases, the rest. */
+function selectLikelyMatches(query: string, directMatches: readonly ResultRow[]): ResultRow[] {
+  const knownMatches = directMatches.filter(
+    (row) => row.matchKind !== "otherCase" && row.frequency > MAX_OBSCURE_FREQUENCY,
   );
-  return coreTermMatch ?? generalMatch ?? matches[0];
+  return [
+    ...directMatches.filter((row) => row.headword === query),
+    ...knownMatches.filter((row) => row.frequency >= MIN_COMMON_FREQUENCY),
+    ...knownMatches.filter((row) => row.matchKind === "exact"),
+    ...knownMatches,
+  ];
+}
+
+/** Chooses among the dictionaries that have one headword. */
+function selectUsualMeaning(rows: [ResultRow, ...ResultRow[]]): ResultRow {
+  const generalRow = rows.find((row) => row.fieldId === GENERAL_FIELD_ID);
+  if (generalRow && generalRow.frequency >= MIN_EVERYDAY_FREQUENCY) return generalRow;
+  return rows.find((row) => row.hasExample) ?? generalRow ?? rows[0];
 }

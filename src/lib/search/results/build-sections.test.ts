@@ -1,6 +1,8 @@
 import { buildEntry } from "@/dev/fixtures/build-entry";
+import type { DictionaryFixture } from "@/dev/fixtures/dictionary-fixture";
 import { openFixturePacks } from "@/dev/fixtures/fixture-packs";
 import { summarizeEntry } from "@/src/lib/dictionary/entry-summary";
+import { buildResultRow } from "@/src/lib/dictionary/result-rows";
 
 import { buildSections, type DeferredResults } from "./build-sections";
 import { findLocalResults } from "./local-results";
@@ -8,8 +10,13 @@ import { appendLateResults, getSectionKey, type ResultSection } from "./sections
 
 const OPTIONS = { fieldOrder: ["it"], selectedFieldIds: [] };
 
-async function searchSections(query: string, deferred: Partial<DeferredResults> = {}) {
-  return buildSections(await findLocalResults(await openFixturePacks(), query, OPTIONS), {
+async function searchSections(
+  query: string,
+  deferred: Partial<DeferredResults> = {},
+  dictionaries?: DictionaryFixture[],
+) {
+  const packs = await openFixturePacks(dictionaries);
+  return buildSections(await findLocalResults(packs, query, OPTIONS), {
     localSuggestions: [],
     remoteSuggestions: null,
     remoteMatches: [],
@@ -38,18 +45,45 @@ function buildCandidates(headwords: string[]) {
   }));
 }
 
-test("a core term leads with its meaning in the user's first field", async () => {
-  const [best] = await searchSections("port");
+test("the best match lists a word's meanings by field", async () => {
+  const [bestMatches] = await searchSections("port");
 
-  expect(best.rows).toMatchObject([{ headword: "port", shortGloss: "端口" }]);
+  expect(bestMatches.rows[0].meanings).toMatchObject([
+    { fieldId: "it", terms: ["端口"] },
+    { fieldId: "aerospace", terms: ["左舷"] },
+    { fieldId: "general", terms: ["港口"] },
+  ]);
 });
 
-test("an inflected headword precedes its lemma, which every dictionary lists", async () => {
+test("best matches that would repeat the first rows are left out", async () => {
   expect(outlineSections(await searchSections("encoded"))).toEqual([
-    ["bestMatches", "encoded", "encode"],
     ["dictionary:general", "encoded", "encode"],
     ["dictionary:computing", "encode"],
   ]);
+});
+
+test.each([
+  [3, 3],
+  [5, 5],
+  [6, 3],
+])("a dictionary with %i matches lists %i", async (matchCount, expected) => {
+  const entries = Array.from("abcdef".slice(0, matchCount), (letter) => ({
+    headword: `net${letter}`,
+    glossZh: "词",
+  }));
+
+  const [section] = await searchSections("net", {}, [{ id: "networks", fieldId: "it", entries }]);
+
+  expect(section.rows).toHaveLength(expected);
+});
+
+test("an obscure abbreviation on the server does not hide the suggestions", async () => {
+  const sections = await searchSections("teh", {
+    localSuggestions: buildSuggestions(["the"]),
+    remoteMatches: [buildResultRow(buildEntry({ headword: "TEH" }), "otherCase")],
+  });
+
+  expect(outlineSections(sections)[0]).toEqual(["suggestions", "the"]);
 });
 
 test("the server's suggestions go last, without duplicates", async () => {
@@ -85,9 +119,7 @@ test("suggestions follow the completions of an unfinished word", async () => {
 test("a word of a dictionary that is not installed gets no suggestions", async () => {
   const sections = await searchSections("tort", {
     localSuggestions: buildSuggestions(["port"]),
-    remoteMatches: [
-      { entry: buildEntry({ headword: "tort", fieldId: "law" }), matchKind: "exact" },
-    ],
+    remoteMatches: [buildResultRow(buildEntry({ headword: "tort", fieldId: "law" }), "exact")],
   });
 
   expect(outlineSections(sections)).toEqual([["dictionary:law", "tort"]]);
@@ -103,7 +135,7 @@ test("a dictionary that arrives after a touch is appended with its heading", asy
   const entry = buildEntry({ headword: "latency", fieldId: "medicine" });
   const shown = await searchSections("latency");
   const latest = await searchSections("latency", {
-    remoteMatches: [{ entry, matchKind: "exact" }],
+    remoteMatches: [buildResultRow(entry, "exact")],
   });
 
   expect(outlineSections(appendLateResults(shown, latest))).toEqual([

@@ -1,6 +1,7 @@
 import type { ApiSchemas } from "@/src/lib/api/api-client";
 import { groupBy, uniqueBy } from "@/src/lib/dictionary/collections";
-import { summarizeEntry } from "@/src/lib/dictionary/entry-summary";
+import { isDirectMatch } from "@/src/lib/dictionary/result-rows";
+import { MAX_GROUP_ROWS } from "@/src/lib/dictionary/search-packs";
 import type {
   HeadwordResult,
   ResultGroup,
@@ -10,15 +11,13 @@ import type {
 } from "@/src/lib/dictionary/search-types";
 import { MAX_SUGGESTIONS } from "@/src/lib/dictionary/suggestion-ranking";
 
-import { type EntryMatch, isDirectMatch, selectBestMatches } from "./best-matches";
+import { getLeadingTerm, listFieldMeanings, selectBestMatches } from "./best-matches";
 import type { LocalResults } from "./local-results";
 import type { DictionarySection, ResultSection, SectionRow } from "./sections";
 
 /** Leaves the server room within MAX_SUGGESTIONS, so that no row is removed for its reply. */
 const MAX_LOCAL_SUGGESTIONS_ONLINE = 7;
 const GROUP_PREVIEW_ROW_COUNT = 3;
-/** With more groups than this, each previews as few rows as possible. */
-const MAX_DETAILED_GROUP_COUNT = 6;
 
 /** What arrives after the local results. */
 export interface DeferredResults {
@@ -26,7 +25,7 @@ export interface DeferredResults {
   /** Null offline. */
   remoteSuggestions: readonly Suggestion[] | null;
   /** Direct matches in the dictionaries that are not installed. */
-  remoteMatches: readonly EntryMatch[];
+  remoteMatches: readonly ResultRow[];
   rankedCandidates: readonly ApiSchemas["RankedCandidate"][];
 }
 
@@ -42,64 +41,77 @@ function listSections(local: LocalResults, deferred: DeferredResults): ResultSec
   }
   if (!("groups" in result)) return [];
 
-  const matchSections = buildMatchSections(local, result.groups, deferred.remoteMatches);
-  if (result.queryType !== "plain" || deferred.remoteMatches.length > 0) return matchSections;
+  const matchSections = buildMatchSections(local.query, result.groups, deferred.remoteMatches);
+  const isRemoteWord = deferred.remoteMatches.some((row) => row.matchKind !== "otherCase");
+  if (result.queryType !== "plain" || isRemoteWord) return matchSections;
 
   const { localSections, remoteSection } = buildCorrectionSections(result, deferred);
-  return local.isProbablyMisspelled
-    ? [...localSections, ...matchSections, remoteSection]
-    : [...matchSections, ...localSections, remoteSection];
+  // After a guessed match, corrections must be in view. After mere completions, they can wait.
+  const hasGuessedMatch = result.groups.some(({ rows }) => rows.some(isDirectMatch));
+  const leadingCount = hasGuessedMatch ? 1 : matchSections.length;
+  const correctionIndex = local.isProbablyMisspelled ? 0 : leadingCount;
+  return [
+    ...matchSections.slice(0, correctionIndex),
+    ...localSections,
+    ...matchSections.slice(correctionIndex),
+    remoteSection,
+  ];
 }
 
 function buildMatchSections(
-  { query, leadingMatches }: LocalResults,
+  query: string,
   groups: readonly ResultGroup[],
-  remoteMatches: readonly EntryMatch[],
+  remoteMatches: readonly ResultRow[],
 ): ResultSection[] {
-  const sections = [
-    ...groups.map((group) => buildGroupSection(group, groups.length > MAX_DETAILED_GROUP_COUNT)),
-    ...buildRemoteSections(remoteMatches),
-  ];
-  if (sections.length <= 1) return sections;
-  const rows = selectBestMatches(query, [...leadingMatches, ...remoteMatches]).map((match) => ({
-    ...summarizeMatch(match),
-    fieldId: match.entry.fieldId,
-  }));
-  return [{ kind: "bestMatches", rows }, ...sections];
+  const sections = [...groups.map(buildGroupSection), ...buildRemoteSections(remoteMatches)];
+  const rows = buildBestRows(query, [...groups.flatMap((group) => group.rows), ...remoteMatches]);
+  const firstRows = sections[0]?.rows ?? [];
+  const isRedundant =
+    sections.length <= 1 || rows.every((row, index) => repeatsRow(row, firstRows[index]));
+  return isRedundant ? sections : [{ kind: "bestMatches", rows }, ...sections];
 }
 
-function buildGroupSection(
-  { dictionary: { dictionaryId, fieldId }, rows, totalCount }: ResultGroup,
-  isCondensed: boolean,
-): DictionarySection {
-  const minRowCount = isCondensed ? 1 : GROUP_PREVIEW_ROW_COUNT;
-  const previewCount = Math.max(minRowCount, rows.filter(isDirectMatch).length);
-  // "Show all" is as tall as the single row that it would hide.
-  const rowCount = totalCount === previewCount + 1 ? totalCount : previewCount;
+function repeatsRow(bestRow: SectionRow, listedRow: SectionRow | undefined): boolean {
+  return (
+    !bestRow.meanings &&
+    bestRow.headword === listedRow?.headword &&
+    getLeadingTerm(bestRow) === getLeadingTerm(listedRow)
+  );
+}
+
+/** A leading direct match with several meanings lists them by field. */
+function buildBestRows(query: string, rows: readonly ResultRow[]): SectionRow[] {
+  return selectBestMatches(query, rows).map((row, index) => {
+    const meanings = index === 0 && isDirectMatch(row) ? listFieldMeanings(row.headword, rows) : [];
+    return meanings.flatMap(({ terms }) => terms).length > 1
+      ? { ...annotateRow(row), meanings }
+      : { ...annotateRow(row), taggedFieldId: row.fieldId };
+  });
+}
+
+function buildGroupSection({ dictionary, rows, totalCount }: ResultGroup): DictionarySection {
+  // "Show all" is not worth a tap for one or two rows.
+  const rowCount = totalCount <= MAX_GROUP_ROWS ? totalCount : GROUP_PREVIEW_ROW_COUNT;
   return {
     kind: "dictionary",
-    dictionaryId,
-    fieldId,
+    dictionaryId: dictionary.dictionaryId,
+    fieldId: dictionary.fieldId,
     rows: rows.slice(0, rowCount).map(annotateRow),
     totalCount,
     isInstalled: true,
   };
 }
 
-function buildRemoteSections(matches: readonly EntryMatch[]): DictionarySection[] {
-  const matchesByDictionaryId = groupBy(matches, ({ entry }) => entry.dictionaryId);
-  return Array.from(matchesByDictionaryId, ([dictionaryId, dictionaryMatches]) => ({
+function buildRemoteSections(matches: readonly ResultRow[]): DictionarySection[] {
+  const rowsByDictionaryId = groupBy(matches, (row) => row.dictionaryId);
+  return Array.from(rowsByDictionaryId, ([dictionaryId, rows]) => ({
     kind: "dictionary",
     dictionaryId,
-    fieldId: dictionaryMatches[0].entry.fieldId,
-    rows: dictionaryMatches.map(summarizeMatch),
-    totalCount: dictionaryMatches.length,
+    fieldId: rows[0].fieldId,
+    rows: rows.map(annotateRow),
+    totalCount: rows.length,
     isInstalled: false,
   }));
-}
-
-function summarizeMatch({ entry, matchKind }: EntryMatch): SectionRow {
-  return annotateRow({ ...summarizeEntry(entry), matchKind });
 }
 
 export function annotateRow(row: ResultRow): SectionRow {
@@ -135,6 +147,7 @@ function buildReverseSections(
   const localRows = localCandidates.map((row) => ({ ...row, fieldId: row.dictionary.fieldId }));
   const rows = uniqueBy([...rankedCandidates, ...localRows], (row) => row.headword).map((row) => ({
     ...row,
+    taggedFieldId: row.fieldId,
     note: row.matchKind === "synonym" ? row.matchKind : undefined,
   }));
   return [

@@ -3,8 +3,8 @@ import { Keyboard, SectionList, StyleSheet, View } from "react-native";
 
 import { ListCardItem } from "@/src/lib/components/card";
 import { saveWithRetryToast } from "@/src/lib/components/toast";
-import { MissingPacksBanner } from "@/src/lib/lookup/missing-packs-banner";
 import { openEntry } from "@/src/lib/lookup/navigation";
+import { MissingPacksNotice } from "@/src/lib/search/pack-notices";
 import { mergeRecentSearches, useRecentSearches } from "@/src/lib/search/use-recent-searches";
 import { spacing } from "@/src/lib/theme/metrics";
 
@@ -92,7 +92,7 @@ export function ResultList({ local }: { local: LocalResults }): ReactElement {
       ListEmptyComponent={<EmptyResults local={local} remote={remote} />}
       ListFooterComponent={
         <View style={styles.footer}>
-          <MissingPacksBanner dictionaryIds={dictionaryIds} />
+          <MissingPacksNotice dictionaryIds={dictionaryIds} />
         </View>
       }
       onTouchStart={canFreeze ? () => setFrozenContent(latestContent) : undefined}

@@ -36,6 +36,7 @@ export function ResultNotices({
     otherFieldIds.length > 0 || sections.some(({ kind }) => kind === "dictionary");
   const isUnmatchedPhrase =
     result.queryType === "plain" && !hasHeadwordMatch && listWords(query).length > 1;
+  const isUnmatchedChinese = otherFieldIds.length === 0 && sections[0]?.kind === "nearCandidates";
   return (
     <View style={styles.notices}>
       <CorruptPackNotice failedDictionaryIds={result.failedDictionaryIds} />
@@ -54,7 +55,7 @@ export function ResultNotices({
           detail={t("search.narrowHint")}
         />
       )}
-      {isUnmatchedPhrase && (
+      {(isUnmatchedPhrase || isUnmatchedChinese) && (
         <Banner
           icon="translate"
           message={t("search.unmatchedPhrase")}

@@ -7,6 +7,7 @@ import { Button } from "@/src/lib/components/button";
 import { ListCardItem } from "@/src/lib/components/card";
 import { FieldHeading, SectionHeading } from "@/src/lib/components/section-heading";
 import { Text } from "@/src/lib/components/text";
+import { MAX_COUNTED_MATCHES } from "@/src/lib/dictionary/completions";
 import { MAX_DICTIONARY_ROWS } from "@/src/lib/dictionary/search-packs";
 
 import type { DictionarySection, ResultSection } from "./sections";
@@ -14,17 +15,21 @@ import type { DictionarySection, ResultSection } from "./sections";
 export function SectionHeader({ section }: { section: ResultSection }): ReactElement {
   const { t } = useTranslation();
   const { getDictionaryTitle } = useCatalogueNames();
+
+  function getGroupDetail({ isInstalled, totalCount }: DictionarySection): string {
+    if (!isInstalled) return t("search.group.online");
+    return totalCount > MAX_COUNTED_MATCHES
+      ? t("search.group.countAbove", { limit: MAX_COUNTED_MATCHES })
+      : t("search.group.count", { count: totalCount });
+  }
+
   return (
     <View style={styles.header}>
       {section.kind === "dictionary" ? (
         <FieldHeading
           fieldId={section.fieldId}
           title={getDictionaryTitle(section.dictionaryId)}
-          detail={
-            section.isInstalled
-              ? t("search.group.count", { count: section.totalCount })
-              : t("search.group.online")
-          }
+          detail={getGroupDetail(section)}
         />
       ) : (
         <SectionHeading title={t(`search.sections.${section.kind}`)} />
@@ -42,8 +47,8 @@ interface ShowAllFooterProps {
 export function ShowAllFooter({ section, onPress }: ShowAllFooterProps): ReactElement {
   const { t } = useTranslation();
   const label =
-    section.totalCount > MAX_DICTIONARY_ROWS
-      ? t("search.group.showFirst", { limit: MAX_DICTIONARY_ROWS })
+    section.totalCount > MAX_COUNTED_MATCHES
+      ? t("search.group.showMore")
       : t("search.group.showAll", { total: section.totalCount });
   return (
     <ListCardItem isFirst={false} isLast>

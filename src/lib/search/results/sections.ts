@@ -1,4 +1,7 @@
 import type { EntrySummary } from "@/src/lib/dictionary/entry-types";
+import { MAX_DICTIONARY_ROWS } from "@/src/lib/dictionary/search-packs";
+
+import type { FieldMeaning } from "./best-matches";
 
 export interface SectionRow extends EntrySummary {
   /** Replaces `headword` as the title: "received" opens "receive". */
@@ -6,7 +9,9 @@ export interface SectionRow extends EntrySummary {
   /** Why a row is listed that does not contain the query. */
   note?: "lemma" | "synonym";
   /** Shown as a tag, where the section's heading names no dictionary. */
-  fieldId?: string;
+  taggedFieldId?: string;
+  /** Shown instead of `shortGloss`. */
+  meanings?: FieldMeaning[];
 }
 
 interface TitledSection {
@@ -54,5 +59,6 @@ export function appendLateResults(
 }
 
 export function hasHiddenRows(section: ResultSection): boolean {
-  return section.kind === "dictionary" && section.totalCount > section.rows.length;
+  if (section.kind !== "dictionary") return false;
+  return section.totalCount > section.rows.length || section.rows.length === MAX_DICTIONARY_ROWS;
 }

@@ -2,16 +2,16 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { ApiSchemas } from "@/src/lib/api/api-client";
 import { useApi } from "@/src/lib/api/use-api";
+import type { Entry } from "@/src/lib/dictionary/entry-types";
+import { buildResultRow, classifyHeadwordMatch } from "@/src/lib/dictionary/result-rows";
+import type { MatchKind, ResultRow } from "@/src/lib/dictionary/search-types";
 import { useIsOnline } from "@/src/lib/hooks/use-is-online";
 import { classifyForm } from "@/src/lib/lookup/remote-entries";
 import { type LoadState, useRemoteEntries } from "@/src/lib/lookup/use-remote-entries";
 import { usePackState } from "@/src/lib/packs/use-packs";
 
-import type { EntryMatch } from "./best-matches";
 import type { DeferredResults } from "./build-sections";
 import type { LocalResults } from "./local-results";
-
-const MATCH_KINDS_BY_FORM = { headword: "exact", alias: "alias", inflection: "lemma" } as const;
 
 interface RemoteResults extends Omit<DeferredResults, "localSuggestions">, LoadState {
   /** Unselected fields with a match in a dictionary that is not installed. */
@@ -49,7 +49,7 @@ function useRemoteMatches({
   query,
   options: { selectedFieldIds },
   result: { queryType },
-}: LocalResults): LoadState & { matches: EntryMatch[]; otherFieldIds: string[] } {
+}: LocalResults): LoadState & { matches: ResultRow[]; otherFieldIds: string[] } {
   const installed = usePackState((state) => state.installed);
   const isHeadwordQuery = queryType === "exact" || queryType === "plain";
   const { entries, ...loadState } = useRemoteEntries(isHeadwordQuery ? query : "");
@@ -61,10 +61,16 @@ function useRemoteMatches({
   return {
     matches: uninstalledEntries
       .filter(({ fieldId }) => isSelected(fieldId))
-      .map((entry) => ({ entry, matchKind: MATCH_KINDS_BY_FORM[classifyForm(query, entry)] })),
+      .map((entry) => buildResultRow(entry, classifyRemoteMatch(query, entry))),
     otherFieldIds: uninstalledEntries.map(({ fieldId }) => fieldId).filter((id) => !isSelected(id)),
     ...loadState,
   };
+}
+
+function classifyRemoteMatch(query: string, entry: Entry): MatchKind {
+  const formKind = classifyForm(query, entry);
+  if (formKind === "headword") return classifyHeadwordMatch(query, entry);
+  return formKind === "inflection" ? "lemma" : "alias";
 }
 
 function useInference<Path extends keyof InferenceRoutes>(
