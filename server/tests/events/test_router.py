@@ -36,6 +36,12 @@ def publish_content(session):
     session.commit()
 
 
+def push_and_wait_for_notification(client, session, token):
+    with subscribe_to_events(client, create_token(session)) as websocket:
+        post_sync(client, token, favourites=[build_favourite()])
+        assert websocket.receive_json() == {"type": "sync"}
+
+
 def receive_close_code(websocket):
     with pytest.raises(WebSocketDisconnect) as disconnect:
         websocket.receive_json()
@@ -62,7 +68,17 @@ def test_a_signed_out_device_receives_content_changes(client, session):
 def test_a_push_is_not_announced_to_its_sender(client, session):
     token = create_token(session)
     with subscribe_to_events(client, token) as websocket:
-        post_sync(client, token, favourites=[build_favourite()])
+        push_and_wait_for_notification(client, session, token)
+        publish_content(session)
+
+        assert websocket.receive_json() == {"type": "content"}
+
+
+def test_a_pull_is_not_announced(client, session):
+    token = create_token(session)
+    with subscribe_to_events(client, token) as websocket:
+        post_sync(client, create_token(session))
+        push_and_wait_for_notification(client, session, token)
         publish_content(session)
 
         assert websocket.receive_json() == {"type": "content"}
@@ -70,7 +86,7 @@ def test_a_push_is_not_announced_to_its_sender(client, session):
 
 def test_a_push_is_not_announced_to_another_user(client, session):
     with subscribe_to_events(client, create_token(session, "grace@example.com")) as websocket:
-        post_sync(client, create_token(session), favourites=[build_favourite()])
+        push_and_wait_for_notification(client, session, create_token(session))
         publish_content(session)
 
         assert websocket.receive_json() == {"type": "content"}

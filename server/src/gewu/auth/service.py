@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from gewu.auth import schemas
 from gewu.auth.models import AccessToken, SignInCode, User
 from gewu.auth.tokens import Identity, issue_token
-from gewu.events.notifications import UserNotification, notify_user
+from gewu.events.notifications import UserNotification, notify_users
 
 
 def sign_in(
@@ -26,10 +26,10 @@ def sign_in(
 
 def sign_out(session: Session, identity: Identity) -> None:
     session.execute(delete(AccessToken).where(AccessToken.id == identity.token_id))
-    notify_user(
-        session,
-        UserNotification(kind="signed_out", user_id=identity.user_id, token_id=identity.token_id),
+    notification = UserNotification(
+        kind="signed_out", user_id=identity.user_id, token_id=identity.token_id
     )
+    notify_users(session, [notification])
 
 
 def delete_account(session: Session, user_id: UUID) -> None:
@@ -37,4 +37,4 @@ def delete_account(session: Session, user_id: UUID) -> None:
     email = select(User.email).where(User.id == user_id).scalar_subquery()
     session.execute(delete(SignInCode).where(SignInCode.email == email))
     session.execute(delete(User).where(User.id == user_id))
-    notify_user(session, UserNotification(kind="account_deleted", user_id=user_id))
+    notify_users(session, [UserNotification(kind="account_deleted", user_id=user_id)])

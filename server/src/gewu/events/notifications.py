@@ -3,7 +3,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from gewu.schemas import Schema
@@ -12,7 +12,9 @@ from gewu.schemas import Schema
 CONTENT_CHANNEL = "content_changes"
 USER_CHANNEL = "user_changes"
 
-_NOTIFY_USER_CHANNEL = select(func.pg_notify(USER_CHANNEL, bindparam("payload")))
+_NOTIFY_USER_CHANNEL = select(
+    func.pg_notify(USER_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 
 
 class UserNotification(Schema):
@@ -22,6 +24,7 @@ class UserNotification(Schema):
     token_id: UUID | None = None
 
 
-def notify_user(session: Session, notification: UserNotification) -> None:
-    """Send `notification` when the transaction of `session` commits."""
-    session.connection().execute(_NOTIFY_USER_CHANNEL, {"payload": notification.model_dump_json()})
+def notify_users(session: Session, notifications: list[UserNotification]) -> None:
+    """Send `notifications` when the transaction of `session` commits."""
+    payloads = [notification.model_dump_json() for notification in notifications]
+    session.execute(_NOTIFY_USER_CHANNEL, {"payloads": payloads})

@@ -13,6 +13,7 @@ from gewu.auth.errors import InvalidTokenError
 from gewu.auth.tokens import check_revocation, decode_token
 from gewu.auth.transactions import run_transaction
 from gewu.events.hub import EventHub, Subscription
+from gewu.events.publisher import NotificationPublisher
 from gewu.schemas import Schema
 
 FIRST_MESSAGE_TIMEOUT_SECONDS = 10
@@ -28,13 +29,15 @@ class SubscribeMessage(Schema):
 
 
 @asynccontextmanager
-async def _manage_hub(app: FastAPI) -> AsyncIterator[None]:
+async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.event_hub = EventHub(app.state.settings)
+    app.state.notification_publisher = NotificationPublisher(app.state.session_factory)
     yield
+    await app.state.notification_publisher.aclose()
     await app.state.event_hub.aclose()
 
 
-router = APIRouter(tags=["events"], lifespan=_manage_hub)
+router = APIRouter(tags=["events"], lifespan=_manage_resources)
 
 
 @router.websocket("/events")

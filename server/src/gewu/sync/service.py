@@ -11,7 +11,6 @@ from sqlalchemy.orm import Session
 
 from gewu.auth.errors import AccountDeletedError
 from gewu.auth.tokens import Identity, check_revocation
-from gewu.events.notifications import UserNotification, notify_user
 from gewu.sync import queries
 from gewu.sync.records import MIN_TIMESTAMP, Record
 from gewu.sync.schemas import PAGE_SIZE, RecordSet, SerializedRecordSet, SyncRequest, SyncResult
@@ -29,10 +28,6 @@ def sync_records(
     pushed_records = _index_records(request.changes)
     if pushed_records:
         _store_records(session, user_id, pushed_records, now)
-        notify_user(
-            session,
-            UserNotification(kind="records_changed", user_id=user_id, token_id=identity.token_id),
-        )
 
     parameters = {"user_id": user_id, "since": request.since or MIN_TIMESTAMP}
     rows = session.connection().execute(queries.SELECT_PAGE, parameters).all()
