@@ -1,8 +1,8 @@
 import { setUpDevice } from "./support/device";
 import {
   choosePhoto,
+  denyMediaPermissions,
   dragThrough,
-  refuseCamera,
   renderPhoto,
   writeCell,
 } from "./support/recognition";
@@ -10,11 +10,10 @@ import { expect, test } from "./support/test";
 
 test("acceptance 11: a refused camera leaves the photo library on offer", async ({ page }) => {
   await setUpDevice(page);
-  await refuseCamera(page);
+  await denyMediaPermissions(page);
   await page.goto("/");
 
   await page.getByRole("button", { name: "Search by camera" }).click();
-  await page.getByRole("button", { name: "Take a photo" }).click();
 
   await expect(page.getByText("No access to the camera")).toBeVisible();
   const photo = await renderPhoto(page, "router");
@@ -22,7 +21,8 @@ test("acceptance 11: a refused camera leaves the photo library on offer", async 
   await expect(page.getByRole("button", { name: "Recognise" })).toBeVisible();
 });
 
-test("a word on a cropped photo opens the lookup sheet", async ({ page }) => {
+test("a word on a cropped photo opens the lookup sheet", async ({ page, context }) => {
+  await context.grantPermissions(["camera"]);
   await setUpDevice(page, ["it"]);
   await page.goto("/camera");
   const photo = await renderPhoto(page, `Bandwidth limits the link.${"<br>".repeat(7)}Footnote`);

@@ -1,22 +1,11 @@
 import type { AudioRecorder, Recording } from "@/src/lib/platform/audio-recorder";
-import type { Permission } from "@/src/lib/platform/permission";
 
-export class FakeAudioRecorder implements AudioRecorder {
-  permissionStatus: Permission["status"] = "granted";
-  /** The user's answer to the system's prompt. */
-  promptAnswer: Permission["status"] = "granted";
+import { FakePermission } from "./fake-permission";
+
+export class FakeAudioRecorder extends FakePermission implements AudioRecorder {
   decibels = -20;
   isRecording = false;
   recordingCount = 0;
-
-  async getPermission(): Promise<Permission> {
-    return { status: this.permissionStatus, canAskAgain: this.permissionStatus !== "denied" };
-  }
-
-  requestPermission(): Promise<Permission> {
-    if (this.permissionStatus === "undetermined") this.permissionStatus = this.promptAnswer;
-    return this.getPermission();
-  }
 
   async startRecording(): Promise<Recording> {
     this.isRecording = true;

@@ -1,26 +1,20 @@
 import type { AudioRecorder, Recording } from "@/src/lib/platform/audio-recorder";
-import type { Permission } from "@/src/lib/platform/permission";
+
+import { closeStream, createBrowserPermission } from "./browser-permission";
+
+// A browser filters the microphone for calls by default, whereas a phone records it unprocessed.
+const UNPROCESSED_AUDIO = {
+  echoCancellation: false,
+  noiseSuppression: false,
+  autoGainControl: false,
+};
 
 export function createBrowserAudioRecorder(): AudioRecorder {
-  return { getPermission, requestPermission, startRecording };
-}
-
-async function getPermission(): Promise<Permission> {
-  const { state } = await navigator.permissions.query({ name: "microphone" });
-  return { status: state === "prompt" ? "undetermined" : state, canAskAgain: state !== "denied" };
-}
-
-async function requestPermission(): Promise<Permission> {
-  try {
-    closeStream(await navigator.mediaDevices.getUserMedia({ audio: true }));
-    return { status: "granted", canAskAgain: true };
-  } catch {
-    return { status: "denied", canAskAgain: false };
-  }
+  return { ...createBrowserPermission("microphone"), startRecording };
 }
 
 async function startRecording(): Promise<Recording> {
-  const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+  const stream = await navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED_AUDIO });
   const context = new AudioContext();
   const analyser = context.createAnalyser();
   context.createMediaStreamSource(stream).connect(analyser);
@@ -43,8 +37,4 @@ async function startRecording(): Promise<Recording> {
       return { uri: URL.createObjectURL(await audio), name: "speech.webm", type: "audio/webm" };
     },
   };
-}
-
-function closeStream(stream: MediaStream): void {
-  stream.getTracks().forEach((track) => track.stop());
 }

@@ -12,6 +12,7 @@ import { createBrowserDateTimePicker } from "./browser-date-time-picker";
 import { createBrowserFileTransfer } from "./browser-file-transfer";
 import { createBrowserNotifications } from "./browser-notifications";
 import { createBrowserPackStorage } from "./browser-pack-storage";
+import { createBrowserPermission } from "./browser-permission";
 import { createBrowserSecureStore } from "./browser-secure-store";
 import { createBrowserSharedText } from "./browser-shared-text";
 
@@ -30,6 +31,11 @@ registerApp({
   dateTimePicker: createBrowserDateTimePicker(),
   fileTransfer: createBrowserFileTransfer(),
   audioRecorder: createBrowserAudioRecorder(),
+  cameraPermission: createBrowserPermission("camera"),
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+  setColorScheme: (scheme) => {
+    document.documentElement.style.colorScheme = scheme === "unspecified" ? "light dark" : scheme;
+  },
   sharedText: createBrowserSharedText(),
   storage: AsyncStorage,
 });

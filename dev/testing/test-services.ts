@@ -5,6 +5,7 @@ import { FakeBackHandler } from "@/dev/fakes/fake-back-handler";
 import { FakeDateTimePicker } from "@/dev/fakes/fake-date-time-picker";
 import { FakeFileTransfer } from "@/dev/fakes/fake-file-transfer";
 import { FakeNotifications } from "@/dev/fakes/fake-notifications";
+import { FakePermission } from "@/dev/fakes/fake-permission";
 import { FakeSecureStore } from "@/dev/fakes/fake-secure-store";
 import { FakeSharedText } from "@/dev/fakes/fake-shared-text";
 import { MemoryPackStorage } from "@/dev/fakes/memory-pack-storage";
@@ -23,6 +24,9 @@ export class TestServices implements PlatformServices {
   readonly dateTimePicker = new FakeDateTimePicker();
   readonly fileTransfer = new FakeFileTransfer();
   readonly audioRecorder = new FakeAudioRecorder();
+  readonly cameraPermission = new FakePermission();
+  readonly deleteTemporaryFile = jest.fn(async (_uri: string) => {});
+  readonly setColorScheme = jest.fn();
   readonly sharedText = new FakeSharedText();
   readonly storage = new MemoryStorage();
 

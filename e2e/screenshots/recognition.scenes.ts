@@ -4,8 +4,8 @@ import type { TFunction } from "i18next";
 import { setUpDevice } from "@/e2e/support/device";
 import {
   choosePhoto,
+  denyMediaPermissions,
   dragThrough,
-  refuseCamera,
   renderPhoto,
   writeCell,
 } from "@/e2e/support/recognition";
@@ -55,9 +55,9 @@ scene("camera", async ({ page, context, t, captureScreen }) => {
 
 scene("refused camera and blank photo", async ({ page, t, captureScreen }) => {
   await setUpDevice(page);
-  await refuseCamera(page);
+  await denyMediaPermissions(page);
   await page.goto("/camera");
-  await page.getByRole("button", { name: t("recognition.camera.takePhoto"), exact: true }).click();
+  await page.getByText(t("recognition.camera.unavailableTitle")).waitFor();
   await captureScreen("recognition-camera-refused");
 
   const libraryButton = page.getByRole("button", { name: t("recognition.camera.pickPhoto") });
@@ -125,9 +125,8 @@ scene("voice alternatives", async ({ page, context, t, captureScreen }) => {
   await captureScreen("recognition-voice-alternatives");
 });
 
-scene("refused microphone", async ({ page, context, t, captureScreen }) => {
-  // Granting some permissions denies all others.
-  await context.grantPermissions(["geolocation"]);
+scene("refused microphone", async ({ page, t, captureScreen }) => {
+  await denyMediaPermissions(page);
   await setUpDevice(page);
   await page.goto("/voice");
   await page.getByText(t("recognition.voice.refusedTitle")).waitFor();

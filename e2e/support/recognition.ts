@@ -21,17 +21,9 @@ export async function choosePhoto(button: Locator, photo: Buffer): Promise<void>
   await (await chooser).setFiles({ name: "photo.png", mimeType: "image/png", buffer: photo });
 }
 
-/**
- * Makes the browser refuse to open the camera. expo-image-picker reports the permission as granted
- * in every browser, so the refusal comes from the capture input instead.
- */
-export async function refuseCamera(page: Page): Promise<void> {
-  await page.addInitScript(() => {
-    HTMLInputElement.prototype.setAttribute = function (name, value) {
-      if (name === "capture") throw new DOMException("Permission denied", "NotAllowedError");
-      Element.prototype.setAttribute.call(this, name, value);
-    };
-  });
+/** Denies the camera and the microphone: granting one permission denies all others. */
+export function denyMediaPermissions(page: Page): Promise<void> {
+  return page.context().grantPermissions(["geolocation"]);
 }
 
 /** Drags through `positions`, which are in pixels from the top left corner of `element`. */

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { BackHandler } from "react-native";
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker";
+import { Appearance, BackHandler } from "react-native";
 
 import { appendFile } from "@/src/lib/api/append-file";
 
@@ -12,6 +13,7 @@ import { createExpoNotifications } from "./expo-notifications";
 import { createExpoPackStorage } from "./expo-pack-storage";
 import { createExpoSecureStore } from "./expo-secure-store";
 import { createExpoSharedText } from "./expo-shared-text";
+import { deleteExpoTemporaryFile } from "./expo-temporary-files";
 import type { PlatformServices } from "./services";
 
 export function createNativeServices(): PlatformServices {
@@ -30,6 +32,12 @@ export function createNativeServices(): PlatformServices {
     dateTimePicker: createExpoDateTimePicker(),
     fileTransfer: createExpoFileTransfer(),
     audioRecorder: createExpoAudioRecorder(),
+    cameraPermission: {
+      getPermission: getCameraPermissionsAsync,
+      requestPermission: requestCameraPermissionsAsync,
+    },
+    deleteTemporaryFile: deleteExpoTemporaryFile,
+    setColorScheme: Appearance.setColorScheme,
     sharedText: createExpoSharedText(),
     storage: AsyncStorage,
   };

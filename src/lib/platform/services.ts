@@ -1,4 +1,4 @@
-import type { BackHandler } from "react-native";
+import type { Appearance, BackHandler } from "react-native";
 
 import type { ApiConnection } from "@/src/lib/api/api-client";
 import { createRequiredContext } from "@/src/lib/hooks/create-required-context";
@@ -10,6 +10,7 @@ import type { DateTimePicker } from "./date-time-picker";
 import type { FileTransfer } from "./file-transfer";
 import type { Notifications } from "./notifications";
 import type { PackStorage } from "./pack-storage";
+import type { PermissionSource } from "./permission";
 import type { SecureStore } from "./secure-store";
 import type { SharedText } from "./shared-text";
 
@@ -24,6 +25,11 @@ export interface PlatformServices {
   dateTimePicker: DateTimePicker;
   fileTransfer: FileTransfer;
   audioRecorder: AudioRecorder;
+  cameraPermission: PermissionSource;
+  /** Deletes a photo or recording that a native module wrote to the app's cache. */
+  deleteTemporaryFile: (uri: string) => Promise<void>;
+  /** Sets the scheme of the system's own views, such as pickers. */
+  setColorScheme: typeof Appearance.setColorScheme;
   sharedText: SharedText;
   storage: KeyValueStorage;
 }

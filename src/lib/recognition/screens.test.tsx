@@ -3,25 +3,21 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { FIXED_TARGET_ZH } from "@/dev/fixtures/translations";
 import { mockAppState } from "@/dev/testing/app-state";
+import { pressButton } from "@/dev/testing/press-button";
 import { loadTestApp, renderApp, renderComponent } from "@/dev/testing/render-app";
 
 import { InputButtons } from "./input-buttons";
 
 jest.mock("expo-image-picker", () => ({
-  getCameraPermissionsAsync: async () => ({ status: "denied", canAskAgain: false }),
   launchImageLibraryAsync: async () => ({ assets: [{ uri: "file:///page.jpg" }] }),
 }));
 jest.mock("./camera/photo", () => ({
   loadPhoto: async (uri) => ({ uri, width: 280, height: 20 }),
-  cropPhoto: async (photo) => photo,
+  cropPhoto: async (photo) => ({ ...photo, uri: "file:///crop.jpg" }),
 }));
 
 function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function openScreen(path: string) {
@@ -57,10 +53,26 @@ function drawStroke(x: number) {
 
 describe("camera", () => {
   test("a refused camera permission offers the library and the system settings", async () => {
-    await openScreen("/camera");
+    const app = await loadTestApp();
+    app.services.cameraPermission.permissionStatus = "denied";
 
+    renderApp(app, "/camera");
+
+    expect(await screen.findByRole("button", { name: "Open settings" })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Choose from library" })).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+  });
+
+  test("leaving the screen deletes the copy of the photo and its crop", async () => {
+    const { deleteTemporaryFile } = await openScreen("/camera");
+    await recognizeLibraryPhoto();
+    await screen.findByRole("link", { name: "router" });
+
+    await pressButton("Back");
+
+    expect(deleteTemporaryFile.mock.calls.flat().sort()).toEqual([
+      "file:///crop.jpg",
+      "file:///page.jpg",
+    ]);
   });
 
   test("a photo is kept for a retry after a timeout", async () => {
@@ -101,6 +113,25 @@ describe("voice", () => {
     await holdMicrophone();
 
     expect(await screen.findByDisplayValue("router")).toBeOnTheScreen();
+  });
+
+  test("after a launch by link, the transcript leaves no screen to go back to", async () => {
+    renderApp(await loadTestApp(), "/voice");
+    await advanceTime(100);
+
+    await holdMicrophone();
+
+    await screen.findByDisplayValue("router");
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test("a recognized recording is deleted", async () => {
+    const { deleteTemporaryFile } = await openScreen("/voice");
+
+    await holdMicrophone();
+
+    await screen.findByDisplayValue("router");
+    expect(deleteTemporaryFile).toHaveBeenCalledWith("file:///recording-1.m4a");
   });
 
   test("an alternative replaces the transcript", async () => {

@@ -14,7 +14,7 @@ export interface PermissionState {
   allowAction: { label: string; onPress: () => void };
 }
 
-export function usePermission(name: string, source: PermissionSource): PermissionState {
+function usePermission(name: string, source: PermissionSource): PermissionState {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const queryKey = ["permission", name];
@@ -41,6 +41,10 @@ export function usePermission(name: string, source: PermissionSource): Permissio
         onPress: () => runInBackground("open settings", openSettings()),
       };
   return { status: permission?.status, requestPermission, allowAction };
+}
+
+export function useCameraPermission(): PermissionState {
+  return usePermission("camera", useServices().cameraPermission);
 }
 
 export function useMicrophonePermission(): PermissionState {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { buildPlan } from "@/dev/fixtures/study-records";
+import { pressButton } from "@/dev/testing/press-button";
 import { loadTestApp, loadTestAppWithPacks, renderApp } from "@/dev/testing/render-app";
 
 // The list cannot run on Reanimated's mock. e2e/packs.spec.ts covers dragging.
@@ -11,10 +12,6 @@ jest.mock("react-native-reorderable-list", () => ({
   useReorderableDrag: () => jest.fn(),
 }));
 
-async function pressControl(name, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function getUserData(app) {
   return app.session.store.getState().userData;
 }
@@ -23,7 +20,7 @@ describe("Offline packs", () => {
   test("downloading a field installs all of its dictionaries", async () => {
     renderApp(await loadTestApp(), "/packs");
 
-    await pressControl("Download IT");
+    await pressButton("Download IT");
 
     expect(await screen.findByText("2 dictionaries downloaded")).toBeOnTheScreen();
   });
@@ -34,7 +31,7 @@ describe("Offline packs", () => {
     catalogue.fixtures = catalogue.fixtures.map((fixture) => ({ ...fixture, contentVersion: 2 }));
     renderApp(app, "/packs");
 
-    await pressControl("Update Aerospace");
+    await pressButton("Update Aerospace");
 
     expect(await screen.findByLabelText("Aerospace is downloaded")).toBeOnTheScreen();
   });
@@ -44,7 +41,7 @@ describe("Offline packs", () => {
     app.services.packStorage.freeBytes = 0;
     renderApp(app, "/packs");
 
-    await pressControl("Download Aerospace");
+    await pressButton("Download Aerospace");
 
     expect(await screen.findByText("Not enough storage. Free up 0.1 MB.")).toBeOnTheScreen();
   });
@@ -64,8 +61,8 @@ describe("Offline packs", () => {
     catalogue.fixtures = catalogue.fixtures.filter(({ id }) => id !== "aviation");
     renderApp(app, "/packs");
 
-    await pressControl("Remove Aviation");
-    await pressControl("Remove");
+    await pressButton("Remove Aviation");
+    await pressButton("Remove");
 
     await screen.findByText("Nothing downloaded yet");
     await waitFor(() => expect(app.services.packStorage.files.size).toBe(0));
@@ -76,7 +73,7 @@ describe("Offline packs", () => {
     await getUserData(app).plans.edit(() => [buildPlan({ bookId: "networks" })]);
     renderApp(app, "/packs/it");
 
-    await pressControl("Remove IT");
+    await pressButton("Remove IT");
 
     expect(await screen.findByText(/^Your plan “Network Terms” needs it/)).toBeOnTheScreen();
   });
@@ -84,7 +81,7 @@ describe("Offline packs", () => {
   test("a dictionary lists its sources with their licences", async () => {
     renderApp(await loadTestApp(), "/packs/aerospace");
 
-    await pressControl(/Sources and licences/);
+    await pressButton(/Sources and licences/);
 
     expect(screen.getByText(/Project licence/)).toBeOnTheScreen();
   });
@@ -95,19 +92,29 @@ describe("Settings", () => {
     const app = await loadTestApp();
     renderApp(app, "/settings");
 
-    await pressControl(/Default accent/);
-    await pressControl("UK", "radio");
+    await pressButton(/Default accent/);
+    await pressButton("UK", "radio");
 
     await waitFor(() =>
       expect(getUserData(app).preferences.get("defaultAccent")?.value).toBe("uk"),
     );
   });
 
+  test("the chosen theme applies to the system's own views", async () => {
+    const app = await loadTestApp();
+    renderApp(app, "/settings");
+
+    await pressButton(/Theme/);
+    await pressButton("Dark", "radio");
+
+    await waitFor(() => expect(app.services.setColorScheme).toHaveBeenLastCalledWith("dark"));
+  });
+
   test("choosing a language translates the screen at once", async () => {
     renderApp(await loadTestApp(), "/settings");
 
-    await pressControl(/Language/);
-    await pressControl("简体中文", "radio");
+    await pressButton(/Language/);
+    await pressButton("简体中文", "radio");
 
     expect(await screen.findByText("默认发音")).toBeOnTheScreen();
   });

@@ -8,6 +8,7 @@ import { useColorScheme } from "react-native";
 import { i18n } from "@/src/lib/i18n/i18n";
 import { resolveLanguage } from "@/src/lib/i18n/language";
 import { runInBackground } from "@/src/lib/log/log";
+import { useServices } from "@/src/lib/platform/services";
 import { useDeviceSettings } from "@/src/lib/settings/device-settings";
 import { type ColorScheme, palettes } from "@/src/lib/theme/palette";
 import { ColorSchemeContext } from "@/src/lib/theme/theme";
@@ -19,6 +20,7 @@ const navigationThemes: Record<ColorScheme, Theme> = {
 
 /** Applies the theme and language settings, following the system where they say so. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
+  const { setColorScheme } = useServices();
   const { settings } = useDeviceSettings();
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = settings.theme === "system" ? systemScheme : settings.theme;
@@ -29,6 +31,10 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
       runInBackground("change language", i18n.changeLanguage(language));
     }
   }, [language]);
+
+  useEffect(() => {
+    setColorScheme(settings.theme === "system" ? "unspecified" : settings.theme);
+  }, [setColorScheme, settings.theme]);
 
   useEffect(() => {
     runInBackground("set window color", setBackgroundColorAsync(palettes[scheme].page));

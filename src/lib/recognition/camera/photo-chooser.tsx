@@ -1,10 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import {
-  getCameraPermissionsAsync,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,20 +11,14 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/src/lib/components/button";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { showErrorToast, showToast } from "@/src/lib/components/toast";
-import type { PermissionSource } from "@/src/lib/platform/permission";
 
-import { usePermission } from "../use-permission";
+import { useCameraPermission } from "../use-permission";
 import { loadPhoto, type Photo } from "./photo";
-
-const CAMERA_PERMISSION_SOURCE: PermissionSource = {
-  getPermission: getCameraPermissionsAsync,
-  requestPermission: requestCameraPermissionsAsync,
-};
 
 /** Offers the camera and the photo library. The system's library picker needs no permission. */
 export function PhotoChooser({ onChoose }: { onChoose: (photo: Photo) => void }): ReactElement {
   const { t } = useTranslation();
-  const permission = usePermission("camera", CAMERA_PERMISSION_SOURCE);
+  const permission = useCameraPermission();
   const loading = useMutation({
     mutationFn: async ({ assets }: ImagePickerResult) => {
       if (assets?.[0]) onChoose(await loadPhoto(assets[0].uri));

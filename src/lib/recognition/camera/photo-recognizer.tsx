@@ -13,6 +13,7 @@ import { useServices } from "@/src/lib/platform/services";
 import { spacing } from "@/src/lib/theme/metrics";
 
 import { recognizeImage } from "../requests";
+import { useTemporaryFiles } from "../use-temporary-files";
 import { type Crop, EDGE_HIT_SLOP, FULL_CROP } from "./crop";
 import { CropOverlay } from "./crop-overlay";
 import { cropPhoto, type Photo } from "./photo";
@@ -29,9 +30,11 @@ export function PhotoRecognizer({ photo, onDiscard }: PhotoRecognizerProps): Rea
   const { t } = useTranslation();
   const api = useApi();
   const { apiConnection } = useServices();
+  const registerTemporaryFile = useTemporaryFiles();
   const [crop, setCrop] = useState(FULL_CROP);
   const request = useRetryableRequest(async (submittedCrop: Crop) => {
     const cropped = await cropPhoto(photo, submittedCrop);
+    registerTemporaryFile(cropped.uri);
     return { photo: cropped, image: await recognizeImage(api, apiConnection, cropped.uri) };
   });
   const isBlank = request.result?.image.text === "";
@@ -57,7 +60,7 @@ export function PhotoRecognizer({ photo, onDiscard }: PhotoRecognizerProps): Rea
         padding={EDGE_HIT_SLOP}
         renderOverlay={(size) => <CropOverlay size={size} crop={crop} onChange={changeCrop} />}
       />
-      <View style={styles.notices}>
+      <View aria-live="polite" style={styles.notices}>
         <OfflineBanner request={request} detail={t("recognition.camera.offlineHint")} />
         {isBlank && (
           <Banner
@@ -67,13 +70,7 @@ export function PhotoRecognizer({ photo, onDiscard }: PhotoRecognizerProps): Rea
             detail={t("recognition.camera.noTextHint")}
           />
         )}
-        <Text
-          aria-live="polite"
-          variant="label"
-          color="secondaryText"
-          isCentered
-          selectable={false}
-        >
+        <Text variant="label" color="secondaryText" isCentered selectable={false}>
           {request.isPending ? t("recognition.recognizing") : t("recognition.camera.cropHint")}
         </Text>
       </View>

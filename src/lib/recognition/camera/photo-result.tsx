@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Banner } from "@/src/lib/components/banner";
 import { Button } from "@/src/lib/components/button";
+import { ButtonDock } from "@/src/lib/components/button-dock";
 import { Card, ListCardItem } from "@/src/lib/components/card";
 import { CopyButton } from "@/src/lib/components/copy-button";
 import { SectionHeading } from "@/src/lib/components/section-heading";
@@ -86,21 +87,19 @@ export function PhotoResult({ photo, image, onCropAgain }: PhotoResultProps): Re
           </ListCardItem>
         )}
       />
-      <View style={styles.actions}>
+      <ButtonDock>
         <Button
           variant="tonal"
           icon="crop"
           label={t("recognition.camera.cropAgain")}
           onPress={onCropAgain}
-          style={styles.action}
         />
         <Button
           icon="translate"
           label={t("recognition.camera.translateAll")}
           onPress={() => sendTextTo("translate", image.text)}
-          style={styles.action}
         />
-      </View>
+      </ButtonDock>
     </>
   );
 }
@@ -109,11 +108,4 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter },
   cards: { gap: spacing.cardGap },
   sentence: { paddingVertical: 10, lineHeight: 32 },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.cardGap,
-    padding: spacing.gutter,
-  },
-  action: { flexGrow: 1 },
 });

@@ -11,11 +11,11 @@ async function holdButton(durationMs: number, recorder = new FakeAudioRecorder()
   await jest.advanceTimersByTimeAsync(durationMs);
   controller.abort();
   await jest.runAllTimersAsync();
-  return { audio: await recording, lastProgress: onProgress.mock.lastCall[0] };
+  return { ...(await recording), lastProgress: onProgress.mock.lastCall[0] };
 }
 
-test("too short a press gives no audio", async () => {
-  expect((await holdButton(200)).audio).toBeNull();
+test("a press of 200 ms is too short", async () => {
+  expect((await holdButton(200)).isTooShort).toBe(true);
 });
 
 test("the countdown shows the whole seconds that remain", async () => {

@@ -14,15 +14,17 @@ export interface RecordingProgress {
   levels: number[];
 }
 
-/**
- * Records until `stopSignal` aborts or MAX_DURATION_SECONDS have passed. Returns null if the
- * recording is shorter than MIN_DURATION_SECONDS.
- */
+export interface RecordedSpeech {
+  audio: LocalFile;
+  isTooShort: boolean;
+}
+
+/** Records until `stopSignal` aborts or MAX_DURATION_SECONDS have passed. */
 export async function recordSpeech(
   recorder: AudioRecorder,
   stopSignal: AbortSignal,
   onProgress: (progress: RecordingProgress) => void,
-): Promise<LocalFile | null> {
+): Promise<RecordedSpeech> {
   const recording = await recorder.startRecording();
   const startTime = Date.now();
   let elapsedSeconds = 0;
@@ -33,6 +35,5 @@ export async function recordSpeech(
     await new Promise((resolve) => setTimeout(resolve, SAMPLE_INTERVAL_MS));
     elapsedSeconds = (Date.now() - startTime) / 1_000;
   }
-  const file = await recording.stop();
-  return elapsedSeconds < MIN_DURATION_SECONDS ? null : file;
+  return { audio: await recording.stop(), isTooShort: elapsedSeconds < MIN_DURATION_SECONDS };
 }

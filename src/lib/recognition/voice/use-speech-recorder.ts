@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from "react";
 import type { LocalFile } from "@/src/lib/api/append-file";
 import { useServices } from "@/src/lib/platform/services";
 
+import { useTemporaryFiles } from "../use-temporary-files";
 import { MAX_DURATION_SECONDS, type RecordingProgress, recordSpeech } from "./record-speech";
 
 const INITIAL_PROGRESS: RecordingProgress = { remainingSeconds: MAX_DURATION_SECONDS, levels: [] };
@@ -20,6 +21,7 @@ export interface SpeechRecorder {
 /** Unmounting stops the recording without calling `onRecorded`. */
 export function useSpeechRecorder(onRecorded: (audio: LocalFile) => void): SpeechRecorder {
   const { audioRecorder } = useServices();
+  const registerTemporaryFile = useTemporaryFiles();
   const stopController = useRef<AbortController | null>(null);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const { mutate, data, isPending, isError } = useMutation({
@@ -33,8 +35,9 @@ export function useSpeechRecorder(onRecorded: (audio: LocalFile) => void): Speec
     stopController.current = new AbortController();
     setProgress(INITIAL_PROGRESS);
     mutate(stopController.current.signal, {
-      onSuccess: (audio) => {
-        if (audio) onRecorded(audio);
+      onSuccess: ({ audio, isTooShort }) => {
+        registerTemporaryFile(audio.uri);
+        if (!isTooShort) onRecorded(audio);
       },
       onSettled: () => {
         stopController.current = null;
@@ -44,7 +47,7 @@ export function useSpeechRecorder(onRecorded: (audio: LocalFile) => void): Speec
 
   return {
     progress: isPending ? progress : null,
-    isTooShort: data === null,
+    isTooShort: data?.isTooShort ?? false,
     isError,
     startRecording,
     stopRecording: () => stopController.current?.abort(),
