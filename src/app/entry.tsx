@@ -8,5 +8,5 @@ export default function EntryRoute(): ReactElement {
     headword?: string;
     fieldId?: string;
   }>();
-  return <EntryScreen headword={headword} initialFieldId={fieldId} />;
+  return <EntryScreen headword={headword} fieldId={fieldId} />;
 }

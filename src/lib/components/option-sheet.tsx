@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { useBackButton } from "@/src/lib/hooks/use-back-button";
-
 import { Icon, type IconName } from "./icon";
 import { ListRow } from "./list-row";
 import { Overlay } from "./overlay";
@@ -27,7 +25,6 @@ interface OptionSheetProps {
 
 /** A bottom list of choices or actions. It is open while it is mounted. */
 export function OptionSheet({ title, options, onClose }: OptionSheetProps): ReactElement {
-  useBackButton(onClose);
   return (
     <Overlay>
       <Sheet label={title} onClose={onClose}>

@@ -1,15 +1,22 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useBackButton } from "@/src/lib/hooks/use-back-button";
 import { radii } from "@/src/lib/theme/metrics";
 import { useColors } from "@/src/lib/theme/theme";
 
 import { Scrim } from "./scrim";
 
+export interface SheetMethods {
+  /** Slides the sheet out and then calls its `onClose`. */
+  close: () => void;
+}
+
 interface SheetProps {
+  ref?: Ref<SheetMethods>;
   /** Read by screen readers. */
   label: string;
   /** Called after the user has dismissed the sheet. The parent then unmounts it. */
@@ -21,7 +28,7 @@ const MAX_HEIGHT_FRACTION = 0.8;
 const SLIDE_ANIMATION = { duration: 220 };
 
 /** A bottom sheet as tall as its content, over a scrim that fills the parent. */
-export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ ref, label, onClose, children }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -30,16 +37,24 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
+  function closeSheet(): void {
+    // Unlike close, forceClose is not interrupted by content that finishes loading meanwhile.
+    sheetRef.current?.forceClose();
+  }
+
+  useImperativeHandle(ref, () => ({ close: closeSheet }));
+  useBackButton(closeSheet);
+
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={label}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={closeSheet}
       style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Scrim onPress={() => sheetRef.current?.close()} />
+        <Scrim onPress={closeSheet} />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +12,6 @@ import { Text } from "@/src/lib/components/text";
 import { TopBar } from "@/src/lib/components/top-bar";
 import { Touchable } from "@/src/lib/components/touchable";
 import { MissingPacksBanner } from "@/src/lib/lookup/missing-packs-banner";
-import { openEntry } from "@/src/lib/lookup/navigation";
 import { useMergedEntry } from "@/src/lib/lookup/use-entries";
 import { useFieldAppearance } from "@/src/lib/theme/field-appearance";
 
@@ -55,7 +55,10 @@ function FieldRow({ headword, group }: { headword: string; group: FieldGroup }):
   const { color } = useFieldAppearance(fieldId);
   const titles = entries.map(({ dictionaryId }) => getDictionaryTitle(dictionaryId));
   return (
-    <Touchable onPress={() => openEntry(headword, fieldId)} style={styles.row}>
+    <Touchable
+      onPress={() => router.dismissTo({ pathname: "/entry", params: { headword, fieldId } })}
+      style={styles.row}
+    >
       <FieldTile fieldId={fieldId} />
       <View style={styles.meanings}>
         <Text variant="caption" style={{ color }}>

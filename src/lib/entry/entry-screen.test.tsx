@@ -1,20 +1,20 @@
+import { router } from "expo-router";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
+import { pressButton } from "@/dev/testing/press-button";
 import {
   loadTestApp,
   loadTestAppWithPacks,
   renderApp,
+  renderComponent,
   type TestApp,
 } from "@/dev/testing/render-app";
+import { ExampleBox } from "@/src/lib/lookup/example-box";
 import { openEntry } from "@/src/lib/lookup/navigation";
 
 async function renderEntry(app: TestApp, headword: string) {
   renderApp(app, `/entry?${new URLSearchParams({ headword })}`);
   await screen.findByRole("heading", { name: headword });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 function listFieldHeadings() {
@@ -74,6 +74,60 @@ test("a row of Compare opens the entry on its field", async () => {
   await pressButton(/左舷/);
 
   expect(await screen.findByRole("radio", { name: "Aerospace" })).toBeChecked();
+});
+
+test("a row of Compare adds no screen to go back through", async () => {
+  await renderEntry(await loadTestAppWithPacks(), "port");
+  await pressButton("Compare");
+  await pressButton(/左舷/);
+
+  act(() => router.back());
+
+  expect(screen).toHavePathname("/");
+});
+
+test("an example shows its own attribution", async () => {
+  const example = { en: "A cell divides.", zh: "细胞分裂。", attribution: "Ada, CC BY 2.0" };
+
+  renderComponent(
+    await loadTestApp(),
+    <ExampleBox example={example} entry={{ headword: "cell" }} />,
+  );
+
+  expect(await screen.findByText("Ada, CC BY 2.0")).toBeOnTheScreen();
+});
+
+test("the banner's progress includes the packs that have finished", async () => {
+  const app = await loadTestApp();
+  const route = app.services.server.routes["/packs/{dictionary_id}"];
+  route.get = jest.fn(() => new Promise(() => {})).mockImplementationOnce(route.get);
+  await renderEntry(app, "cell");
+
+  await pressButton("Download");
+
+  await waitFor(() => expect(app.packManager.store.state.getState().installed.size).toBe(1));
+  expect(screen.getByRole("progressbar").props["aria-valuenow"]).toBeGreaterThan(0);
+});
+
+test("the banner counts only the packs that are downloading", async () => {
+  const app = await loadTestApp();
+  app.services.server.routes["/packs/{dictionary_id}"] = { get: () => new Promise(() => {}) };
+  renderApp(app, "/entry?headword=cell&fieldId=biochemistry");
+  await pressButton("Download");
+
+  await pressButton("All", "radio");
+
+  expect(await screen.findByText("Downloading 1 dictionary")).toBeOnTheScreen();
+});
+
+test("the banner names the cause of a failed download", async () => {
+  const app = await loadTestApp();
+  app.services.packStorage.freeBytes = 0;
+  await renderEntry(app, "enzyme");
+
+  await pressButton("Download");
+
+  expect(await screen.findByText("Not enough storage. Free up 0.1 MB.")).toBeOnTheScreen();
 });
 
 test("the banner downloads the dictionaries that hold the word", async () => {

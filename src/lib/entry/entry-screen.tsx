@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
@@ -10,13 +11,13 @@ import { MissingEntryState } from "./missing-entry-state";
 
 interface EntryScreenProps {
   headword: string;
-  initialFieldId?: string;
+  /** A route parameter, so that Compare can change it. */
+  fieldId?: string;
 }
 
-export function EntryScreen({ headword, initialFieldId }: EntryScreenProps): ReactElement {
+export function EntryScreen({ headword, fieldId }: EntryScreenProps): ReactElement {
   const { entry, ...loadState } = useMergedEntry(headword);
   const [isHeadwordHidden, setIsHeadwordHidden] = useState(false);
-  const [fieldId, setFieldId] = useState(initialFieldId);
   const entries = entry?.entries ?? [];
   const leadingEntry = entries.find((candidate) => candidate.fieldId === fieldId) ?? entries[0];
   return (
@@ -28,7 +29,7 @@ export function EntryScreen({ headword, initialFieldId }: EntryScreenProps): Rea
         <EntryContent
           entry={entry}
           fieldId={fieldId}
-          onFieldChange={setFieldId}
+          onFieldChange={selectField}
           onHeadwordHiddenChange={setIsHeadwordHidden}
         />
       ) : (
@@ -38,4 +39,8 @@ export function EntryScreen({ headword, initialFieldId }: EntryScreenProps): Rea
       )}
     </Screen>
   );
+}
+
+function selectField(fieldId: string | undefined): void {
+  router.setParams({ fieldId });
 }

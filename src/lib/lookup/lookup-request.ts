@@ -6,13 +6,18 @@ export interface TextSubject {
   dictionaryId?: string;
 }
 
-export interface LookupHint extends TextSubject {
+export interface WordContext extends TextSubject {
+  /** The word's meaning in its sentence. The sense with this term leads its entry. */
+  meaningZh?: string;
+}
+
+export interface LookupHint extends WordContext {
   /** The entry to open instead of resolving the tapped word, such as that of a multi-word term. */
   entryId?: string;
 }
 
 /** One step in the lookup sheet's history: a tap at the UTF-16 `offset` of `text`. */
-export interface LookupRequest extends TextSubject {
+export interface LookupRequest extends WordContext {
   text: string;
   offset: number;
   /** Overrides the headword that the tapped word resolves to. */
@@ -22,7 +27,7 @@ export interface LookupRequest extends TextSubject {
 export function buildLookupRequest(
   text: string,
   offset: number,
-  { fieldId, dictionaryId, entryId = "" }: LookupHint = {},
+  { fieldId, dictionaryId, meaningZh, entryId = "" }: LookupHint = {},
 ): LookupRequest {
-  return { text, offset, fieldId, dictionaryId, ...parseEntryId(entryId) };
+  return { text, offset, fieldId, dictionaryId, meaningZh, ...parseEntryId(entryId) };
 }

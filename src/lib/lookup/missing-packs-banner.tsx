@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -7,7 +7,11 @@ import { Banner } from "@/src/lib/components/banner";
 import { Card } from "@/src/lib/components/card";
 import { ProgressBar } from "@/src/lib/components/progress-bar";
 import { Text } from "@/src/lib/components/text";
-import { useDownloadDictionaries, usePackState } from "@/src/lib/packs/use-packs";
+import { useIsOnline } from "@/src/lib/hooks/use-is-online";
+import { describePackAction, describePackStatus } from "@/src/lib/packs/describe-pack-status";
+import { formatSize } from "@/src/lib/packs/format-size";
+import { getSavedFraction, sumPackSizes } from "@/src/lib/packs/pack-summary";
+import { useDownloadDictionaries, usePackState, usePackSummary } from "@/src/lib/packs/use-packs";
 
 interface MissingPacksBannerProps {
   dictionaryIds: readonly string[];
@@ -22,37 +26,40 @@ export function MissingPacksBanner({
 }: MissingPacksBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const downloadDictionaries = useDownloadDictionaries();
-  const { installed, downloads } = usePackState((state) => state);
+  const isOnline = useIsOnline();
+  const installed = usePackState((state) => state.installed);
   const dictionaries = useCatalogue().value?.dictionaries ?? [];
-  const missing = dictionaries.filter(({ id }) => dictionaryIds.includes(id) && !installed.has(id));
+  const required = dictionaries.filter(({ id }) => dictionaryIds.includes(id));
+  const missing = required.filter(({ id }) => !installed.has(id));
+  // The packs that finish while the banner is mounted still count towards its progress.
+  const [installedAtMount] = useState(installed);
+  const summary = usePackSummary(
+    required.filter(({ id }) => !installed.has(id) || !installedAtMount.has(id)),
+  );
   if (missing.length === 0) return null;
 
-  const started = missing.flatMap(({ id }) => downloads.get(id) ?? []);
-  const sizeBytes = missing.reduce((sum, { packSizeBytes }) => sum + packSizeBytes, 0);
-  if (started.some(({ status }) => status === "downloading")) {
-    const label = t("entry.missingPacks.downloading", { count: missing.length });
-    const receivedBytes = started.reduce((sum, download) => sum + download.receivedBytes, 0);
+  if (summary.status === "downloading") {
+    const label = t("entry.missingPacks.downloading", { count: summary.downloadingCount });
     return (
       <Card style={styles.progress}>
         <Text variant="label">{label}</Text>
-        <ProgressBar fraction={receivedBytes / sizeBytes} label={label} />
+        <ProgressBar fraction={getSavedFraction(summary)} label={label} />
       </Card>
     );
   }
 
-  const hasFailed = started.some(({ status }) => status === "failed");
+  const size = formatSize(sumPackSizes(missing));
   return (
     <Banner
       icon="cloud-download-outline"
-      tone={hasFailed ? "error" : "accent"}
+      tone={summary.status === "failed" ? "error" : "accent"}
       message={message ?? t("entry.missingPacks.message", { count: missing.length })}
-      detail={
-        hasFailed
-          ? t("entry.missingPacks.failed")
-          : t("entry.missingPacks.size", { megabytes: Math.ceil(sizeBytes / 100_000) / 10 })
-      }
+      detail={describePackStatus(summary, isOnline, t) ?? t("entry.missingPacks.size", { size })}
       action={{
-        label: t(started.length > 0 ? "entry.missingPacks.resume" : "entry.missingPacks.download"),
+        label:
+          summary.status === "missing"
+            ? t("entry.missingPacks.download")
+            : describePackAction(summary, t),
         onPress: () => downloadDictionaries(missing.map(({ id }) => id)),
       }}
     />

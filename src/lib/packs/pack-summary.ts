@@ -14,6 +14,7 @@ export interface PackSummary {
   failure: DownloadFailure | undefined;
   /** Includes outdated packs, which remain searchable. */
   installedCount: number;
+  downloadingCount: number;
   /** The size of the packs that `selectNextDownloads` returns. */
   nextDownloadBytes: number;
   /** Both include finished packs, so that progress does not fall back after each one. */
@@ -36,10 +37,16 @@ export function summarizePacks(dictionaries: readonly Dictionary[], state: PackS
     status: getGroupStatus(dictionaries, state),
     failure: downloads.find(({ status }) => status === "failed")?.failure,
     installedCount: dictionaries.filter(({ id }) => state.installed.has(id)).length,
+    downloadingCount: filterByStatus(dictionaries, state, "downloading").length,
     nextDownloadBytes: sumPackSizes(selectNextDownloads(dictionaries, state)),
     savedBytes: downloads.reduce((sum, { receivedBytes }) => sum + receivedBytes, finishedBytes),
     requestedBytes: finishedBytes + sumPackSizes(filterStarted(dictionaries, state)),
   };
+}
+
+export function getSavedFraction({ savedBytes, requestedBytes }: PackSummary): number {
+  // The partial file of an earlier version can be larger than the published pack.
+  return Math.min(savedBytes / requestedBytes, 1);
 }
 
 /** Resuming and updating leave out the packs that the user never requested. */

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
+import { pressButton } from "@/dev/testing/press-button";
 import {
   loadTestApp,
   loadTestAppWithPacks,
@@ -20,10 +21,6 @@ async function renderBaseScreen(app: TestApp) {
 
 function tapWord(text: string, word: string, hint?: LookupHint) {
   act(() => openLookupSheet(text, text.indexOf(word), hint));
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test.each([
@@ -122,4 +119,24 @@ test("going back from the full entry skips the sheet", async () => {
   await pressButton("Back");
 
   expect(screen).toHavePathnameWithParams("/entry?headword=graph");
+});
+
+test("Android's back button closes the sheet on its first word", async () => {
+  const app = await loadTestAppWithPacks();
+  await renderBaseScreen(app);
+  tapWord("a router", "router");
+  await screen.findByText("路由器");
+
+  act(() => app.services.backHandler.pressBack());
+
+  expect(screen).toHavePathname("/entry");
+});
+
+test("the full entry opens on the field of the text", async () => {
+  await renderBaseScreen(await loadTestAppWithPacks());
+  tapWord("a cell divides", "cell", { fieldId: "biochemistry" });
+
+  await pressButton("Full entry");
+
+  expect(await screen.findByRole("radio", { name: "Biochemistry" })).toBeChecked();
 });

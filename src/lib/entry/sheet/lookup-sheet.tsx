@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { Sheet } from "@/src/lib/components/sheet";
+import { BackButtonListener } from "@/src/lib/components/back-button-listener";
+import { Sheet, type SheetMethods } from "@/src/lib/components/sheet";
 import { goBack } from "@/src/lib/components/top-bar";
-import { useBackButton } from "@/src/lib/hooks/use-back-button";
 import {
   buildLookupRequest,
   type LookupHint,
@@ -17,6 +17,7 @@ import { LookupStep } from "./lookup-step";
 /** The short entry of a tapped word. A lookup inside the sheet replaces its content. */
 export function LookupSheet({ firstRequest }: { firstRequest: LookupRequest }): ReactElement {
   const { t } = useTranslation();
+  const sheetRef = useRef<SheetMethods>(null);
   const [laterRequests, setLaterRequests] = useState<LookupRequest[]>([]);
   const request = laterRequests.at(-1) ?? firstRequest;
   const hasHistory = laterRequests.length > 0;
@@ -33,19 +34,19 @@ export function LookupSheet({ firstRequest }: { firstRequest: LookupRequest }): 
     setLaterRequests(laterRequests.slice(0, -1));
   }
 
-  useBackButton(hasHistory ? showPreviousStep : goBack);
   // An input on the screen below may have the focus, and its keyboard would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Sheet label={t("entry.sheet.label")} onClose={goBack}>
+    <Sheet ref={sheetRef} label={t("entry.sheet.label")} onClose={goBack}>
+      {hasHistory && <BackButtonListener onPress={showPreviousStep} />}
       <WordTapContext value={lookUpWord}>
         <LookupStep
           key={laterRequests.length}
           request={request}
           onSelectHeadword={lookUpHeadword}
           onBack={hasHistory ? showPreviousStep : undefined}
-          onClose={goBack}
+          onClose={() => sheetRef.current?.close()}
         />
       </WordTapContext>
     </Sheet>

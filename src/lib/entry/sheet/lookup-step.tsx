@@ -44,6 +44,13 @@ export function LookupStep({
   const shortEntry = entry && buildShortEntry(entry.entries, request);
   const leadingEntry = shortEntry?.senses[0]?.entry;
 
+  function openFullEntry(): void {
+    // In a text of a known subject, the full entry continues with the field that the sheet led with.
+    const hasSubject = request.fieldId !== undefined || request.dictionaryId !== undefined;
+    const fieldId = hasSubject ? leadingEntry?.fieldId : undefined;
+    router.replace({ pathname: "/entry", params: { headword, fieldId } });
+  }
+
   return (
     <>
       <View style={styles.header}>
@@ -78,10 +85,7 @@ export function LookupStep({
       {shortEntry ? (
         <>
           <ShortEntryList {...shortEntry} />
-          <Button
-            label={t("entry.sheet.fullEntry")}
-            onPress={() => router.replace({ pathname: "/entry", params: { headword } })}
-          />
+          <Button label={t("entry.sheet.fullEntry")} onPress={openFullEntry} />
         </>
       ) : (
         <MissingEntryState

@@ -38,3 +38,7 @@ test("a gloss that two dictionaries share is shown once", () => {
 
   expect(listGlosses(entries)).toEqual(["路由器"]);
 });
+
+test("the word's meaning in its sentence leads its dictionary's senses", () => {
+  expect(listGlosses(ENTRIES, { dictionaryId: "networks", meaningZh: "电芯" })[0]).toBe("电芯");
+});

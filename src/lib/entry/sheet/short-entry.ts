@@ -1,7 +1,8 @@
 import { GENERAL_FIELD_ID } from "@/src/lib/catalogue/catalogue";
 import { groupBy, uniqueBy } from "@/src/lib/dictionary/collections";
-import type { Entry } from "@/src/lib/dictionary/entry-types";
-import type { TextSubject } from "@/src/lib/lookup/lookup-request";
+import type { Entry, Sense } from "@/src/lib/dictionary/entry-types";
+import { listGlossTerms } from "@/src/lib/dictionary/gloss";
+import type { TextSubject, WordContext } from "@/src/lib/lookup/lookup-request";
 import { listSenses, type SourcedSense } from "@/src/lib/lookup/merged-entry";
 
 const MAX_SENSE_COUNT = 5;
@@ -13,10 +14,14 @@ export interface ShortEntry {
   omittedSenseCount: number;
 }
 
-/** Selects a few distinct senses across the fields of `entries`, those of `subject` first. */
-export function buildShortEntry(entries: readonly Entry[], subject: TextSubject): ShortEntry {
+/** Selects a few distinct senses across the fields of `entries`, those of `context` first. */
+export function buildShortEntry(entries: readonly Entry[], context: WordContext): ShortEntry {
+  const sortedEntries = sortBySubject(entries, context).map((entry) => ({
+    ...entry,
+    senses: sortByMeaning(entry.senses, context),
+  }));
   const senses = uniqueBy(
-    listSenses(sortBySubject(entries, subject)),
+    listSenses(sortedEntries),
     ({ sense }) => `${sense.pos} ${sense.glossZh}`,
   );
   const selectedSenses = new Set(sortByPriority(senses).slice(0, MAX_SENSE_COUNT));
@@ -36,6 +41,13 @@ function sortBySubject(entries: readonly Entry[], subject: TextSubject): Entry[]
     return fieldId !== undefined && entry.fieldId === GENERAL_FIELD_ID ? 2 : 3;
   }
   return [...entries].sort((left, right) => getRank(left) - getRank(right));
+}
+
+function sortByMeaning(senses: readonly Sense[], { meaningZh }: WordContext): Sense[] {
+  function getRank({ glossZh }: Sense): number {
+    return meaningZh && listGlossTerms(glossZh).includes(meaningZh) ? 0 : 1;
+  }
+  return [...senses].sort((left, right) => getRank(left) - getRank(right));
 }
 
 /** Orders `senses` so that one field cannot crowd the others out of the short entry. */

@@ -6,6 +6,7 @@ import type { Dictionary } from "@/src/lib/catalogue/catalogue";
 import { Button } from "@/src/lib/components/button";
 import { Icon } from "@/src/lib/components/icon";
 import { IconButton } from "@/src/lib/components/icon-button";
+import { describePackAction } from "@/src/lib/packs/describe-pack-status";
 import { type PackSummary, selectNextDownloads } from "@/src/lib/packs/pack-summary";
 import { usePackManager } from "@/src/lib/packs/use-packs";
 import { MIN_TOUCH_TARGET } from "@/src/lib/theme/metrics";
@@ -61,7 +62,7 @@ export function PackActionButton({
         />
       );
     default: {
-      const label = t(getLabelKey(summary));
+      const label = describePackAction(summary, t);
       return (
         <Button
           variant="tonal"
@@ -73,12 +74,6 @@ export function PackActionButton({
       );
     }
   }
-}
-
-function getLabelKey({ status, failure }: PackSummary) {
-  if (status === "outdated") return "packs.action.update";
-  const isResumable = failure !== "corrupt" && failure !== "unsupportedFormat";
-  return isResumable ? "packs.action.resume" : "common.retry";
 }
 
 const styles = StyleSheet.create({
