@@ -13,7 +13,6 @@ test("acceptance 4: a tagged token opens the lookup sheet over the translation",
   await page.evaluate((text) => navigator.clipboard.writeText(text), SENTENCE);
 
   await page.getByRole("button", { name: "Paste" }).click();
-  await page.getByRole("button", { name: "Translate text" }).click();
   await page.getByRole("button", { name: "router, noun, 路由器" }).click();
 
   const sheet = page.getByRole("dialog", { name: "Quick lookup" });

@@ -1,31 +1,44 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { create } from "zustand";
 
-type TextTarget = "search" | "translate";
+export interface TextHandoff {
+  target: "search" | "translate";
+  text: string;
+}
+
+type TextTarget = TextHandoff["target"];
 
 const TARGET_PATHS = { search: "/", translate: "/translate" } as const;
 
 // A route parameter would not do: sending the same text twice must fill the input twice.
-const usePendingText = create<Record<TextTarget, string | null>>(() => ({
-  search: null,
-  translate: null,
-}));
+const usePendingHandoff = create<TextHandoff | null>(() => null);
 
-/** Closes the screens above the tabs, shows the tab `target` and puts `text` into its input. */
+/** Shows the tab `target` with `text` in its input. During the first run, `text` stays pending. */
 export function sendTextTo(target: TextTarget, text: string): void {
-  usePendingText.setState({ [target]: text });
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(TARGET_PATHS[target]);
+  usePendingHandoff.setState({ target, text }, true);
+}
+
+/** For the tab layout: closes the screens above it and selects the target of each sent text. */
+export function useHandoffNavigation(): void {
+  const handoff = usePendingHandoff();
+  const isFocused = useIsFocused();
+  const showTab = useEffectEvent((target: TextTarget) => {
+    if (isFocused) router.navigate(TARGET_PATHS[target]);
+    else router.dismissTo(TARGET_PATHS[target]);
+  });
+  useEffect(() => {
+    if (handoff) showTab(handoff.target);
+  }, [handoff]);
 }
 
 /** Calls `callback` once for each text sent to `target`. */
 export function useReceivedText(target: TextTarget, callback: (text: string) => void): void {
-  const text = usePendingText((pendingText) => pendingText[target]);
+  const handoff = usePendingHandoff();
   const onText = useEffectEvent(callback);
   useEffect(() => {
-    if (text === null) return;
-    usePendingText.setState({ [target]: null });
-    onText(text);
-  }, [target, text]);
+    if (handoff?.target !== target) return;
+    usePendingHandoff.setState(null, true);
+    onText(handoff.text);
+  }, [target, handoff]);
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/src/lib/components/icon";
+import { useHandoffNavigation } from "@/src/lib/lookup/text-handoff";
 import { textVariants } from "@/src/lib/theme/metrics";
 import { useColors } from "@/src/lib/theme/theme";
 
@@ -19,6 +20,7 @@ export function TabLayout(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useHandoffNavigation();
   return (
     <Tabs
       initialRouteName="index"

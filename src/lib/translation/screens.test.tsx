@@ -1,14 +1,16 @@
+import { getStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { FIXED_TARGET_ZH } from "@/dev/fixtures/translations";
+import { pressButton } from "@/dev/testing/press-button";
 import { loadTestApp, loadTestAppWithPacks, renderApp } from "@/dev/testing/render-app";
+import { signInAndSync } from "@/dev/testing/sync-device";
+import { TestServices } from "@/dev/testing/test-services";
+
+jest.mock("expo-clipboard");
 
 const SENTENCE = "The router forwards packets.";
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function submitText(text = SENTENCE) {
   fireEvent.changeText(await screen.findByLabelText("English text"), text);
@@ -21,15 +23,23 @@ function listRequestBodies({ services }) {
     .map(({ body }) => body);
 }
 
-async function restartAtHistory() {
-  const app = await loadTestApp();
+async function restartApp({ services }, url: string) {
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  screen.unmount();
+  renderApp(await loadTestApp(services), url);
+}
+
+async function renderTranslation(app) {
   renderApp(app, "/translate");
   await submitText();
   await screen.findByText(FIXED_TARGET_ZH);
-  await act(() => jest.runOnlyPendingTimersAsync());
-  screen.unmount();
+}
+
+async function restartAtHistory() {
+  const app = await loadTestApp();
+  await renderTranslation(app);
   app.services.server.mode = "offline";
-  renderApp(await loadTestApp(app.services), "/translation-history");
+  await restartApp(app, "/translation-history");
 }
 
 test("a text over the limit is kept whole and not sent", async () => {
@@ -91,6 +101,76 @@ test("clearing the text can be undone", async () => {
   expect(await screen.findByLabelText("English text")).toHaveDisplayValue(SENTENCE);
 });
 
+test("pasting into the empty editor translates at once", async () => {
+  jest.mocked(getStringAsync).mockResolvedValue(SENTENCE);
+  renderApp(await loadTestApp(), "/translate");
+
+  await pressButton("Paste");
+
+  expect(await screen.findByText(FIXED_TARGET_ZH)).toBeOnTheScreen();
+});
+
+test("pasting continues an untranslated draft", async () => {
+  jest.mocked(getStringAsync).mockResolvedValue("packets.");
+  renderApp(await loadTestApp(), "/translate");
+  fireEvent.changeText(await screen.findByLabelText("English text"), "It drops");
+
+  await pressButton("Paste");
+
+  expect(await screen.findByDisplayValue("It drops\npackets.")).toBeOnTheScreen();
+});
+
+test("pasting over a result translates only the new text", async () => {
+  jest.mocked(getStringAsync).mockResolvedValue("It drops packets.");
+  await renderTranslation(await loadTestApp());
+
+  await pressButton("Paste and translate");
+
+  expect(await screen.findByText("It drops packets.")).toBeOnTheScreen();
+});
+
+test("an article has no meaning of its own", async () => {
+  await renderTranslation(await loadTestApp());
+
+  expect(screen.getByRole("button", { name: "The, article" })).toHaveTextContent(/–/);
+});
+
+test("a full stop is not underlined with its word", async () => {
+  await renderTranslation(await loadTestApp());
+
+  expect(screen.getByText(".")).not.toHaveStyle({ borderBottomWidth: 2 });
+});
+
+test("an untranslated draft survives a restart", async () => {
+  const app = await loadTestApp();
+  renderApp(app, "/translate");
+  fireEvent.changeText(await screen.findByLabelText("English text"), SENTENCE);
+
+  await restartApp(app, "/translate");
+
+  expect(await screen.findByDisplayValue(SENTENCE)).toBeOnTheScreen();
+});
+
+test("a translated text is not restored as a draft", async () => {
+  const app = await loadTestApp();
+  await renderTranslation(app);
+
+  await restartApp(app, "/translate");
+
+  await act(() => jest.runOnlyPendingTimersAsync());
+  expect(screen.getByLabelText("English text")).toHaveDisplayValue("");
+});
+
+test("signing out removes the account's translation from the screen", async () => {
+  const app = await loadTestApp();
+  await signInAndSync(app);
+  await renderTranslation(app);
+
+  await act(() => app.session.signOut());
+
+  expect(await screen.findByLabelText("English text")).toHaveDisplayValue("");
+});
+
 test("a past translation opens offline after a restart", async () => {
   await restartAtHistory();
 
@@ -133,4 +213,15 @@ test("a share leaves no screen of its own to go back to", async () => {
 
   await screen.findByDisplayValue("packet loss");
   expect(router.canGoBack()).toBe(false);
+});
+
+test("a sentence shared before the first run is translated after it", async () => {
+  const app = await loadTestApp(new TestServices(), { hasCompletedFirstRun: false });
+  app.services.sharedText.text = SENTENCE;
+  renderApp(app, "/share");
+
+  await pressButton("Get started");
+  await pressButton("Start without downloading");
+
+  expect(await screen.findByText(FIXED_TARGET_ZH)).toBeOnTheScreen();
 });

@@ -29,7 +29,8 @@ export const SentenceRow = memo(function SentenceRow({
   const lookUpWord = useCallback(
     ({ token, offset }: InterlinearWord) => {
       setSelectedOffset(offset);
-      openLookupSheet(text, offset, { fieldId, entryId: token.entryId ?? undefined });
+      const { meaningZh, entryId } = token;
+      openLookupSheet(text, offset, { fieldId, meaningZh, entryId: entryId ?? undefined });
     },
     [text, fieldId],
   );

@@ -26,20 +26,26 @@ export const TokenColumn = memo(function TokenColumn({
 }: TokenColumnProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { text, pos, meaningZh, entryId } = word.token;
+  const { text, pos, entryId } = word.token;
+  // Chinese has no articles.
+  const meaningZh = pos === "article" ? "" : word.token.meaningZh;
   const partOfSpeech = t(`translation.partsOfSpeech.${pos}`);
   const isContentWord = entryId !== null && CONTENT_PARTS_OF_SPEECH.includes(pos);
   const borderColor = isContentWord ? colors.accentFill : colors.divider;
 
   const lines = (
     <>
-      <Text
-        variant="gloss"
-        color={isSelected ? "accent" : "text"}
-        style={[styles.word, { borderColor }]}
-      >
-        {word.prefix + text + word.suffix}
-      </Text>
+      <View style={styles.wordLine}>
+        {word.prefix !== "" && <Text variant="gloss">{word.prefix}</Text>}
+        <Text
+          variant="gloss"
+          color={isSelected ? "accent" : "text"}
+          style={[styles.word, { borderColor }]}
+        >
+          {text}
+        </Text>
+        {word.suffix !== "" && <Text variant="gloss">{word.suffix}</Text>}
+      </View>
       <Text variant="label" isCentered>
         {meaningZh || "–"}
       </Text>
@@ -65,5 +71,6 @@ export const TokenColumn = memo(function TokenColumn({
 
 const styles = StyleSheet.create({
   column: { maxWidth: "100%", alignItems: "center", justifyContent: "flex-start" },
-  word: { maxWidth: "100%", marginBottom: 3, borderBottomWidth: 2 },
+  wordLine: { flexDirection: "row", maxWidth: "100%", marginBottom: 3 },
+  word: { flexShrink: 1, borderBottomWidth: 2 },
 });

@@ -1,5 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
-import { getStringAsync } from "expo-clipboard";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -7,7 +5,6 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { OfflineBanner } from "@/src/lib/components/retryable-request";
 import { RoundButton } from "@/src/lib/components/round-button";
 import { RoundButtonRow } from "@/src/lib/components/round-button-row";
-import { showErrorToast, showToast } from "@/src/lib/components/toast";
 import { useKeyboardHeight } from "@/src/lib/hooks/use-keyboard-height";
 import { spacing } from "@/src/lib/theme/metrics";
 
@@ -22,20 +19,11 @@ interface TranslationEditorProps {
 }
 
 export function TranslationEditor({
-  translator: { text, request, changeText, clearText, submitText },
+  translator: { text, request, changeText, clearText, submitText, pasteText },
   fieldChips,
 }: TranslationEditorProps): ReactElement {
   const { t } = useTranslation();
   const isKeyboardOpen = useKeyboardHeight() > 0;
-  const { mutate: pasteText } = useMutation({
-    mutationFn: () => getStringAsync(),
-    onSuccess: (pastedText) => {
-      if (pastedText === "") showToast(t("translation.editor.clipboardEmpty"));
-      // The server joins single line breaks, so a sentence copied in two parts stays whole.
-      else changeText(text === "" ? pastedText : `${text}\n${pastedText}`);
-    },
-    onError: (error) => showErrorToast(error),
-  });
 
   return (
     <>
@@ -69,7 +57,7 @@ export function TranslationEditor({
         <RoundButton
           icon="content-paste"
           label={t("translation.editor.paste")}
-          onPress={() => pasteText()}
+          onPress={pasteText}
         />
         <RoundButton
           icon="close"

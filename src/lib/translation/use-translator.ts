@@ -1,15 +1,17 @@
-import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { getStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { useApi } from "@/src/lib/api/use-api";
 import { useSelectedFieldIds } from "@/src/lib/catalogue/use-selected-fields";
 import { type RetryableRequest, useRetryableRequest } from "@/src/lib/components/retryable-request";
-import { showToast } from "@/src/lib/components/toast";
+import { showErrorToast, showToast } from "@/src/lib/components/toast";
 import { useReceivedText } from "@/src/lib/lookup/text-handoff";
 
 import { useHistory } from "./history/use-history";
 import { isTranslatable, translateText, type Translation } from "./translation";
+import { useDraft } from "./use-draft";
 
 export interface Translator {
   text: string;
@@ -20,6 +22,8 @@ export interface Translator {
   clearText: () => void;
   /** Sets `text`, and translates it unless it is empty or too long. */
   submitText: (text: string) => void;
+  /** Appends the clipboard's text to an untranslated draft, or else translates it at once. */
+  pasteText: () => void;
 }
 
 /** The state of the Translate tab. Text sent from another screen or app is translated at once. */
@@ -28,11 +32,15 @@ export function useTranslator(): Translator {
   const api = useApi();
   const fieldIds = useSelectedFieldIds().value;
   const { addTranslation } = useHistory();
-  const [text, setText] = useState("");
+  const { text, setText, markTranslated } = useDraft();
   const request = useRetryableRequest(
     (submittedText: string) => translateText(api, { text: submittedText, fieldIds }),
-    addTranslation,
+    (translation) => {
+      addTranslation(translation);
+      markTranslated();
+    },
   );
+  const hasUntranslatedDraft = text !== "" && !request.result;
 
   function changeText(newText: string): void {
     setText(newText);
@@ -54,11 +62,21 @@ export function useTranslator(): Translator {
     if (isTranslatable(newText)) request.send(newText.trim());
   }
 
-  useReceivedText("translate", (receivedText) => {
-    const hasUntranslatedDraft = text !== "" && text !== receivedText && !request.result;
-    submitText(receivedText);
-    if (hasUntranslatedDraft) offerUndo(t("translation.editor.replaced"));
+  const clipboard = useMutation({
+    mutationFn: () => getStringAsync(),
+    onSuccess: (pastedText) => {
+      if (pastedText === "") showToast(t("translation.editor.clipboardEmpty"));
+      // The server joins single line breaks, so a sentence copied in two parts stays whole.
+      else if (hasUntranslatedDraft) changeText(`${text}\n${pastedText}`);
+      else submitText(pastedText);
+    },
+    onError: (error) => showErrorToast(error),
   });
 
-  return { text, request, changeText, clearText, submitText };
+  useReceivedText("translate", (receivedText) => {
+    submitText(receivedText);
+    if (hasUntranslatedDraft && text !== receivedText) offerUndo(t("translation.editor.replaced"));
+  });
+
+  return { text, request, changeText, clearText, submitText, pasteText: () => clipboard.mutate() };
 }

@@ -1,3 +1,4 @@
+import type { TextHandoff } from "@/src/lib/lookup/text-handoff";
 import { countCodePoints } from "@/src/lib/text/code-points";
 
 /** expo-sharing opens the app with this link when another app shares text. */
@@ -13,7 +14,7 @@ export function redirectSystemPath({ path }: { path: string }): string {
 }
 
 /** Sends a word or a short term to Search, and anything else to Translate. */
-export function routeSharedText(text: string): { target: "search" | "translate"; text: string } {
+export function routeSharedText(text: string): TextHandoff {
   const words = text.trim().split(/\s+/);
   const term = words.join(" ").replace(SURROUNDING_PUNCTUATION, "");
   const isShort = words.length <= MAX_TERM_WORD_COUNT && countCodePoints(term) <= MAX_TERM_LENGTH;

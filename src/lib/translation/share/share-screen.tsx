@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from "expo-router";
+import { useFocusEffect } from "expo-router";
 import { type ReactElement, useCallback } from "react";
 
 import { LoadingState } from "@/src/lib/components/loading-state";
@@ -18,11 +18,8 @@ export function ShareScreen(): ReactElement {
   useFocusEffect(
     useCallback(() => {
       const { target, text } = routeSharedText(sharedText.consumeText());
-      if (!hasCompletedFirstRun) return router.dismissTo("/welcome");
-      if (text === "") return goBack();
-      // sendTextTo relies on canDismiss(), which is false until the first navigation after a launch.
-      if (!router.canDismiss()) router.dismissAll();
-      sendTextTo(target, text);
+      if (text !== "") sendTextTo(target, text);
+      if (text === "" || !hasCompletedFirstRun) goBack();
     }, [sharedText, hasCompletedFirstRun]),
   );
 
