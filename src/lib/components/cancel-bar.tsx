@@ -19,15 +19,9 @@ export function CancelBar({ title, onCancel, children }: CancelBarProps): ReactE
   const { t } = useTranslation();
   useBackButton(onCancel);
   return (
-    <View style={styles.bar}>
+    <View aria-live="polite" style={styles.bar}>
       <IconButton icon="close" label={t("common.cancel")} onPress={onCancel} />
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="title"
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
         {title}
       </Text>
       {children}

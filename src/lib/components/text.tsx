@@ -27,6 +27,9 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize}
+      // Both avoid a last line of one short word in centered text.
+      textBreakStrategy={isCentered ? "balanced" : undefined}
+      lineBreakStrategyIOS={isCentered ? "push-out" : undefined}
       style={[
         textVariants[variant],
         { color: colors[color] },

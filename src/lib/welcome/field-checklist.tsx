@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { ListCard } from "@/src/lib/components/card";
+import { CheckboxRow } from "@/src/lib/components/checkbox-row";
 import { FieldTile } from "@/src/lib/components/field-tile";
 import { Icon } from "@/src/lib/components/icon";
 import { ListRow } from "@/src/lib/components/list-row";
@@ -26,6 +27,12 @@ export function FieldChecklist({
   const { t } = useTranslation();
   const optionalFields = fields.filter(({ id }) => !INCLUDED_FIELD_IDS.includes(id));
   const includedFields = fields.filter(({ id }) => INCLUDED_FIELD_IDS.includes(id));
+
+  function getRowContent(field: FieldPacks) {
+    const leading = <FieldTile fieldId={field.id} />;
+    return { title: field.name, subtitle: describeFieldPacks(field, t), leading };
+  }
+
   return (
     <>
       <Text variant="label" color="secondaryText" style={styles.hint}>
@@ -33,9 +40,9 @@ export function FieldChecklist({
       </Text>
       <ListCard>
         {optionalFields.map((field) => (
-          <FieldRow
+          <CheckboxRow
             key={field.id}
-            field={field}
+            {...getRowContent(field)}
             isChecked={chosenFieldIds.includes(field.id)}
             onPress={() => onToggle(field.id)}
           />
@@ -44,36 +51,14 @@ export function FieldChecklist({
       {includedFields.length > 0 && <SectionHeading title={t("welcome.fields.included")} />}
       <ListCard>
         {includedFields.map((field) => (
-          <FieldRow key={field.id} field={field} isChecked />
+          <ListRow
+            key={field.id}
+            {...getRowContent(field)}
+            trailing={<Icon name="check" color="secondaryText" />}
+          />
         ))}
       </ListCard>
     </>
-  );
-}
-
-interface FieldRowProps {
-  field: FieldPacks;
-  isChecked: boolean;
-  onPress?: () => void;
-}
-
-function FieldRow({ field, isChecked, onPress }: FieldRowProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isChecked}
-      title={field.name}
-      subtitle={describeFieldPacks(field, t)}
-      leading={<FieldTile fieldId={field.id} />}
-      trailing={
-        <Icon
-          name={isChecked ? "checkbox-marked" : "checkbox-blank-outline"}
-          color={isChecked && onPress ? "accent" : "secondaryText"}
-        />
-      }
-      onPress={onPress}
-    />
   );
 }
 

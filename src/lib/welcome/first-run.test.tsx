@@ -1,6 +1,7 @@
 import { router } from "expo-router";
-import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
 
+import { pressButton } from "@/dev/testing/press-button";
 import { loadTestApp, renderApp } from "@/dev/testing/render-app";
 import { TestServices } from "@/dev/testing/test-services";
 
@@ -14,20 +15,16 @@ async function launchNewDevice(serverMode = "normal") {
   return app;
 }
 
-async function pressControl(name, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function waitForHome() {
   return screen.findByRole("button", { name: "Menu" });
 }
 
 test("the chosen fields are downloaded before the scientists and general English", async () => {
   const app = await launchNewDevice();
-  await pressControl("Get started");
-  await pressControl(/Aerospace/, "checkbox");
+  await pressButton("Get started");
+  await pressButton(/Aerospace/, "checkbox");
 
-  await pressControl(/^Download .* and start$/);
+  await pressButton(/^Download .* and start$/);
 
   await waitFor(() =>
     expect([...app.packManager.store.state.getState().installed.keys()]).toEqual([
@@ -41,9 +38,9 @@ test("the chosen fields are downloaded before the scientists and general English
 test("Home replaces the first run while the downloads are still running", async () => {
   const app = await launchNewDevice();
   app.services.server.routes["/packs/{dictionary_id}"] = { get: () => new Promise(() => {}) };
-  await pressControl("Get started");
+  await pressButton("Get started");
 
-  await pressControl(/^Download .* and start$/);
+  await pressButton(/^Download .* and start$/);
 
   await waitForHome();
   expect(router.canGoBack()).toBe(false);
@@ -51,11 +48,11 @@ test("Home replaces the first run while the downloads are still running", async 
 
 test("the chosen fields lead the field order in the order of choosing", async () => {
   const app = await launchNewDevice();
-  await pressControl("Get started");
-  await pressControl(/Biochemistry/, "checkbox");
-  await pressControl(/Aerospace/, "checkbox");
+  await pressButton("Get started");
+  await pressButton(/Biochemistry/, "checkbox");
+  await pressButton(/Aerospace/, "checkbox");
 
-  await pressControl("Start without downloading");
+  await pressButton("Start without downloading");
 
   await waitForHome();
   const { preferences } = app.session.store.getState().userData;
@@ -64,29 +61,29 @@ test("the chosen fields lead the field order in the order of choosing", async ()
 
 test("an offline first run lists the fields after a retry", async () => {
   const app = await launchNewDevice("offline");
-  await pressControl("Get started");
+  await pressButton("Get started");
   await screen.findByText("Needs connection");
   app.services.server.mode = "normal";
 
-  await pressControl("Retry");
+  await pressButton("Retry");
 
   expect(await screen.findByRole("checkbox", { name: /Aerospace/ })).toBeOnTheScreen();
 });
 
 test("an offline first run can continue to Home", async () => {
   await launchNewDevice("offline");
-  await pressControl("Get started");
+  await pressButton("Get started");
 
-  await pressControl("Start without downloading");
+  await pressButton("Start without downloading");
 
   expect(await waitForHome()).toBeOnTheScreen();
 });
 
 test("skipping the tour leads to the choice of fields", async () => {
   await launchNewDevice();
-  await pressControl("Take a quick tour");
+  await pressButton("Take a quick tour");
 
-  await pressControl("Skip");
+  await pressButton("Skip");
 
   expect(await screen.findByRole("checkbox", { name: /Aerospace/ })).toBeOnTheScreen();
 });
@@ -94,7 +91,7 @@ test("skipping the tour leads to the choice of fields", async () => {
 test("going back from a link opened before the first run leads to the welcome", async () => {
   renderApp(await loadTestApp(new TestServices(), { hasCompletedFirstRun: false }), "/help");
 
-  await pressControl("Back");
+  await pressButton("Back");
 
   expect(await screen.findByRole("button", { name: "Get started" })).toBeOnTheScreen();
 });
