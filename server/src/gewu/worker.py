@@ -1,5 +1,6 @@
 """The Celery workers: one for each queue."""
 
+import gc
 import importlib
 import multiprocessing
 import multiprocessing.connection
@@ -8,6 +9,7 @@ from datetime import timedelta
 
 from celery import Celery
 
+from gewu.allocator import set_mmap_threshold
 from gewu.broker import create_celery
 from gewu.inference.runner import register_inference_task
 from gewu.queues import Queue
@@ -53,6 +55,8 @@ def run_worker(settings: Settings, queue: Queue, concurrency: int) -> None:
         options.append("--beat")
     else:
         register_inference_task(celery, settings, queue)
+    set_mmap_threshold()
+    _prepare_fork()
     celery.worker_main(["--quiet", "worker", "--without-gossip", "--without-mingle", *options])
 
 
@@ -62,6 +66,7 @@ def run_all_workers(settings: Settings, concurrency: int) -> None:
         multiprocessing.Process(target=run_worker, args=(settings, queue, concurrency))
         for queue in Queue
     ]
+    _prepare_fork()
     for process in processes:
         process.start()
     signal.signal(signal.SIGTERM, signal.default_int_handler)
@@ -75,6 +80,11 @@ def run_all_workers(settings: Settings, concurrency: int) -> None:
         for process in processes:
             process.join()
     raise SystemExit("One worker exited, so the others were stopped.")
+
+
+def _prepare_fork() -> None:
+    # A child's garbage collector would write to every object, and so copy the shared pages.
+    gc.freeze()
 
 
 def _configure_maintenance(celery: Celery) -> None:

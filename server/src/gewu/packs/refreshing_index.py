@@ -6,6 +6,7 @@ from typing import Generic, TypeVar
 
 from sqlalchemy.orm import Session
 
+from gewu.allocator import trim_heap
 from gewu.database import open_session
 from gewu.packs.service import get_catalogue_revision
 from gewu.settings import Settings
@@ -40,3 +41,4 @@ class RefreshingIndex(Generic[IndexT]):
         revision = get_catalogue_revision(session)
         self._index: IndexT = self._load_index(session)
         self._revision: str = revision
+        trim_heap()
