@@ -22,6 +22,8 @@ def classifier():
         ("rural population", "法", "农村人口", None),
         ("fan impeller", "化", "风扇叶轮", "mechanical"),
         ("ferric tribromide", "机", "溴化铁", "chemistry"),
+        ("anapaite", "化", "三斜磷钙铁矿", None),
+        ("zoalene", "化", "5-二硝基邻甲苯酰胺", None),
         ("cargo aeroplane", "", "运货飞机", "aircraft-engineering"),
         ("aircraft carrier", "", "航空母舰", "general"),
         ("Port Said", "", "塞得港", "general"),

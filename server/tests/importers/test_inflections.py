@@ -9,6 +9,10 @@ INFLECTOR = Inflector(
         "information": WordFacts(200),
         "route": WordFacts(1200, exchange="s:routes/i:routing"),
         "rout": WordFacts(15000, exchange="i:routing"),
+        "leave": WordFacts(150, exchange="3:leaves"),
+        "leaf": WordFacts(1500, exchange="s:leaves"),
+        "number": WordFacts(150),
+        "numb": WordFacts(9000, exchange="r:number"),
         "grind": WordFacts(4000, exchange="p:ground"),
         "ground": WordFacts(450, exchange="p:grounded/i:grinding/3:grinds"),
     }
@@ -48,3 +52,12 @@ def test_the_commonest_candidate_is_the_lemma():
 
 def test_a_word_much_commoner_than_its_supposed_lemma_has_none():
     assert INFLECTOR.find_lemma("ground") is None
+
+
+@pytest.mark.parametrize(("headword", "pos"), [("rout", "v."), ("numb", "adj.")])
+def test_a_rare_word_does_not_claim_the_spelling_of_a_common_one(headword, pos):
+    assert INFLECTOR.look_up_forms(headword, {pos}) == ()
+
+
+def test_two_common_words_share_a_form():
+    assert [item.form for item in INFLECTOR.look_up_forms("leaf", {"n."})] == ["leaves"]

@@ -72,3 +72,12 @@ def test_an_unrelated_sense_of_a_glossary_phrase_is_dropped_in_other_fields():
     )
 
     assert glosses == [("ships", "方形系数")]
+
+
+def test_a_general_abbreviation_of_the_glossary_supersedes_an_unedited_one():
+    glosses = merge_glosses(
+        make_glossary_sense("words", "图形处理器", pos="abbr."),
+        make_sense("words", "地面动力装置", pos="abbr."),
+    )
+
+    assert glosses == [("words", "图形处理器")]

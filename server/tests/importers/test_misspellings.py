@@ -19,7 +19,12 @@ FREQUENT_GLOSSES = {
     "rupture": "破裂",
     "yield": "产量",
 }
-DETECTOR = MisspellingDetector(set(FREQUENT_GLOSSES), FREQUENT_GLOSSES, usage_counts={})
+DETECTOR = MisspellingDetector(
+    set(FREQUENT_GLOSSES),
+    FREQUENT_GLOSSES,
+    usage_counts={},
+    basic_words=["the", "which", "best", "quiet"],
+)
 
 
 @pytest.mark.parametrize(
@@ -31,6 +36,8 @@ DETECTOR = MisspellingDetector(set(FREQUENT_GLOSSES), FREQUENT_GLOSSES, usage_co
         pytest.param("pertubation", "摄动", id="omission"),
         pytest.param("bandwidty", "带宽", id="same meaning"),
         pytest.param("parity errir", "奇偶错误", id="word of a phrase"),
+        pytest.param("wich", "湿草地", id="obscure word, typo of a basic one"),
+        pytest.param("TEH", "测试设备接线图", id="obscure abbreviation, typo of a basic word"),
     ],
 )
 def test_a_misspelling_is_suspected(headword, term):
@@ -46,6 +53,8 @@ def test_a_misspelling_is_suspected(headword, term):
         pytest.param("encoder", "编码器", id="derivative"),
         pytest.param("optimise", "优化", id="British spelling"),
         pytest.param("ruptura", "破裂", id="Latin"),
+        pytest.param("quit", "退出", id="attested word, typo of a basic one"),
+        pytest.param("BST", "英国夏令时", id="abbreviation, a letter short of a short word"),
     ],
 )
 def test_a_real_word_near_a_frequent_one_is_not_suspected(headword, term):
@@ -54,6 +63,6 @@ def test_a_real_word_near_a_frequent_one_is_not_suspected(headword, term):
 
 def test_a_spelling_that_rivals_the_frequent_one_is_not_suspected():
     usage_counts = {"adaptor": 12, "adapter": 60}
-    detector = MisspellingDetector({"adapter"}, {"adapter": "适配器"}, usage_counts)
+    detector = MisspellingDetector({"adapter"}, {"adapter": "适配器"}, usage_counts, basic_words=[])
 
     assert not detector.is_suspected("adaptor", ["适配器"])

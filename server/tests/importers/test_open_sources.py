@@ -21,10 +21,10 @@ def read_senses(paths):
 
 
 def test_a_row_is_split_by_subject_and_part_of_speech(paths):
-    write_ecdict(paths, make_ecdict_row("packet", r"n. 小包\nvt. 打包\nvi. 包装\n[经] 邮包, 包裹"))
+    write_ecdict(paths, make_ecdict_row("packet", r"n. 小包\nvt. 打包\nvi. 包装\n[医] 药包, 小袋"))
 
     assert read_senses(paths) == {
-        "economics:packet": ["n. 邮包；包裹"],
+        "medicine:packet": ["n. 药包；小袋"],
         "general-words:packet": ["n. 小包", "v. 打包；包装"],
     }
 
@@ -71,6 +71,54 @@ def test_the_row_of_an_inflected_form_becomes_an_alias_of_its_lemma(paths):
     (entry,) = read_content(paths).entries
 
     assert (entry.headword, entry.aliases) == ("model", ("modeled",))
+
+
+def test_an_unattested_plural_does_not_hide_its_common_lemma(paths):
+    write_ecdict(
+        paths,
+        make_ecdict_row("approach", "n. 方法", bnc=500, exchange="s:approaches"),
+        make_ecdict_row("approaches", "n. 处理", exchange="0:approach/1:s"),
+    )
+
+    assert read_senses(paths) == {"general-words:approach": ["n. 方法"]}
+
+
+def test_a_compound_adjective_of_common_words_is_general_english(paths):
+    write_ecdict(
+        paths,
+        make_ecdict_row("high", "a. 高的", bnc=100),
+        make_ecdict_row("quality", "n. 质量", bnc=500),
+        make_ecdict_row("high-quality", "a. 高质量的"),
+    )
+
+    assert "general-words:high-quality" in read_senses(paths)
+
+
+def test_a_misspelled_form_does_not_become_an_alias(paths):
+    write_ecdict(
+        paths,
+        make_ecdict_row("occur", "v. 发生", bnc=700, exchange="p:occurred"),
+        make_ecdict_row("occured", "occur的过去式"),
+    )
+
+    assert read_content(paths).entries[0].aliases == ()
+
+
+@pytest.mark.parametrize(
+    ("word", "translation"),
+    [("the-", "art. 这"), ("U-S", "abbr. 上级"), ("at(unit price)", "[化] 单价")],
+)
+def test_a_noise_row_with_the_search_key_of_a_word_gives_no_entry(paths, word, translation):
+    write_ecdict(paths, make_ecdict_row(word, translation))
+
+    assert read_senses(paths) == {}
+
+
+@pytest.mark.parametrize("translation", ["vt.vi. 裂开", "v. 裂开；rive的过去分词"])
+def test_a_grammar_note_is_not_part_of_the_gloss(paths, translation):
+    write_ecdict(paths, make_ecdict_row("riven", translation, bnc=9000))
+
+    assert read_senses(paths) == {"general-words:riven": ["v. 裂开"]}
 
 
 def test_a_wording_correction_applies_only_to_its_headwords(paths):

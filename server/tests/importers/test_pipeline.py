@@ -107,6 +107,24 @@ def test_daily_words_rotate_through_the_subjects(paths):
     assert [word.entry.headword for word in words] == ["epoch", "hull", "token"]
 
 
+def test_two_subjects_of_one_field_do_not_follow_each_other_in_the_rotation(paths):
+    for dictionary_id, headword in [
+        ("big-data", "shard"),
+        ("deep-learning", "epoch"),
+        ("naval-architecture", "hull"),
+    ]:
+        write_glossary(paths, dictionary_id, make_full_row(headword))
+        write_daily_words(paths, dictionary_id, [dictionary_id, headword, "注"])
+
+    assert [word.field_id for word in read_content(paths).daily_words] == ["it", "ships", "it"]
+
+
+def test_a_glossary_term_is_found_by_its_other_spelling(paths):
+    write_glossary(paths, "computer-networks", make_full_row("fiber channel"))
+
+    assert read_content(paths).entries[0].aliases == ("fibre channel",)
+
+
 def test_a_scientist_is_found_by_surname(paths):
     write_scientist(paths)
 

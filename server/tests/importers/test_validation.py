@@ -58,6 +58,14 @@ def test_a_daily_word_without_a_glossary_row_is_reported(paths):
     assert "ships.tsv:2: glossary/naval-architecture.tsv has no" in find_only_problem(paths)
 
 
+def test_a_daily_word_that_two_subjects_list_is_reported(paths):
+    write_glossary(paths, "aerodynamics", make_full_row("pitch"))
+    write_daily_words(paths, "aerospace", ["aerodynamics", "pitch", "注"])
+    write_daily_words(paths, "ships", ["aerodynamics", "pitch", "注"])
+
+    assert "ships.tsv:2: 'pitch' duplicates" in find_only_problem(paths)
+
+
 def test_a_book_of_an_unknown_subject_is_reported(paths):
     book = '{ id = "tarot", title_zh = "T", title_en = "T", field = "it", subject = "tarot" }'
     (paths.content_directory / "books.toml").write_text(f"books = [{book}]")

@@ -56,9 +56,8 @@ class SenseAnnotator:
 
 def infer_pos(sense: Sense, other_senses: Sequence[Sense], wordnet: WordNet) -> str:
     """Return the part of speech of `sense`, or "" if the evidence is ambiguous."""
-    if remove_notes(sense.terms[0]).endswith("的") and not sense.terms[0].endswith(
-        ("目的", "标的")
-    ):
+    first_term = remove_notes(sense.terms[0])
+    if first_term.endswith("的") and not first_term.endswith(("目的", "标的")):
         return "adj."
     if sense.headword.isupper():
         return "abbr."

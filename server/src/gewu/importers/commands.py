@@ -8,6 +8,7 @@ import typer
 from gewu.importers.content import ContentError, SourcePaths
 from gewu.loading.settings import SourceSettings
 
+# Each command imports its readers itself, so that the other commands of the CLI start quickly.
 app = typer.Typer(help="Check the content files and download optional sources.")
 
 

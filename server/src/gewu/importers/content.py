@@ -80,6 +80,6 @@ class Content:
     # Grouped in the order of `dictionaries`, then sorted by headword. Ids are distinct.
     entries: tuple[EntryRecord, ...]
     word_books: tuple[WordBookRecord, ...]
-    # Both pools are in rotation order: consecutive items come from different subjects.
+    # Both pools are in rotation order: the fields alternate, and each subject recurs evenly.
     daily_words: tuple[DailyWordRecord, ...]
     daily_sentences: tuple[DailySentenceRecord, ...]

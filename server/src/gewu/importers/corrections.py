@@ -18,7 +18,8 @@ class Wording(NamedTuple):
 class Corrections:
     def __init__(self, wordings: Mapping[str, Wording], translations: Mapping[str, str]) -> None:
         self._wordings = wordings
-        self._wrong_wording = re.compile("|".join(sorted(wordings, key=len, reverse=True)))
+        longest_first = sorted(wordings, key=len, reverse=True)
+        self._wrong_wording = re.compile("|".join(map(re.escape, longest_first)))
         self._rows = {headword.lower(): (headword, text) for headword, text in translations.items()}
 
     def correct_row(self, headword: str, translation: str) -> tuple[str, str]:

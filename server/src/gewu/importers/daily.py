@@ -1,6 +1,7 @@
 """The pools of daily words and sentences: one file of each for a subject, under daily/."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections import defaultdict
+from collections.abc import Callable, Collection, Mapping, Sequence
 from pathlib import Path
 
 from gewu.importers.content import (
@@ -13,13 +14,21 @@ from gewu.importers.files import TsvRow, read_tsv
 from gewu.importers.references import interleave_lists
 
 
-def read_word_rows(content_directory: Path) -> list[TsvRow]:
-    return _read_rotation(content_directory / "daily/words", ("dictionary", "headword", "note"))
+def read_word_rows(content_directory: Path, field_ids: Mapping[str, str]) -> list[TsvRow]:
+    """`field_ids` is by dictionary id."""
+    return _read_rotation(
+        content_directory / "daily/words",
+        ("dictionary", "headword", "note"),
+        get_field_id=lambda row: field_ids.get(row["dictionary"]),
+    )
 
 
 def read_sentence_rows(content_directory: Path) -> list[TsvRow]:
-    columns = ("field", "source_en", "target_zh", "note")
-    return _read_rotation(content_directory / "daily/sentences", columns)
+    return _read_rotation(
+        content_directory / "daily/sentences",
+        ("field", "source_en", "target_zh", "note"),
+        get_field_id=lambda row: row["field"],
+    )
 
 
 def build_daily_word(
@@ -42,5 +51,16 @@ def build_daily_sentence(row: TsvRow, field_ids: Collection[str]) -> DailySenten
     return DailySentenceRecord(row["field"], row["source_en"], row["target_zh"], row["note"])
 
 
-def _read_rotation(directory: Path, columns: Sequence[str]) -> list[TsvRow]:
-    return interleave_lists(read_tsv(path, columns) for path in sorted(directory.glob("*.tsv")))
+def _read_rotation(
+    directory: Path, columns: Sequence[str], get_field_id: Callable[[TsvRow], str | None]
+) -> list[TsvRow]:
+    """Take a row of each subject in turn. The field with the most subjects gets every other day."""
+    subjects_by_field: dict[str | None, list[list[TsvRow]]] = defaultdict(list)
+    for path in sorted(directory.glob("*.tsv")):
+        if rows := read_tsv(path, columns):
+            subjects_by_field[get_field_id(rows[0])].append(rows)
+    if not subjects_by_field:
+        return []
+    largest_field, *other_fields = sorted(subjects_by_field.values(), key=len, reverse=True)
+    subjects = interleave_lists([largest_field, interleave_lists(other_fields)])
+    return interleave_lists(subjects)

@@ -1,6 +1,5 @@
 """Builds the entries of a headword from its merged senses and the evidence about the word."""
 
-from collections import Counter
 from collections.abc import Iterator, Mapping, Sequence
 
 from gewu.catalogue.records import EntryRecord, InflectionRecord, SenseRecord
@@ -16,7 +15,11 @@ from gewu.importers.phonetics.words import Pronunciation
 from gewu.importers.scientists import SCIENTISTS_DICTIONARY_ID
 from gewu.importers.senses import ECDICT_SOURCE_ID, GLOSSARY_SOURCE_ID, Sense
 from gewu.importers.sources.ecdict import NO_FACTS, WordFacts
+from gewu.importers.spellings import Respeller
 from gewu.importers.words import split_words
+
+# The typos of rarer words include well-known abbreviations: ASME for same, LSAT for last.
+_MAX_BASIC_WORD_RANK = 75
 
 
 class EntryBuilder:
@@ -25,16 +28,17 @@ class EntryBuilder:
         lexicon: Lexicon,
         transcriber: HeadwordTranscriber,
         annotator: SenseAnnotator,
+        respeller: Respeller,
         field_ids: Mapping[str, str],
         surnames: Mapping[str, str],
     ) -> None:
         self._lexicon = lexicon
         self._transcriber = transcriber
         self._annotator = annotator
+        self._respeller = respeller
         self._field_ids = field_ids
         self._surnames = surnames
         self._inflector = Inflector(lexicon.facts_by_headword)
-        self._usage_counts = Counter(split_words(" ".join(lexicon.senses_by_headword)))
         self._detector = self._build_detector()
 
     def build_entries(self, headword: str) -> Iterator[EntryRecord]:
@@ -52,8 +56,9 @@ class EntryBuilder:
             rank=facts.rank,
             is_in_wordnet=bool(self._lexicon.wordnet.get_synsets(headword)),
             is_in_cmudict=headword in self._lexicon.cmudict,
-            usage_count=self._usage_counts.get(headword, 0),
+            usage_count=self._lexicon.usage_counts.get(headword, 0),
         )
+        aliases = self._list_aliases(senses[0])
 
         records_by_dictionary: dict[str, list[SenseRecord]] = {}
         for sense in senses:
@@ -71,7 +76,7 @@ class EntryBuilder:
                 is_suspected_misspelling=is_suspected,
                 lemma=self._find_lemma(headword, dictionary_id),
                 inflections=inflections,
-                aliases=self._list_aliases(headword, dictionary_id, inflections),
+                aliases=_remove_inflections(aliases, inflections) if aliases else (),
                 exam_tags=facts.exam_tags,
             )
 
@@ -84,18 +89,20 @@ class EntryBuilder:
         # Composed phonetics for every open-source phrase would outgrow the packs.
         return self._transcriber.look_up_headword(best_sense.headword)
 
-    def _list_aliases(
-        self, headword: str, dictionary_id: str, inflections: Sequence[InflectionRecord]
-    ) -> tuple[str, ...]:
-        """Return a person's surname, or the forms that `inflections` lacks: modeled, denser."""
-        if dictionary_id == SCIENTISTS_DICTIONARY_ID:
-            aliases: Sequence[str] = [self._surnames.get(headword, headword)]
-        else:
-            aliases = self._lexicon.forms_by_lemma.get(headword, ())
-        if not aliases:
-            return ()
-        known_forms = {headword, *(inflection.form for inflection in inflections)}
-        return tuple(alias for alias in aliases if alias not in known_forms)
+    def _list_aliases(self, best_sense: Sense) -> list[str]:
+        """Return a person's surname, other spellings, and forms such as modeled and denser."""
+        headword = best_sense.headword
+        aliases = [
+            form
+            for form in self._lexicon.forms_by_lemma.get(headword, ())
+            if not self._inflector.belongs_to_commoner_word(form, headword)
+            and not self._detector.is_misspelled_form(form, headword)
+        ]
+        if headword in self._surnames:
+            aliases.append(self._surnames[headword])
+        elif best_sense.source_id == GLOSSARY_SOURCE_ID:
+            aliases += self._respeller.list_variants(headword)
+        return [alias for alias in aliases if alias != headword]
 
     def _find_lemma(self, headword: str, dictionary_id: str) -> str | None:
         lemma = self._inflector.find_lemma(headword)
@@ -109,6 +116,7 @@ class EntryBuilder:
         phonetics = self._lexicon.ecdict_phonetics
         attested_words.update(word for word in phonetics if is_print_notation(phonetics[word]))
         frequent_glosses: dict[str, str] = {}
+        basic_words: list[str] = []
         for headword, senses in self._lexicon.senses_by_headword.items():
             facts = self._lexicon.facts_by_headword.get(headword, NO_FACTS)
             if facts.is_attested or senses[0].source_id != ECDICT_SOURCE_ID:
@@ -119,6 +127,16 @@ class EntryBuilder:
                 gloss = "".join(term for sense in senses for term in sense.terms)
                 for form in forms:
                     frequent_glosses[form] = frequent_glosses.get(form, "") + gloss
+                if facts.rank <= _MAX_BASIC_WORD_RANK:
+                    basic_words.append(headword)
+        attested_words.update(frequent_glosses)
         return MisspellingDetector(
-            attested_words | frequent_glosses.keys(), frequent_glosses, self._usage_counts
+            attested_words, frequent_glosses, self._lexicon.usage_counts, basic_words
         )
+
+
+def _remove_inflections(
+    aliases: Sequence[str], inflections: Sequence[InflectionRecord]
+) -> tuple[str, ...]:
+    forms = {inflection.form for inflection in inflections}
+    return tuple(alias for alias in aliases if alias not in forms)

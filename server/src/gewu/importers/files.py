@@ -1,4 +1,4 @@
-"""Readers for the TSV and TOML files of the content directory."""
+"""Readers for text, TSV and TOML files, whose errors name the file."""
 
 import tomllib
 from collections.abc import Collection, Sequence
@@ -27,7 +27,7 @@ class TomlModel(BaseModel):
     @classmethod
     def read_file(cls, path: Path) -> Self:
         try:
-            return cls.model_validate(tomllib.loads(_read_text(path)))
+            return cls.model_validate(tomllib.loads(read_text_file(path)))
         except (tomllib.TOMLDecodeError, ValidationError) as error:
             raise ContentError(f"{path}: {error}") from error
 
@@ -39,7 +39,7 @@ def read_tsv(path: Path, columns: Sequence[str], optional: Collection[str] = ())
     """
     lines = [
         (f"{path}:{line_number}", [" ".join(cell.split()) for cell in line.rstrip().split("\t")])
-        for line_number, line in enumerate(_read_text(path).split("\n"), start=1)
+        for line_number, line in enumerate(read_text_file(path).split("\n"), start=1)
         if line.strip()
     ]
     if not lines or lines[0][1] != list(columns):
@@ -74,7 +74,7 @@ def _find_cell_error(
     return None
 
 
-def _read_text(path: Path) -> str:
+def read_text_file(path: Path) -> str:
     try:
         return path.read_text(encoding="utf-8-sig")
     except (OSError, UnicodeDecodeError) as error:

@@ -1,10 +1,11 @@
 """Selects general English. Every user downloads it, so it holds only what is worth its size."""
 
 from gewu.importers.senses import ECDICT_SOURCE_ID, LabeledSense
-from gewu.importers.sources.ecdict import NO_FACTS, Ecdict
+from gewu.importers.sources.ecdict import NO_FACTS, Ecdict, WordFacts
 from gewu.importers.sources.wordnet import WordNet
 
 _MAX_UNATTESTED_PHRASE_WORDS = 3
+_AFFIX_POS = frozenset({"pref.", "suff."})
 # No text contains "compliment sb into", so nobody looks it up.
 _PLACEHOLDERS = frozenset({"sb", "sb.", "sb's", "sb.'s", "sth", "sth.", "one's", "oneself"})
 
@@ -24,13 +25,24 @@ class GeneralSelector:
         self._wordnet = wordnet
 
     def is_everyday(self, sense: LabeledSense) -> bool:
-        facts = self._facts_by_headword.get(sense.headword, NO_FACTS)
-        return sense.source_id == ECDICT_SOURCE_ID and facts.is_attested
+        return sense.source_id == ECDICT_SOURCE_ID and self._get_facts(sense.headword).is_attested
+
+    def is_mere_inflection(self, sense: LabeledSense) -> bool:
+        """Return whether `sense` would only hide a common word, as "approaches 处理" does."""
+        if sense.source_id != ECDICT_SOURCE_ID or not sense.headword.endswith(("s", "ed")):
+            return False
+        facts = self._get_facts(sense.headword)
+        if facts.is_attested or facts.lemma is None or self._wordnet.get_synsets(sense.headword):
+            return False
+        return self._get_facts(facts.lemma).is_common
 
     def is_notable(self, sense: LabeledSense) -> bool:
         if self.is_everyday(sense):
             return True
         headword = sense.headword
+        if headword.strip("-") != headword:
+            # ECDICT also lists copies of whole words as affixes: "the-", "-its".
+            return sense.pos in _AFFIX_POS
         words = headword.split()
         is_in_wordnet = bool(self._wordnet.get_synsets(headword))
         if sense.source_id != ECDICT_SOURCE_ID:
@@ -44,6 +56,10 @@ class GeneralSelector:
         if len(words) > 1:
             is_short = len(words) <= _MAX_UNATTESTED_PHRASE_WORDS
             return is_in_wordnet or (is_short and _PLACEHOLDERS.isdisjoint(words))
-        is_compound = "-" in headword.strip("-")
-        is_established = bool(sense.pos) or headword in self._phrase_words
-        return is_in_wordnet or (is_established and not is_compound)
+        if "-" in headword:
+            has_common_parts = all(self._get_facts(part).is_common for part in headword.split("-"))
+            return is_in_wordnet or (sense.pos == "adj." and has_common_parts)
+        return is_in_wordnet or bool(sense.pos) or headword in self._phrase_words
+
+    def _get_facts(self, headword: str) -> WordFacts:
+        return self._facts_by_headword.get(headword, NO_FACTS)

@@ -10,7 +10,9 @@ TERM_SEPARATOR = "；"
 
 _HAN = "\u3400-\u9fff\U00020000-\U0003134f"
 _HAN_CHARACTER = re.compile(f"[{_HAN}]")
-_PLAIN_TERM = re.compile(f" *([{_HAN}]+) *")
+_HAN_RUN = re.compile(f"[{_HAN}]+")
+# Most glosses have nothing to repair.
+_PLAIN_GLOSS = re.compile(f" *[{_HAN}]+(?:[,;，；] *[{_HAN}]+)* *")
 _COMMON_HAN_RANGE = range(0x4E00, 0xA000)
 _NOTE = re.compile(r"（[^（）]*）")
 _OUTSIDE_NOTE = r"(?![^（]*）)"
@@ -36,8 +38,8 @@ def split_terms(gloss: str) -> tuple[str, ...]:
 
 def parse_raw_gloss(text: str) -> tuple[str, ...]:
     """Return the distinct, undamaged Chinese terms of an open source's gloss."""
-    if plain_term := _PLAIN_TERM.fullmatch(text):
-        return (plain_term[1],)
+    if _PLAIN_GLOSS.fullmatch(text):
+        return tuple(dict.fromkeys(_HAN_RUN.findall(text)))
     text = _ELLIPSIS.sub("…", " ".join(text.split()))
     text = _RAW_NOTE.sub(lambda note: f"（{note[1]}）" if note[1] else "", text)
     terms = [term.strip(" .:：*") for term in _RAW_SEPARATOR.split(text)]
@@ -64,15 +66,20 @@ def collect_characters(terms: Iterable[str]) -> set[str]:
 
 def simplify_characters(text: str) -> str:
     """Replace the characters that occur in Traditional Chinese only."""
-    table = _build_simplification_table()
-    if table.keys().isdisjoint(text):
+    if _compile_traditional_character_pattern().search(text) is None:
         return text
+    table = _build_simplification_table()
     return "".join(table.get(character, character) for character in text)
 
 
 def _is_usable_term(term: str) -> bool:
     bare_term = remove_notes(term)
     return contains_chinese(bare_term) and not _DAMAGE.search(bare_term)
+
+
+@cache
+def _compile_traditional_character_pattern() -> re.Pattern[str]:
+    return re.compile(f"[{''.join(_build_simplification_table())}]")
 
 
 @cache

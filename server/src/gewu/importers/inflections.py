@@ -34,6 +34,10 @@ _VERB_HEAD = re.compile(r"\b[a-z]{2,}(?= |$)")
 _UNCOUNTABLE_ENDING = re.compile(r"(ing|ness|ware|ism|ity|ology|ed|[^su]s)$")
 # A word that is much commoner than its supposed lemma is a word of its own: number, ground.
 _MAX_LEMMA_RANK_RATIO = 5
+# A commoner word keeps all its forms: leaves is the plural of leaf, however common leave is.
+_MIN_RARE_RANK = 5_000
+# The corpora rank about this many words.
+_UNRANKED = 50_000
 
 
 class Inflector:
@@ -52,9 +56,17 @@ class Inflector:
         lemma = self._lemmas_by_form.get(headword)
         if lemma is None or lemma == headword:
             return None
-        rank = self._facts_by_headword.get(headword, NO_FACTS).rank
-        is_independent = 0 < rank * _MAX_LEMMA_RANK_RATIO < self._facts_by_headword[lemma].rank
-        return None if is_independent else lemma
+        return None if self._is_much_commoner(headword, lemma) else lemma
+
+    def belongs_to_commoner_word(self, form: str, headword: str) -> bool:
+        """Return whether `form` of a rare `headword` nearly always means another word.
+
+        A lookup of "routing", "does" or "number" is not to find rout, doe or numb.
+        """
+        if 0 < self._facts_by_headword.get(headword, NO_FACTS).rank < _MIN_RARE_RANK:
+            return False
+        lemma = self.find_lemma(form) or form
+        return self._is_much_commoner(lemma, headword)
 
     def look_up_forms(
         self, headword: str, parts_of_speech: Collection[str]
@@ -62,14 +74,15 @@ class Inflector:
         """Return the forms that ECDICT lists, as far as `parts_of_speech` have them."""
         if headword not in self._facts_by_headword:
             return ()
-        forms = self._get_listed_forms(headword)
-        return tuple(
-            InflectionRecord(kind, forms[kind])
+        listed_forms = self._get_listed_forms(headword)
+        forms = {
+            kind: listed_forms[kind]
             for pos, kinds in _KINDS_BY_POS.items()
             if pos in parts_of_speech
             for kind in kinds
-            if kind in forms
-        )
+            if kind in listed_forms
+        }
+        return self._build_records(headword, forms)
 
     def compose_forms(
         self, headword: str, parts_of_speech: Collection[str]
@@ -86,7 +99,21 @@ class Inflector:
                     verb, listed_forms.get(kind) or add_suffix(verb[0], suffix)
                 )
         degrees = self.look_up_forms(headword, {"adj."} & set(parts_of_speech))
-        return (*(InflectionRecord(kind, form) for kind, form in forms.items()), *degrees)
+        return self._build_records(headword, forms) + degrees
+
+    def _build_records(
+        self, headword: str, forms: Mapping[InflectionKind, str]
+    ) -> tuple[InflectionRecord, ...]:
+        return tuple(
+            InflectionRecord(kind, form)
+            for kind, form in forms.items()
+            if not self.belongs_to_commoner_word(form, headword)
+        )
+
+    def _is_much_commoner(self, word: str, other_word: str) -> bool:
+        rank = self._facts_by_headword.get(word, NO_FACTS).rank
+        other_rank = self._facts_by_headword.get(other_word, NO_FACTS).rank or _UNRANKED
+        return 0 < rank * _MAX_LEMMA_RANK_RATIO < other_rank
 
     def _find_plural(self, noun: str) -> str | None:
         if plural := self._get_listed_forms(noun).get("plural"):

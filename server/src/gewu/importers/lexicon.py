@@ -1,9 +1,9 @@
 """Reads all sources and gathers their senses by headword."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from itertools import chain
+from itertools import chain, filterfalse
 
 from gewu.importers.agreement import AgreementRules, remove_disagreeing_terms
 from gewu.importers.classification import GENERAL, Classifier
@@ -19,6 +19,7 @@ from gewu.importers.sources.ecdict import Ecdict, WordFacts, read_ecdict
 from gewu.importers.sources.ecdict_case import CaseRestorer
 from gewu.importers.sources.naer import read_naer
 from gewu.importers.sources.wordnet import WordNet, read_wordnet
+from gewu.importers.words import split_words
 from gewu.text.normalization import build_search_key
 
 # Shorter spellings that differ in case or hyphens are different words: RAM and ram.
@@ -31,6 +32,8 @@ class Lexicon:
     senses_by_headword: Mapping[str, Sequence[Sense]]
     facts_by_headword: Mapping[str, WordFacts]
     forms_by_lemma: Mapping[str, Sequence[str]]
+    # The number of headwords that contain each word, rejected ones included.
+    usage_counts: Mapping[str, int]
     ecdict_phonetics: Mapping[str, str]
     cmudict: Mapping[str, str]
     wordnet: WordNet
@@ -45,8 +48,11 @@ def read_lexicon(
     """Combine `glossary_senses` with the open sources. `field_ids` is by dictionary id."""
     wordnet = read_wordnet(paths.wordnet_directory)
     ecdict, labeled_senses = read_open_sources(paths, glossary_senses, classifier, wordnet)
+    selector = GeneralSelector(ecdict, wordnet)
+    classified_senses = list(_classify_senses(labeled_senses, classifier, selector))
+    headwords = {sense.headword for sense in chain(glossary_senses, classified_senses)}
     open_senses = remove_disagreeing_terms(
-        list(_classify_senses(labeled_senses, classifier, GeneralSelector(ecdict, wordnet))),
+        classified_senses,
         glossary_senses,
         field_ids,
         AgreementRules.read_file(paths.content_directory / "rules/agreement.toml"),
@@ -61,6 +67,7 @@ def read_lexicon(
         },
         facts_by_headword=ecdict.facts_by_headword,
         forms_by_lemma=ecdict.forms_by_lemma,
+        usage_counts=Counter(split_words(" ".join(headwords))),
         ecdict_phonetics=ecdict.phonetics,
         cmudict=read_cmudict(paths.cmudict_file),
         wordnet=wordnet,
@@ -86,7 +93,7 @@ def read_open_sources(
 def _classify_senses(
     senses: Iterable[LabeledSense], classifier: Classifier, selector: GeneralSelector
 ) -> Iterator[Sense]:
-    for sense in senses:
+    for sense in filterfalse(selector.is_mere_inflection, senses):
         headword, label, pos, terms, source_id = sense
         target = classifier.classify_sense(sense)
         if target == GENERAL:

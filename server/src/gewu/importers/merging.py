@@ -67,12 +67,13 @@ def _remove_superseded_senses(senses: Sequence[Sense], field_ids: Mapping[str, s
     covered_field_ids = {field_ids[sense.dictionary_id] for sense in glossary_senses}
     glossary_characters = collect_characters(_collect_terms(glossary_senses))
     is_phrase = " " in glossary_senses[0].headword
+    is_abbreviation = all(sense.pos == "abbr." for sense in glossary_senses)
 
     def is_competing(sense: Sense) -> bool:
         field_id = field_ids[sense.dictionary_id]
         if field_id == GENERAL_FIELD_ID:
             # The glossary gives only a word's academic sense: novel is still 小说.
-            return is_phrase and field_id in covered_field_ids
+            return (is_phrase or is_abbreviation) and field_id in covered_field_ids
         # Unlike a word, a technical phrase seldom has an unrelated sense in another field.
         is_unrelated = is_phrase and glossary_characters.isdisjoint(collect_characters(sense.terms))
         return field_id in covered_field_ids or is_unrelated

@@ -10,9 +10,12 @@ from gewu.importers.glosses import collect_characters
 from gewu.importers.words import add_suffix, list_possible_stems
 
 # Names, abbreviations and short words have too many accidental neighbors.
-_CHECKED_WORD = re.compile(r"\b[a-z]{5,}\b")
+_CHECKED_WORD = re.compile(r"\b[a-z]{5,}\b(?!'t)")
 # In a shorter word, another vowel or a letter less usually makes another word.
 _MIN_LONG_WORD_LENGTH = 8
+# The typos of a shorter word are usually real abbreviations: OT, BST.
+_MIN_TRANSPOSITION_LENGTH = 3
+_MIN_OMISSION_LENGTH = 5
 _MIN_SHARED_CHARACTERS = 2
 # A spelling is an accepted variant if this many headwords use it, and the other is not far ahead.
 _MIN_VARIANT_USAGE_COUNT = 4
@@ -49,27 +52,46 @@ class MisspellingDetector:
         attested_words: Collection[str],
         frequent_glosses: Mapping[str, str],
         usage_counts: Mapping[str, int],
+        basic_words: Iterable[str],
     ) -> None:
         """`frequent_glosses` holds the Chinese terms of each frequent word and its inflections.
 
-        `usage_counts` holds the number of headwords that contain each word.
+        `usage_counts` holds the number of headwords that contain each word. `basic_words` are so
+        frequent that a typo of one is likelier than an unattested word with that spelling.
         """
         self._attested_words = attested_words
         self._usage_counts = usage_counts
         self._frequent_glosses = frequent_glosses
+        self._basic_typos = {
+            typo for word in basic_words for typo in _list_typos(word) if typo not in attested_words
+        }
+        self._intended_word_cache: dict[str, set[str]] = {}
         self._words_by_deletion: dict[str, list[str]] = defaultdict(list)
         for word in frequent_glosses:
             for deletion in _list_deletions(word):
                 self._words_by_deletion[deletion].append(word)
 
     def is_suspected(self, headword: str, terms: Iterable[str]) -> bool:
+        if headword.lower() in self._basic_typos:
+            return True
         for word in _CHECKED_WORD.findall(headword):
             if word in self._attested_words:
                 continue
-            for neighbor in self._find_intended_words(word):
+            if word not in self._intended_word_cache:
+                self._intended_word_cache[word] = self._find_intended_words(word)
+            for neighbor in self._intended_word_cache[word]:
                 if _is_typical_error(word, neighbor) or self._has_same_meaning(neighbor, terms):
                     return True
         return False
+
+    def is_misspelled_form(self, form: str, lemma: str) -> bool:
+        """Return whether a supposed `form` of `lemma` is a misspelling: occured, thier (of thy)."""
+        if form in self._attested_words:
+            return False
+        doubled_form = form.replace(lemma, lemma + lemma[-1], 1)
+        # American spelling does not double a final l: modeled.
+        lacks_doubling = doubled_form in self._frequent_glosses and not lemma.endswith("l")
+        return lacks_doubling or form in self._basic_typos
 
     def _find_intended_words(self, word: str) -> set[str]:
         neighbors = {
@@ -114,6 +136,17 @@ def _list_deletions(word: str) -> list[str]:
     The first letter is kept, since another one usually makes another word: taileron, aileron.
     """
     return [word, *[word[:index] + word[index + 1 :] for index in range(1, len(word))]]
+
+
+def _list_typos(word: str) -> list[str]:
+    """Return `word` with two adjacent letters transposed (teh) or an inner one omitted (wich)."""
+    typos = [
+        word[:index] + word[index + 1] + word[index] + word[index + 2 :]
+        for index in range(len(word) - 1)
+    ]
+    if len(word) >= _MIN_OMISSION_LENGTH:
+        typos += [word[:index] + word[index + 1 :] for index in range(1, len(word) - 1)]
+    return typos if len(word) >= _MIN_TRANSPOSITION_LENGTH else []
 
 
 def _differs_in_doubling(word: str, other_word: str) -> bool:

@@ -18,6 +18,7 @@ from gewu.importers.references import locate_sense
 from gewu.importers.scientists import read_scientists
 from gewu.importers.senses import NAER_SOURCE_ID, TATOEBA_SOURCE_ID, Sense
 from gewu.importers.sources.tatoeba import read_tatoeba
+from gewu.importers.spellings import Respeller, SpellingRules
 
 
 @contextmanager
@@ -54,6 +55,7 @@ def read_content(paths: SourcePaths) -> Content:
         lexicon,
         HeadwordTranscriber(words, pronunciation_rules),
         SenseAnnotator(lexicon.wordnet, field_ids, rules.wordnet_topics, examples),
+        Respeller(SpellingRules.read_file(directory / "rules/spellings.toml")),
         field_ids,
         surnames={scientist.sense.headword: scientist.surname for scientist in scientists},
     )
@@ -67,7 +69,7 @@ def read_content(paths: SourcePaths) -> Content:
         word_books=tuple(_build_books(book_definitions, dictionaries, entries, courses, lexicon)),
         daily_words=tuple(
             daily.build_daily_word(row, courses, field_ids)
-            for row in daily.read_word_rows(directory)
+            for row in daily.read_word_rows(directory, field_ids)
         ),
         daily_sentences=tuple(
             daily.build_daily_sentence(row, field_ids.values())

@@ -1,7 +1,7 @@
 """Checks the content directory. Every problem names its file and line."""
 
 import re
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from pathlib import Path
 
 from gewu.importers import daily, definitions
@@ -18,10 +18,11 @@ from gewu.importers.phonetics.words import PronunciationRules
 from gewu.importers.scientists import Scientist, read_scientists
 from gewu.importers.senses import Sense
 from gewu.importers.sources.wordnet import WordNet
+from gewu.importers.spellings import SpellingRules
 from gewu.importers.words import split_words
 from gewu.text.normalization import build_search_key
 
-_GLOSSARY_POS = ("n.", "v.", "adj.", "adv.", "abbr.", "phr.")
+_GLOSSARY_POS = ("n.", "v.", "adj.", "adv.", "prep.", "conj.", "abbr.", "phr.")
 # Endings that inflection replaces: policies, matrices, nuclei, spectra, analyses, leaves.
 _REPLACED_ENDING = re.compile(r"(?<=..)(ie|fe|[eyf]|[ie]x|us|um|on|is|an)$")
 _LIFESPAN = re.compile(r"(\d{4})-(\d{4})")
@@ -49,6 +50,7 @@ def _find_problems(directory: Path, wordnet: WordNet) -> Iterator[str]:
     read_naer_labels(directory)
     AgreementRules.read_file(directory / "rules/agreement.toml")
     PronunciationRules.read_file(directory / "rules/pronunciation.toml")
+    SpellingRules.read_file(directory / "rules/spellings.toml")
 
     rows = read_glossary(directory, list(field_ids))
     scientists = read_scientists(directory)
@@ -60,7 +62,7 @@ def _find_problems(directory: Path, wordnet: WordNet) -> Iterator[str]:
     for scientist in scientists:
         lifespans = _find_lifespans(scientist.sense.headword, wordnet, errata)
         yield from (f"{scientist.location}: {text}" for text in _check_dates(scientist, lifespans))
-    yield from _check_daily_items(directory, rows, list(field_ids.values()))
+    yield from _check_daily_items(directory, rows, field_ids)
 
 
 def _find_duplicates(rows: Iterable[GlossaryRow]) -> Iterator[str]:
@@ -116,17 +118,20 @@ def _check_dates(scientist: Scientist, lifespans: Sequence[tuple[str, str]]) -> 
 
 
 def _check_daily_items(
-    directory: Path, glossary_rows: Sequence[GlossaryRow], field_ids: Sequence[str]
+    directory: Path, glossary_rows: Sequence[GlossaryRow], field_ids: Mapping[str, str]
 ) -> Iterator[str]:
     full_rows = {
         (sense.dictionary_id, sense.headword) for _, sense in glossary_rows if sense.examples
     }
-    word_rows = daily.read_word_rows(directory)
+    word_rows = daily.read_word_rows(directory, field_ids)
     sentence_rows = daily.read_sentence_rows(directory)
+    locations: dict[str, str] = {}
     for row in word_rows:
+        if (location := locations.setdefault(row["headword"], row.location)) != row.location:
+            yield f"{row.location}: {row['headword']!r} duplicates {location}"
         if (row["dictionary"], row["headword"]) not in full_rows:
             yield daily.describe_missing_headword(row)
     for row in sentence_rows:
-        daily.build_daily_sentence(row, field_ids)
+        daily.build_daily_sentence(row, field_ids.values())
     for row in [*word_rows, *sentence_rows]:
         yield from (f"{row.location}: {text}" for text in _check_script(*row.cells.values()))

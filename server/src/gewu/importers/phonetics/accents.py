@@ -45,7 +45,7 @@ def derive_us_ipa(uk_ipa: str, word: str) -> str:
 
 
 def _restore_r(ipa: str, word: str) -> str:
-    """Insert each silent r of `word` after the vowel whose place in `ipa` corresponds best."""
+    """Insert each silent r of `word` after the vowel whose index in `ipa` corresponds best."""
     for silent_r in _SILENT_R.finditer(word):
         letter = silent_r[1] or silent_r[2]
         context = f"[ˈˌ]?[{_SOUNDS_BY_LETTER.get(letter, re.escape(letter))}]" if letter else "$"

@@ -14,7 +14,7 @@ _TERM = re.compile(r"[A-Za-z][A-Za-z0-9'-]+( [A-Za-z0-9'-]+){0,3}")
 # Words that mark a description or a cross-reference rather than a term.
 _DESCRIPTION = re.compile(
     r"\b(a|an|the|to|or|and|in|on|for|with|by|as|at|from|is|be|not|that|who|it|you|one's|sb|sth"
-    r"|etc|see|also|used|variant|surname|abbr|very)\b"
+    r"|if|etc|see|also|used|variant|surname|abbr|very)\b"
 )
 
 

@@ -14,7 +14,7 @@ from gewu.importers.senses import ECDICT_SOURCE_ID, LabeledSense
 from gewu.importers.sources.ecdict_case import CaseRestorer
 from gewu.importers.sources.ecdict_lines import TranslationLine, find_noted_lemma, parse_translation
 
-_WEB_LABEL = "网络"
+_WEB_PREFIX = "[网络]"
 _COMPUTING_LABEL = "计"
 _SCHOOL_TAGS = frozenset({"zk", "gk"})
 _EXAM_TAGS: dict[str, ExamTag] = {
@@ -26,13 +26,18 @@ _EXAM_TAGS: dict[str, ExamTag] = {
     "gre": "gre",
 }
 _MISSING_RANKS = frozenset({"", "0"})
+_EXCHANGE_LEMMA = re.compile(r"\b0:([^/]+)")
 _MAX_COMMON_RANK = 20_000
 _MAX_ACRONYM_LENGTH = 6
 _MIN_EXPANSION_LENGTH = 5
 _FUNCTION_POS = frozenset({"art.", "aux.", "conj.", "prep.", "pron."})
-_VALID_HEADWORD = re.compile(r"[-.']?[A-Za-z0-9](?: ?[A-Za-z0-9À-ž.,'&/+#-]){0,69}")
+# Hyphenated initials are invalid, because "U-S" and "A-T" would be found as "us" and "at".
+_VALID_HEADWORD = re.compile(
+    r"(?![A-Za-z](-[A-Za-z])+$)[-.']?[A-Za-z0-9][A-Za-z0-9À-ž .,'&/+#-]{0,69}"
+)
 # "cohesive energy density (CED)" and "cold work(ing)" are looked up without the parentheses.
-_OPTIONAL_PART = re.compile(r"\([^()]*\)(?= |$)")
+# "at(unit price)" is not the word "at", so its parentheses stay and make it invalid.
+_OPTIONAL_PART = re.compile(r"(?:(?<![a-z])\([^()]*\)|\([^() ]*\))(?= |$)")
 
 
 class WordFacts(NamedTuple):
@@ -40,7 +45,7 @@ class WordFacts(NamedTuple):
     rank: int = 0
     # Space-separated syllabus tags, such as "gk cet4".
     tags: str = ""
-    # Inflected forms, such as "s:routes/i:routing".
+    # Inflected forms, such as "s:routes/i:routing", and the lemma, such as "0:route".
     exchange: str = ""
 
     @property
@@ -54,6 +59,11 @@ class WordFacts(NamedTuple):
     @property
     def is_school_word(self) -> bool:
         return not _SCHOOL_TAGS.isdisjoint(self.tags.split())
+
+    @property
+    def lemma(self) -> str | None:
+        match = _EXCHANGE_LEMMA.search(self.exchange)
+        return match[1] if match else None
 
     @property
     def exam_tags(self) -> tuple[ExamTag, ...]:
@@ -83,13 +93,14 @@ def read_ecdict(
     for word, phonetic, translation, facts in _read_rows(path):
         if phonetic:
             ecdict.phonetics[word.lower()] = phonetic
-        if translation.startswith(f"[{_WEB_LABEL}]") and not facts.tags:
+        if translation.startswith(_WEB_PREFIX) and not facts.tags:
             continue
         word, translation = corrections.correct_row(word, translation)
         lines = parse_translation(translation, subject_labels, is_common_word=facts.is_common)
         if facts.tags and not lines:
             # A syllabus is imported whole, even a word whose gloss is only an inflection note.
-            lines = [TranslationLine("", "", parse_raw_gloss(translation.split("\\n")[0]))]
+            terms = parse_raw_gloss(translation.split("\\n")[0])
+            lines = [TranslationLine("", "", terms)] if terms else []
         if lines:
             _add_row(ecdict, word, lines, facts, case_restorer)
         elif lemma := find_noted_lemma(translation):
@@ -120,16 +131,15 @@ def _read_rows(path: Path) -> Iterator[tuple[str, str, str, WordFacts]]:
         rows = csv.reader(file)
         next(rows)
         for word, phonetic, _, translation, _, _, _, tags, bnc, coca, exchange, *_ in rows:
-            headword = " ".join(_OPTIONAL_PART.sub("", word).split()) if "(" in word else word
+            headword = " ".join((_OPTIONAL_PART.sub("", word) if "(" in word else word).split())
             if _VALID_HEADWORD.fullmatch(headword):
-                yield headword, phonetic, translation, _parse_facts({bnc, coca}, tags, exchange)
+                yield headword, phonetic, translation, _parse_facts(bnc, coca, tags, exchange)
 
 
-def _parse_facts(rank_cells: set[str], tags: str, exchange: str) -> WordFacts:
-    ranks = rank_cells - _MISSING_RANKS
-    if not (ranks or tags or exchange):
-        return NO_FACTS
-    return WordFacts(min(map(int, ranks), default=0), tags, exchange)
+def _parse_facts(bnc_rank: str, coca_rank: str, tags: str, exchange: str) -> WordFacts:
+    if bnc_rank in _MISSING_RANKS and coca_rank in _MISSING_RANKS:
+        return WordFacts(0, tags, exchange) if tags or exchange else NO_FACTS
+    return WordFacts(min(map(int, {bnc_rank, coca_rank} - _MISSING_RANKS)), tags, exchange)
 
 
 def _remove_acronym_senses(headword: str, lines: list[TranslationLine]) -> list[TranslationLine]:

@@ -16,17 +16,22 @@ _POS_BY_MARKER = {
     **{pos: f"{pos}." for pos in ["abbr", "art", "aux", "conj", "num", "pref", "prep", "pron"]},
 }
 _LINE = re.compile(
-    r"\s*(?:(?P<marker>[a-z]+)\.(?:\s*&\s*[a-z]+\.)*)?\s*(?P<body>(?:\[(?P<label>[^\]]+)\])?(?P<gloss>.*))",
+    r"\s*(?:(?P<marker>[a-z]+)\.(?:\s*&\s*[a-z]+\.|\s*v[it]\.)*)?"
+    r"\s*(?P<body>(?:\[(?P<label>[^\]]+)\])?(?P<gloss>.*))",
     re.DOTALL,
 )
 _FORM_NAME = (
     r"的\s*(?:名词)?(?:复数|过去[式时分]|现在[式时分]|第三人称|单数第|比较级|最高级|变形|ing形式)"
 )
-_INFLECTION_NOTE = re.compile(rf"[A-Za-z]\s*{_FORM_NAME}")
+_ANY_FORM_NAME = re.compile(_FORM_NAME)
+_INFLECTION_NOTE = re.compile(rf"[A-Za-z]”?\s*{_FORM_NAME}")
 _NOTED_LEMMA = re.compile(rf"\b([a-z][a-z -]*?)\s*{_FORM_NAME}")
 # A row that starts with such a note only repeats the senses of its lemma.
 _COPIED_ROW = re.compile(rf"\s*\([^()]+{_FORM_NAME}")
-_PARENTHESIZED_INFLECTION_NOTE = re.compile(rf"[(（][^()（）]*{_FORM_NAME}[^()（）]*[)）]")
+# Such a note beside real terms: "细菌（bacterium的复数）", "存在；be的现在分词".
+_SIDE_INFLECTION_NOTE = re.compile(
+    rf"[(（][^()（）]*{_FORM_NAME}[^()（）]*[)）]|[;；][^;；]*[A-Za-z]”?\s*{_FORM_NAME}[^;；]*"
+)
 _NAME_NOTE = re.compile(r"[)）(（\[]\s*[人地]名|[(（①]姓氏|[男女]子名")
 # "[=bovine serum albumin]牛血清白蛋白"
 _BRACKETED_EXPANSION = re.compile(r"\s*\[=\s*([^\] ]+ [^\]]+)\]\s*")
@@ -50,14 +55,11 @@ def parse_translation(
     Lines about a name or an inflected form are left out, unless `is_common_word`: London and
     bacteria deserve an entry. A label that is not in `subject_labels` stays in the gloss as a note.
     """
-    if not is_common_word and _COPIED_ROW.match(translation):
-        return []
+    texts = translation.replace("\\r", "").split("\\n")
+    if _ANY_FORM_NAME.search(translation):
+        texts = _remove_inflection_notes(texts, is_common_word=is_common_word)
     lines: list[TranslationLine] = []
-    for text in translation.replace("\\r", "").split("\\n"):
-        if is_common_word:
-            text = _PARENTHESIZED_INFLECTION_NOTE.sub("", text)
-        if _INFLECTION_NOTE.search(text):
-            continue
+    for text in texts:
         if (lines or not is_common_word) and _NAME_NOTE.search(text):
             continue
         line = _parse_line(text, subject_labels)
@@ -72,14 +74,23 @@ def find_noted_lemma(translation: str) -> str | None:
     return match[1] if match else None
 
 
+def _remove_inflection_notes(texts: list[str], *, is_common_word: bool) -> list[str]:
+    if is_common_word:
+        texts = [_SIDE_INFLECTION_NOTE.sub("", text) for text in texts]
+    elif _COPIED_ROW.match(texts[0]):
+        return []
+    return [text for text in texts if not _INFLECTION_NOTE.search(text)]
+
+
 def _parse_line(text: str, subject_labels: Collection[str]) -> TranslationLine:
     match = _LINE.match(text)
     assert match is not None, "every part of the pattern is optional"
-    pos = _POS_BY_MARKER.get(match["marker"], "")
-    has_subject = match["label"] in subject_labels
-    gloss = match["gloss"] if has_subject else match["body"]
+    marker, body, label, gloss = match.groups()
+    pos = _POS_BY_MARKER.get(marker, "")
+    if label not in subject_labels:
+        label, gloss = "", body
     if expansion := _BRACKETED_EXPANSION.match(gloss):
         pos, gloss = "abbr.", f"{expansion[1]} {gloss[expansion.end() :]}"
     if pos == "abbr.":
         gloss = _LEADING_EXPANSION.sub(r"\1\3（\2）", gloss)
-    return TranslationLine(match["label"] if has_subject else "", pos, parse_raw_gloss(gloss))
+    return TranslationLine(label, pos, parse_raw_gloss(gloss))

@@ -2,11 +2,13 @@
 
 import csv
 import html
+import io
 import re
 from collections.abc import Iterator, Mapping
 from pathlib import Path
 
 from gewu.importers.content import ContentError
+from gewu.importers.files import read_text_file
 from gewu.importers.glosses import parse_raw_gloss, simplify_characters
 from gewu.importers.senses import NAER_SOURCE_ID, LabeledSense
 
@@ -33,14 +35,13 @@ def read_naer(directory: Path, labels_by_file_name: Mapping[str, str]) -> Iterat
 
 
 def _read_term_pairs(path: Path) -> Iterator[tuple[str, str]]:
-    with path.open(encoding="utf-8-sig", newline="") as file:
-        reader = csv.DictReader(file, restval="")
-        columns = reader.fieldnames or ()
-        english_column = next((name for name in _ENGLISH_COLUMNS if name in columns), None)
-        if english_column is None or _MAINLAND_COLUMN not in columns:
-            raise ContentError(f"{path}:1: expected an English column and {_MAINLAND_COLUMN}")
-        for row in reader:
-            yield _remove_markup(row[english_column]), _remove_markup(row[_MAINLAND_COLUMN])
+    reader = csv.DictReader(io.StringIO(read_text_file(path)), restval="")
+    columns = reader.fieldnames or ()
+    english_column = next((name for name in _ENGLISH_COLUMNS if name in columns), None)
+    if english_column is None or _MAINLAND_COLUMN not in columns:
+        raise ContentError(f"{path}:1: expected an English column and {_MAINLAND_COLUMN}")
+    for row in reader:
+        yield _remove_markup(row[english_column]), _remove_markup(row[_MAINLAND_COLUMN])
 
 
 def _remove_markup(text: str) -> str:

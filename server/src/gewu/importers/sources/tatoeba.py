@@ -6,6 +6,7 @@ from pathlib import Path
 
 from gewu.catalogue.records import ExampleRecord
 from gewu.importers.content import ContentError
+from gewu.importers.files import read_text_file
 from gewu.importers.glosses import simplify_characters
 from gewu.importers.senses import TATOEBA_SOURCE_ID
 
@@ -21,7 +22,7 @@ def read_tatoeba(path: Path) -> dict[str, tuple[ExampleRecord, ...]]:
     Pairs in Traditional characters are left out, since conversion would keep their Taiwan wording.
     """
     examples_by_word: dict[str, dict[str, ExampleRecord]] = defaultdict(dict)
-    lines = path.read_text(encoding="utf-8-sig").rstrip().splitlines()
+    lines = read_text_file(path).rstrip().splitlines()
     for line_number, line in enumerate(lines, start=1):
         try:
             english, chinese, attribution = line.split("\t")

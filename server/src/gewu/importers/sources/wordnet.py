@@ -2,13 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence
-from operator import attrgetter
 from pathlib import Path
 from typing import NamedTuple
 
 _POS_BY_FILE_NAME = {"data.noun": "n.", "data.verb": "v.", "data.adj": "adj.", "data.adv": "adv."}
 _TOPIC_POINTER = ";c"
-_get_pos = attrgetter("pos")
 
 
 class Synset(NamedTuple):
@@ -30,7 +28,7 @@ class WordNet:
         return self._synsets_by_word.get(word, ())
 
     def get_parts_of_speech(self, word: str) -> set[str]:
-        return set(map(_get_pos, self._synsets_by_word.get(word, ())))
+        return {synset.pos for synset in self._synsets_by_word.get(word, ())}
 
 
 class _DataLine(NamedTuple):
