@@ -4,7 +4,13 @@ import { loadTestApp, renderApp } from "@/dev/testing/render-app";
 
 const MESSAGE = "The second sense is wrong.";
 
-jest.mock("./pick-screenshot", () => ({ pickScreenshot: async () => "file:///screenshot.jpg" }));
+jest.mock("expo-image-picker", () => ({
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: "file:///picked.png" }] }),
+}));
+jest.mock("@/src/lib/recognition/camera/photo", () => ({
+  loadPhoto: async (uri) => ({ uri }),
+  cropPhoto: async () => ({ uri: "file:///screenshot.jpg" }),
+}));
 
 async function sendMessage() {
   fireEvent.changeText(await screen.findByLabelText("Message"), MESSAGE);
@@ -38,6 +44,18 @@ test("a report on an entry is sent with its headword and screenshot", async () =
       screenshot: "file:///screenshot.jpg",
     },
   ]);
+});
+
+test("leaving the form deletes the copies of the screenshot", async () => {
+  const app = await loadTestApp();
+  renderApp(app, "/feedback");
+  fireEvent.press(await screen.findByText("Add a screenshot"));
+  await screen.findByText("Screenshot attached");
+
+  screen.unmount();
+
+  const deletedUris = app.services.deleteTemporaryFile.mock.calls.flat();
+  expect(deletedUris).toEqual(["file:///picked.png", "file:///screenshot.jpg"]);
 });
 
 test("the message cannot be edited while it is being sent", async () => {

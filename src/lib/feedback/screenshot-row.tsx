@@ -7,6 +7,7 @@ import { Icon } from "@/src/lib/components/icon";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { ListRow } from "@/src/lib/components/list-row";
 import { showToast } from "@/src/lib/components/toast";
+import { useTemporaryFiles } from "@/src/lib/recognition/use-temporary-files";
 import { radii } from "@/src/lib/theme/metrics";
 import { useColors } from "@/src/lib/theme/theme";
 
@@ -20,8 +21,9 @@ interface ScreenshotRowProps {
 export function ScreenshotRow({ uri, onChange }: ScreenshotRowProps): ReactElement {
   const { t } = useTranslation();
   const borderColor = useColors().divider;
+  const registerTemporaryFile = useTemporaryFiles();
   const { mutate, isPending } = useMutation({
-    mutationFn: pickScreenshot,
+    mutationFn: () => pickScreenshot(registerTemporaryFile),
     onSuccess: (pickedUri) => onChange(pickedUri),
     onError: () => showToast(t("feedback.screenshot.failed")),
   });
