@@ -1,16 +1,11 @@
-import type { Page } from "@playwright/test";
-
 import { buildCards, buildPlan } from "@/dev/fixtures/study-records";
-import { createEmailAddress, readSignInCode } from "@/dev/node/sign-in-by-mail";
+import { createEmailAddress, readSignInCode, signInByMail } from "@/dev/node/sign-in-by-mail";
 import { editOnOtherDevice, signIn } from "@/e2e/support/accounts";
 import { API_URL } from "@/e2e/support/addresses";
 import { setUpDevice } from "@/e2e/support/device";
+import { pressButton } from "@/e2e/support/press-button";
 
 import { scene } from "./scene";
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name }).click();
-}
 
 scene.beforeEach(({ page }) => setUpDevice(page));
 
@@ -38,10 +33,10 @@ scene("sign-in", async ({ page, t, captureScreen }) => {
 scene("account", async ({ page, t, captureScreen }) => {
   await signIn(page, createEmailAddress(), t);
   await page.goto("/");
-  await page.getByRole("button", { name: t("common.menu"), exact: true }).click();
+  await pressButton(page, t("common.menu"));
   await captureScreen("account-side-menu");
 
-  await pressButton(page, t("auth.account.title"));
+  await pressButton(page, new RegExp(t("auth.account.title")));
   await page.getByText(t("sync.status.synced")).waitFor();
   await captureScreen("account");
 
@@ -63,6 +58,26 @@ scene("expired sign-in", async ({ page, t, captureScreen }) => {
 
   await pressButton(page, t("common.back"));
   await captureScreen("account-expired");
+});
+
+scene("sync in progress", async ({ page, t, captureScreen }) => {
+  await signIn(page, createEmailAddress(), t);
+  await page.route("**/sync", () => undefined);
+  await page.reload();
+  await page.getByText(t("sync.status.syncing")).waitFor();
+  await captureScreen("account-syncing");
+});
+
+scene("account deleted on another device", async ({ page, t, captureScreen }) => {
+  const email = createEmailAddress();
+  await signIn(page, email, t);
+  await page.getByText(t("auth.signedIn"), { exact: true }).waitFor({ state: "hidden" });
+  await (await signInByMail(API_URL, email)).delete("/account");
+  await page.getByRole("heading", { name: t("auth.deleted.title") }).waitFor();
+  await captureScreen("sign-in-deleted");
+
+  await pressButton(page, t("common.back"));
+  await captureScreen("account-deleted");
 });
 
 scene("two plans for one book", async ({ page, request, t, captureScreen }) => {
@@ -104,6 +119,9 @@ scene("help", async ({ page, t, captureScreen }) => {
 
 scene("feedback", async ({ page, context, t, captureScreen }) => {
   await page.goto("/feedback");
+  await page.getByLabel(t("feedback.message")).waitFor();
+  await captureScreen("feedback");
+
   await pressButton(page, t("feedback.send"));
   await captureScreen("feedback-invalid");
 
@@ -111,7 +129,7 @@ scene("feedback", async ({ page, context, t, captureScreen }) => {
   await page.getByLabel(t("feedback.message")).fill("化工领域里更常用的译法是“处理量”。");
   const buffer = await page.screenshot();
   const choosing = page.waitForEvent("filechooser");
-  await pressButton(page, t("feedback.screenshot.add"));
+  await pressButton(page, new RegExp(t("feedback.screenshot.add")));
   await (await choosing).setFiles({ name: "screenshot.png", mimeType: "image/png", buffer });
   await page.getByText(t("feedback.screenshot.attached")).waitFor();
   await context.setOffline(true);
