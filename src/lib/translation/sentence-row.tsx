@@ -1,5 +1,5 @@
-import { useFocusEffect } from "expo-router";
-import { memo, useCallback, useState } from "react";
+import { useNavigation } from "expo-router";
+import { memo, useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/src/lib/components/text";
@@ -24,7 +24,8 @@ export const SentenceRow = memo(function SentenceRow({
 }: SentenceRowProps) {
   const backgroundColor = useColors().inset;
   const [selectedOffset, setSelectedOffset] = useState<number | null>(null);
-  useFocusEffect(useCallback(() => setSelectedOffset(null), []));
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener("focus", () => setSelectedOffset(null)), [navigation]);
 
   const lookUpWord = useCallback(
     ({ token, offset }: InterlinearWord) => {
