@@ -28,6 +28,11 @@ scene("home and results", async ({ page, t, captureScreen }) => {
   await captureScreen("search-wildcard");
   await submitSearch(page, "graph-based routers", t("search.sections.parts"));
   await captureScreen("search-phrase");
+});
+
+scene("reverse lookup", async ({ page, t, captureScreen }) => {
+  await setUpDevice(page, ["it"]);
+  await page.goto("/");
   await submitSearch(page, "基于深度学习的图像分割", t("search.sections.nearCandidates"));
   await captureScreen("search-near-meanings");
   await submitSearch(page, "带宽", t("search.sections.candidates"));

@@ -11,6 +11,7 @@ const ENTRIES = [
   { headword: "API", frequency: 30 },
   { headword: "Apis", frequency: 28 },
   { headword: "TEH", frequency: 0 },
+  { headword: "band with", frequency: 0 },
   { headword: "fiber" },
   { headword: "fibre" },
   { headword: "tokenize", inflections: { past: "tokenized" } },
@@ -48,6 +49,7 @@ test.each(["api", "TEH", "APIs", "fiber's"])("%s is an exact match", async (quer
 
 test.each([
   ["an obscure abbreviation in another case", "teh"],
+  ["an obscure phrase without its space", "bandwith"],
   ["a plural that no pack records", "fibers"],
 ])("%s may be a misspelling: %s", async (_, query) => {
   expect(await findMatches(query)).toMatchObject({ isExact: false });

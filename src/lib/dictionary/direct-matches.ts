@@ -26,7 +26,7 @@ export async function findDirectMatches(index: FormIndex, query: string): Promis
   const headwordRows = listValidEntries(index, query, "headword").map((entry) =>
     buildResultRow(entry, classifyHeadwordMatch(query, entry)),
   );
-  const otherCaseRows = headwordRows.filter(({ matchKind }) => matchKind === "otherCase");
+  const keyOnlyRows = headwordRows.filter(({ matchKind }) => matchKind === "keyOnly");
   const aliasEntries = [
     ...variants.flatMap((variant) => listValidEntries(index, variant, "headword")),
     ...listValidEntries(index, query, "alias"),
@@ -38,14 +38,14 @@ export async function findDirectMatches(index: FormIndex, query: string): Promis
     ...(await findLemmaRows(index, recordedLemmas)),
   ];
   if (recordedRows.length > 0) {
-    return { rows: [...recordedRows, ...otherCaseRows], isExact: true };
+    return { rows: [...recordedRows, ...keyOnlyRows], isExact: true };
   }
 
   const basePhrases = words.length > MAX_PHRASE_WORD_COUNT ? [] : index.listBasePhrases(query);
   const guessedLemmas = basePhrases.flatMap((phrase) => [phrase, ...listSpellingVariants(phrase)]);
   const guessedRows = await findLemmaRows(index, guessedLemmas);
   return {
-    rows: [...guessedRows, ...otherCaseRows],
+    rows: [...guessedRows, ...keyOnlyRows],
     isExact: guessedRows.length > 0 && !ORDINARY_WORD.test(query),
   };
 }

@@ -13,7 +13,7 @@ export const MIN_CONTAINED_TERM_LENGTH = 2;
 const MAX_REVERSE_CANDIDATES = 50;
 const MIN_NEAR_SIMILARITY = 0.4;
 // Lists "machine learning" before ML, but DNA before its much rarer full form.
-const ABBREVIATION_FREQUENCY_PENALTY = 5;
+const ABBREVIATION_FREQUENCY_PENALTY = 8;
 const MATCH_KIND_ORDER = { whole: 0, prefix: 1, substring: 2, near: 3 };
 // Most glosses have only these characters, and so need no folding.
 const PLAIN_GLOSS = /^[\u4e00-\u9fff；，（）]*$/;

@@ -10,7 +10,7 @@ import type { PackSet } from "./pack-set";
 import { findParts } from "./phrase-parts";
 import type { HeadwordMatches, MatchKind, ResultGroup, ResultRow } from "./search-types";
 
-const MATCH_KIND_ORDER: readonly MatchKind[] = ["exact", "alias", "lemma", "otherCase", "prefix"];
+const MATCH_KIND_ORDER: readonly MatchKind[] = ["exact", "alias", "lemma", "keyOnly", "prefix"];
 
 /** Finds exact matches, lemmas and completions, at most `getRowLimit(pack)` in each pack. */
 export async function searchHeadwords(

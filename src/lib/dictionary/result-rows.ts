@@ -1,4 +1,5 @@
 import { isAbbreviation, isPluralOfAbbreviation } from "@/src/lib/text/abbreviations";
+import { listWords } from "@/src/lib/text/tokenizer";
 
 import { containsExample, decodeGlosses, type EntryRow } from "./entry-rows";
 import { buildSummary, summarizeEntry } from "./entry-summary";
@@ -31,9 +32,11 @@ export function buildResultRow(entry: Entry, matchKind: MatchKind): ResultRow {
 
 /** Classifies an `entry` whose headword has the search key of `query`. */
 export function classifyHeadwordMatch(query: string, { headword, frequency }: Entry): MatchKind {
-  const isObscureAbbreviation = isAbbreviation(headword) && frequency <= MAX_OBSCURE_FREQUENCY;
-  const isCaseSignificant = isObscureAbbreviation || isPluralOfAbbreviation(query);
-  return isCaseSignificant && headword !== query ? "otherCase" : "exact";
+  const isWrittenDifferently =
+    isAbbreviation(headword) || (headword.includes(" ") && listWords(query).length === 1);
+  const isUnlikely =
+    isPluralOfAbbreviation(query) || (isWrittenDifferently && frequency <= MAX_OBSCURE_FREQUENCY);
+  return isUnlikely && headword !== query ? "keyOnly" : "exact";
 }
 
 /** Tells whether the query names the whole entry of `row`, rather than a part of its headword. */

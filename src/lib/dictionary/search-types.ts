@@ -10,9 +10,10 @@ export interface SearchOptions {
 
 /**
  * "alias" is another name or spelling of the entry ("Bohr"), and "lemma" the base form of the query.
- * "otherCase" has the query's letters but is probably not meant: TEH for "teh", Apis for "APIs".
+ * "keyOnly" shares the query's search key but is probably not meant: TEH for "teh", Apis for "APIs",
+ * "band with" for "bandwith".
  */
-export type MatchKind = "exact" | "alias" | "lemma" | "otherCase" | "prefix" | "wildcard";
+export type MatchKind = "exact" | "alias" | "lemma" | "keyOnly" | "prefix" | "wildcard";
 
 export interface ResultRow extends EntrySummary {
   matchKind: MatchKind;

@@ -193,8 +193,9 @@ describe("local results", () => {
     submitSearch(query);
 
     await pressText("Translate it");
+    await advanceTime(SEARCH_DEBOUNCE_MS);
 
-    await waitFor(() => expect(screen).toHavePathname("/translate"));
+    expect(screen).toHavePathname("/translate");
   });
 
   test("a match outside the selected fields is one tap away", async () => {

@@ -7,6 +7,8 @@ test.each([
   ["latency (Smith et al., 2020).", "latency"],
   ["latency²,³", "latency"],
   ["latency.12", "latency"],
+  ["(a) latency", "latency"],
+  ["eigenvector(s)", "eigenvector"],
   ["Java™", "Java"],
   ["learning_rate", "learning rate"],
   ["(.NET)", ".NET"],

@@ -1,5 +1,10 @@
 // What comes along when a term is copied from a paper.
+
 const TRADEMARK_SIGNS = /[®™©]/g;
+// 1. latency; (a) latency
+const LIST_MARKER = /^(?:\d+[.)]|\([a-z\d]\))\s+/;
+// eigenvector(s)
+const OPTIONAL_PLURALS = /(?<=\p{L})\(e?s\)/gu;
 // latency [3, 7–9]
 const BRACKETED_CITATIONS = /\[\d[\d\s,;–-]*\]/g;
 // latency (Smith et al., 2020); neural network (NN)
@@ -14,6 +19,8 @@ const TRAILING_SYMBOLS = /[^\p{L}\p{N}\p{M}+#?*？＊]+$/u;
 export function cleanQuery(query: string): string {
   return query
     .replace(TRADEMARK_SIGNS, "")
+    .replace(LIST_MARKER, "")
+    .replace(OPTIONAL_PLURALS, "")
     .replace(BRACKETED_CITATIONS, "")
     .replace(TRAILING_PARENTHETICAL, "")
     .replace(TRAILING_FOOTNOTE_MARKS, "")

@@ -31,7 +31,7 @@ test("a rare exact match is followed by the common word that it begins", () => {
 });
 
 test("an obscure abbreviation follows the common word that it begins", () => {
-  const matches = [buildMatch("NETW", "otherCase", 0), buildMatch("network", "prefix", 44)];
+  const matches = [buildMatch("NETW", "keyOnly", 0), buildMatch("network", "prefix", 44)];
 
   expect(selectEntryIds("netw", matches)).toEqual(["it:network", "it:NETW"]);
 });

@@ -74,7 +74,7 @@ function selectDistinctTerms(rows: readonly ResultRow[]): ResultRow[] {
 /** Orders the matches that are not obscure: as typed, common words, other cases, the rest. */
 function selectLikelyMatches(query: string, directMatches: readonly ResultRow[]): ResultRow[] {
   const knownMatches = directMatches.filter(
-    (row) => row.matchKind !== "otherCase" && row.frequency > MAX_OBSCURE_FREQUENCY,
+    (row) => row.matchKind !== "keyOnly" && row.frequency > MAX_OBSCURE_FREQUENCY,
   );
   return [
     ...directMatches.filter((row) => row.headword === query),

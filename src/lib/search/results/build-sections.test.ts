@@ -80,7 +80,7 @@ test.each([
 test("an obscure abbreviation on the server does not hide the suggestions", async () => {
   const sections = await searchSections("teh", {
     localSuggestions: buildSuggestions(["the"]),
-    remoteMatches: [buildResultRow(buildEntry({ headword: "TEH" }), "otherCase")],
+    remoteMatches: [buildResultRow(buildEntry({ headword: "TEH" }), "keyOnly")],
   });
 
   expect(outlineSections(sections)[0]).toEqual(["suggestions", "the"]);
@@ -114,6 +114,14 @@ test("suggestions follow the completions of an unfinished word", async () => {
   });
 
   expect(sections.map(getSectionKey)).toEqual(["dictionary:networks", "suggestions"]);
+});
+
+test("a listed completion is not suggested again", async () => {
+  const sections = await searchSections("latenc", {
+    localSuggestions: buildSuggestions(["latency"]),
+  });
+
+  expect(sections.map(getSectionKey)).toEqual(["dictionary:networks"]);
 });
 
 test("a word of a dictionary that is not installed gets no suggestions", async () => {

@@ -13,7 +13,12 @@ import { MAX_SUGGESTIONS } from "@/src/lib/dictionary/suggestion-ranking";
 
 import { getLeadingTerm, listFieldMeanings, selectBestMatches } from "./best-matches";
 import type { LocalResults } from "./local-results";
-import type { DictionarySection, ResultSection, SectionRow } from "./sections";
+import {
+  collectHeadwords,
+  type DictionarySection,
+  type ResultSection,
+  type SectionRow,
+} from "./sections";
 
 /** Leaves the server room within MAX_SUGGESTIONS, so that no row is removed for its reply. */
 const MAX_LOCAL_SUGGESTIONS_ONLINE = 7;
@@ -42,20 +47,20 @@ function listSections(local: LocalResults, deferred: DeferredResults): ResultSec
   if (!("groups" in result)) return [];
 
   const matchSections = buildMatchSections(local.query, result.groups, deferred.remoteMatches);
-  const isRemoteWord = deferred.remoteMatches.some((row) => row.matchKind !== "otherCase");
+  const isRemoteWord = deferred.remoteMatches.some((row) => row.matchKind !== "keyOnly");
   if (result.queryType !== "plain" || isRemoteWord) return matchSections;
 
-  const { localSections, remoteSection } = buildCorrectionSections(result, deferred);
   // After a guessed match, corrections must be in view. After mere completions, they can wait.
   const hasGuessedMatch = result.groups.some(({ rows }) => rows.some(isDirectMatch));
   const leadingCount = hasGuessedMatch ? 1 : matchSections.length;
-  const correctionIndex = local.isProbablyMisspelled ? 0 : leadingCount;
-  return [
-    ...matchSections.slice(0, correctionIndex),
-    ...localSections,
-    ...matchSections.slice(correctionIndex),
-    remoteSection,
-  ];
+  const leadingSections = local.isProbablyMisspelled ? [] : matchSections.slice(0, leadingCount);
+  const trailingSections = matchSections.slice(leadingSections.length);
+  const { localSections, remoteSection } = buildCorrectionSections(
+    result,
+    deferred,
+    leadingSections,
+  );
+  return [...leadingSections, ...localSections, ...trailingSections, remoteSection];
 }
 
 function buildMatchSections(
@@ -122,11 +127,15 @@ export function annotateRow(row: ResultRow): SectionRow {
 function buildCorrectionSections(
   { parts, suspectedMisspellings }: HeadwordResult,
   { localSuggestions, remoteSuggestions }: DeferredResults,
+  precedingSections: readonly ResultSection[],
 ): { localSections: ResultSection[]; remoteSection: ResultSection } {
+  const listedHeadwords = collectHeadwords(precedingSections);
   // Forms of one word open the same entry, so only the likeliest is listed.
+  const selectNewRows = (rows: readonly Suggestion[]) =>
+    uniqueBy(rows, (row) => row.headword).filter((row) => !listedHeadwords.has(row.headword));
   const localLimit = remoteSuggestions ? MAX_LOCAL_SUGGESTIONS_ONLINE : MAX_SUGGESTIONS;
-  const localRows = uniqueBy(localSuggestions, (row) => row.headword).slice(0, localLimit);
-  const allRows = uniqueBy([...localRows, ...(remoteSuggestions ?? [])], (row) => row.headword);
+  const localRows = selectNewRows(localSuggestions).slice(0, localLimit);
+  const allRows = selectNewRows([...localRows, ...(remoteSuggestions ?? [])]);
   return {
     localSections: [
       { kind: "suggestions", rows: localRows },

@@ -43,6 +43,10 @@ export function getSectionKey(section: ResultSection): string {
   return section.kind === "dictionary" ? `dictionary:${section.dictionaryId}` : section.kind;
 }
 
+export function collectHeadwords(sections: readonly ResultSection[]): Set<string> {
+  return new Set(sections.flatMap(({ rows }) => rows.map((row) => row.headword)));
+}
+
 /** Keeps every row of `shown` at its position, and appends the rows that only `latest` has. */
 export function appendLateResults(
   shown: readonly ResultSection[],
@@ -53,7 +57,7 @@ export function appendLateResults(
     (section) => section.kind === "dictionary" && !shownKeys.has(getSectionKey(section)),
   );
   const sections = [...shown, ...newSections];
-  const headwords = new Set(sections.flatMap(({ rows }) => rows.map((row) => row.headword)));
+  const headwords = collectHeadwords(sections);
   const rows = latest.flatMap(({ rows }) => rows.filter((row) => !headwords.has(row.headword)));
   return rows.length > 0 ? [...sections, { kind: "lateResults", rows }] : sections;
 }
