@@ -71,6 +71,25 @@ test("acceptance 8: Forgot resets a stage 3 card and repeats it in the same sess
   await expect(page.getByRole("heading")).toHaveText(firstHeadword);
 });
 
+test("a plan made offline brings its words back on later days", async ({ page, context }) => {
+  await page.goto("/");
+  await page.waitForFunction(() => localStorage.getItem("content/books/starter"));
+  await context.setOffline(true);
+  await getButton(page, "Choose a word book").click();
+  await getButton(page, "Starter: 100 Technical Words").click();
+  await getButton(page, "Create plan").click();
+  await page.getByLabel("New words per day").fill("5");
+  await getButton(page, "Create plan").click();
+  await getButton(page, "Start studying").click();
+  for (const grade of ["Know", "Know", "Know", "Vague", "Vague"]) await gradeCard(page, grade);
+  await getButton(page, "Back to Home").click();
+
+  await page.clock.fastForward("24:00:00");
+  await expect(getButton(page, "2 words due")).toBeVisible();
+  await page.clock.fastForward("24:00:00");
+  await expect(getButton(page, "5 words due")).toBeVisible();
+});
+
 test("a reminder time picked on the wheels appears on the plan", async ({ page }) => {
   await storeDuePlan(page, 1);
   await page.goto("/progress");

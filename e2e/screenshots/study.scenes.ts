@@ -1,18 +1,16 @@
 import type { Page } from "@playwright/test";
 
+import { buildFavourite } from "@/dev/fixtures/build-favourite";
 import { buildCard, buildPlan, PLAN_ID, TODAY } from "@/dev/fixtures/study-records";
 import { API_URL } from "@/e2e/support/addresses";
 import { setUpDevice } from "@/e2e/support/device";
+import { pressButton } from "@/e2e/support/press-button";
 import { fetchBookCards, setDeviceDate, storeRecords } from "@/e2e/support/study";
 import { addCalendarDays } from "@/src/lib/dates/calendar";
 
 import { scene } from "./scene";
 
 const REVIEW_COUNTS_BY_DAY = [4, 18, 22, 30, 0, 44, 31, 38, 26, 40, 35, 18, 42];
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name }).first().click();
-}
 
 /** A running plan with `dueCount` reviews and no new words left today, and a paused plan. */
 async function storeStudyHistory(page: Page, dueCount = 24): Promise<void> {
@@ -35,16 +33,7 @@ async function storeStudyHistory(page: Page, dueCount = 24): Promise<void> {
   ]);
   await storeRecords(page, "cards", cards);
   await storeRecords(page, "study-days", studyDays);
-  await storeRecords(page, "favourites", [
-    {
-      id: "favourite",
-      headword,
-      entryId,
-      sentence,
-      createdAt: `${TODAY}T00:00:00Z`,
-      deleted: false,
-    },
-  ]);
+  await storeRecords(page, "favourites", [buildFavourite(headword, { entryId, sentence })]);
 }
 
 scene.beforeEach(({ page }) => setDeviceDate(page, TODAY));
@@ -57,15 +46,15 @@ scene("creating a plan", async ({ page, t, captureScreen }) => {
   await pressButton(page, t("study.chooseBook"));
   await page.getByText(t("books.wordCount", { count: 100 }), { exact: true }).waitFor();
   await captureScreen("study-empty");
-  await pressButton(page, t("books.wordCount", { count: 100 }));
+  await page.getByText(t("books.wordCount", { count: 100 }), { exact: true }).click();
   await page.getByText(t("books.wordList")).waitFor();
   await captureScreen("book");
   await pressButton(page, t("study.plan.create"));
   await captureScreen("plan-setup");
-  await pressButton(page, t("study.plan.reminderTime"));
+  await page.getByText(t("study.plan.reminderTime")).click();
   await captureScreen("plan-setup-time");
   await pressButton(page, t("common.done"));
-  await pressButton(page, t("study.plan.startDate"));
+  await page.getByText(t("study.plan.startDate")).click();
   await captureScreen("plan-setup-date");
   await pressButton(page, t("common.done"));
   await page.getByLabel(t("study.plan.newPerDay")).fill("500");
@@ -99,25 +88,38 @@ scene("plans and progress", async ({ page, t, captureScreen }) => {
   await captureScreen("plan-edit");
 });
 
+scene("a plan's words", async ({ page, t, captureScreen }) => {
+  await setUpDevice(page, ["it"]);
+  await storeStudyHistory(page, 3);
+  await page.goto(`/plan?planId=${PLAN_ID}`);
+  await page.getByText(t("study.today.continue")).waitFor();
+  await captureScreen("plan");
+  await pressButton(page, new RegExp(t("study.plan.actions", { title: ".+" })));
+  await pressButton(page, t("study.plan.delete"));
+  await pressButton(page, t("common.delete"));
+  await page.getByText(t("study.plan.missingTitle")).waitFor();
+  await captureScreen("plan-deleted");
+});
+
 scene("study session", async ({ page, t, captureScreen }) => {
   await setUpDevice(page, ["it"]);
   await storeStudyHistory(page, 3);
   await page.goto("/");
   await page.getByText(t("study.home.review")).waitFor();
   await captureScreen("study-home-badge");
-  await pressButton(page, t("study.home.review"));
+  await page.getByText(t("study.home.review")).click();
   await page.getByText(t("study.session.reveal")).waitFor();
   await captureScreen("session-question");
   await pressButton(page, t("study.session.reveal"));
   await captureScreen("session-answer");
-  await pressButton(page, t("study.grade.vague"));
+  await pressButton(page, new RegExp(t("study.grade.vague")));
   await pressButton(page, t("study.session.reveal"));
   await captureScreen("session-saved-sentence");
-  await pressButton(page, t("study.grade.vague"));
+  await pressButton(page, new RegExp(t("study.grade.vague")));
   await page.getByText("3 / 3").waitFor();
   await pressButton(page, t("common.more"));
   await captureScreen("session-menu");
-  await pressButton(page, t("study.session.markMastered"));
+  await page.getByText(t("study.session.markMastered")).click();
   await captureScreen("session-summary");
   await page.reload();
   await page.getByText(t("study.session.emptyTitle")).waitFor();
@@ -157,7 +159,7 @@ scene("unavailable books", async ({ page, t, captureScreen }) => {
   await page.reload();
   await page.getByText(t("books.loadFailed")).waitFor();
   await captureScreen("study-offline");
-  await page.goto("/book?bookId=networks");
+  await page.goto("/book?bookId=cet6");
   await page.getByText(t("common.errors.offlineHint")).waitFor();
   await captureScreen("book-offline");
 });
