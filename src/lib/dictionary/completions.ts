@@ -12,13 +12,16 @@ const LAST_CODE_POINT = "\u{10ffff}";
 const FORMS_READ_PER_ENTRY = 3;
 
 const MATCHING_FORMS = `
-  search_keys
-  WHERE search_key > ?1 AND search_key < ?2 AND rank < ?3 AND kind <> ${FORM_KIND.inflection}`;
+  search_keys WHERE search_key > ?1 AND search_key < ?2 AND kind <> ${FORM_KIND.inflection}`;
 const COUNT_ENTRIES = `
-  SELECT count(*) FROM (SELECT DISTINCT rank FROM ${MATCHING_FORMS} LIMIT ${MAX_COUNTED_MATCHES + 1})`;
+  SELECT count(*) FROM (
+    SELECT DISTINCT rank FROM ${MATCHING_FORMS} AND rank < ?3 LIMIT ${MAX_COUNTED_MATCHES + 1}
+  )`;
 const SELECT_COMPLETIONS = `
   SELECT ${SUMMARY_COLUMNS}, (${COUNT_ENTRIES}) AS totalCount FROM entries
-  WHERE rank IN (SELECT rank FROM ${MATCHING_FORMS} ORDER BY rank LIMIT ?4 * ${FORMS_READ_PER_ENTRY})
+  WHERE rank < ?3 AND rank IN (
+    SELECT rank FROM ${MATCHING_FORMS} ORDER BY rank LIMIT ?4 * ${FORMS_READ_PER_ENTRY}
+  )
   ORDER BY rank LIMIT ?4`;
 
 /** Reads the `limit` most frequent entries whose search keys extend `searchKey`. */

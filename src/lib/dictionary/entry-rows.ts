@@ -58,10 +58,12 @@ export function decodeEntry(pack: Pack, row: EntryRow): Entry {
 
 /** Decodes only what lists need of a `senses` column. */
 export function decodeGlosses(senses: string): SenseGloss[] {
-  return splitSenses(senses).map((sense) => {
-    const [pos = "", glossZh = ""] = sense.split(UNIT_SEPARATOR, 2);
-    return { pos, glossZh };
-  });
+  return splitSenses(senses).map(decodeFirstGloss);
+}
+
+export function decodeFirstGloss(senses: string): SenseGloss {
+  const [pos = "", glossZh = ""] = senses.split(UNIT_SEPARATOR, 2);
+  return { pos, glossZh };
 }
 
 export function containsExample(senses: string): boolean {

@@ -1,7 +1,7 @@
 import { isAbbreviation, isPluralOfAbbreviation } from "@/src/lib/text/abbreviations";
 import { listWords } from "@/src/lib/text/tokenizer";
 
-import { containsExample, decodeGlosses, type EntryRow } from "./entry-rows";
+import { containsExample, decodeFirstGloss, type EntryRow } from "./entry-rows";
 import { buildSummary, summarizeEntry } from "./entry-summary";
 import type { Entry } from "./entry-types";
 import { getFrequency, type Pack } from "./pack";
@@ -16,11 +16,11 @@ export type SummaryRow = Pick<EntryRow, "rank" | "headword" | "senses">;
 export function decodeResultRow(pack: Pack, row: SummaryRow, matchKind: MatchKind): ResultRow {
   const { dictionaryId, fieldId } = pack.metadata;
   return {
-    ...buildSummary(dictionaryId, row.headword, decodeGlosses(row.senses)[0]),
     matchKind,
     fieldId,
     frequency: getFrequency(pack, row.rank),
     hasExample: containsExample(row.senses),
+    ...buildSummary(dictionaryId, row.headword, decodeFirstGloss(row.senses)),
   };
 }
 
