@@ -3,9 +3,12 @@ from itertools import count
 
 import pytest
 
+from gewu.inference.engines import get_engine_loaders
 from gewu.translation.engine import DEADLINE_SECONDS, TranslationEngine
+from gewu.translation.jobs import TRANSLATE
 from gewu.translation.neural.download import get_model_directory
 from gewu.translation.schemas import TranslationRequest
+from gewu.worker import import_task_modules
 from tests.factories import create_entry
 from tests.translation.factories import MODEL_ALTERNATIVE, MODEL_OUTPUT
 
@@ -38,6 +41,18 @@ def test_a_running_engine_picks_up_a_new_model(session, settings, model_package)
     shutil.copytree(model_package, get_model_directory(settings))
 
     assert engine.run(session, REQUEST).engine == "neural"
+
+
+def test_a_worker_reports_the_neural_engine_once_the_model_is_installed(
+    session, settings, model_package
+):
+    import_task_modules(TRANSLATE.queue)
+    engine = get_engine_loaders(TRANSLATE.queue)[TRANSLATE.name](session, settings)
+    assert engine.get_name() == "dictionary"
+
+    shutil.copytree(model_package, get_model_directory(settings))
+
+    assert engine.get_name() == "neural"
 
 
 def test_a_corrupt_model_is_logged_and_not_used(session, settings, model_directory, caplog):

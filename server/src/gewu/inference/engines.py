@@ -29,7 +29,8 @@ class Engine(Protocol[RequestT_contra, ResultT_co]):
 class LoadedEngine:
     """An engine behind a JSON interface, which is the same for every job."""
 
-    name: str
+    # A function, because an engine may change its name when a model is installed.
+    get_name: Callable[[], str]
     run_json: Callable[[Session, str | bytes], Reply]
 
 
@@ -54,7 +55,7 @@ def register_engine(
                 return Reply.from_error(error)
             return Reply(result_json=result.model_dump_json())
 
-        return LoadedEngine(engine.name, run_json)
+        return LoadedEngine(lambda: engine.name, run_json)
 
     _loaders[job.queue][job.name] = load_engine
 

@@ -80,7 +80,8 @@ class InferenceRunner:
     def _send_heartbeats(self) -> None:
         key = self._keys.build_engines_key(self._queue)
         while True:
-            names = {job_name: engine.name for job_name, engine in self._engines.copy().items()}
+            engines = self._engines.copy()
+            names = {job_name: engine.get_name() for job_name, engine in engines.items()}
             with suppress(RedisError):  # Celery already reports a lost connection.
                 self._redis.set(key, json.dumps(names), ex=HEARTBEAT_TTL_SECONDS)
             time.sleep(HEARTBEAT_INTERVAL_SECONDS)

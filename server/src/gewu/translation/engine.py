@@ -1,4 +1,5 @@
 import logging
+import threading
 import time
 from collections.abc import Callable
 from functools import cached_property
@@ -32,6 +33,8 @@ class TranslationEngine:
         self._analyzer = Analyzer(session, lexicon)
         self._dictionary_translator = DictionaryTranslator(lexicon)
         self._model_directory = get_model_directory(settings)
+        # The worker's heartbeat thread reads `name`, which may load the model.
+        self._model_lock = threading.Lock()
         self._clock = clock
 
     @property
@@ -51,7 +54,8 @@ class TranslationEngine:
         return serialize_translation(text, targets, "neural" if neural_translator else "dictionary")
 
     def _find_neural_translator(self) -> NeuralTranslator | None:
-        return self._installed_translator if self._model_directory.exists() else None
+        with self._model_lock:
+            return self._installed_translator if self._model_directory.exists() else None
 
     @cached_property
     def _installed_translator(self) -> NeuralTranslator | None:
