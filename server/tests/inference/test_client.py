@@ -1,10 +1,7 @@
 """The inference client against real Redis and a real Celery worker."""
 
 import asyncio
-import os
 import socket
-import subprocess
-import sys
 from contextlib import aclosing
 from types import SimpleNamespace
 
@@ -14,8 +11,9 @@ from gewu.errors import ApiError
 from gewu.inference.client import CeleryInferenceClient
 from gewu.inference.errors import InferenceTimeoutError, InferenceUnavailableError
 from gewu.queues import Queue
-from tests.fixtures.settings import REDIS_URL, create_redis_namespace, override_settings
+from tests.fixtures.settings import create_redis_namespace, override_settings
 from tests.inference.echo_worker import ECHO, Echo
+from tests.inference.processes import build_environment, run_module
 
 pytestmark = pytest.mark.anyio
 
@@ -23,23 +21,12 @@ pytestmark = pytest.mark.anyio
 @pytest.fixture(scope="module")
 def worker(database_url, tmp_path_factory, pytestconfig):
     log_path = tmp_path_factory.mktemp("worker") / "worker.log"
-    with create_redis_namespace() as key_prefix, log_path.open("w") as log_file:
-        environment = {
-            **os.environ,
-            "DATABASE_URL": database_url,
-            "REDIS_URL": REDIS_URL,
-            "REDIS_KEY_PREFIX": key_prefix,
-            "DATA_DIRECTORY": str(log_path.parent),
-        }
-        with subprocess.Popen(
-            [sys.executable, "-m", "tests.inference.echo_worker"],
-            cwd=pytestconfig.rootpath,
-            env=environment,
-            stdout=log_file,
-            stderr=log_file,
-        ) as process:
+    with create_redis_namespace() as key_prefix:
+        environment = build_environment(database_url, key_prefix, log_path.parent)
+        with run_module(
+            ["tests.inference.echo_worker"], log_path, cwd=pytestconfig.rootpath, env=environment
+        ):
             yield SimpleNamespace(key_prefix=key_prefix, log_path=log_path)
-            process.terminate()
 
 
 @pytest.fixture
