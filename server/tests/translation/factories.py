@@ -7,7 +7,7 @@ from sentencepiece import SentencePieceProcessor, SentencePieceTrainer
 from gewu.translation.analysis.analyzer import analyze_words
 from gewu.translation.analysis.segmentation import split_words
 from gewu.translation.analysis.senses import CatalogueSense, SenseSelector
-from gewu.translation.analysis.subjects import Topic
+from gewu.translation.analysis.subjects import Topic, list_stems
 from gewu.translation.lexicon import load_lexicon
 from gewu.translation.settings import TranslationSettings
 from gewu.translation.transfer.translator import DictionaryTranslator
@@ -19,16 +19,18 @@ MODEL_OUTPUT = "甲"
 MODEL_ALTERNATIVE = "乙"
 
 
-def build_sense(headword, gloss_zh, *, pos="n.", subject_id="ships", is_curated=True):
+def build_sense(headword, gloss_zh, *, pos="n.", subject_id="ships", is_curated=True, usage=""):
     entry_id = f"{subject_id}:{headword}"
     return CatalogueSense(
-        entry_id, headword, subject_id, subject_id, subject_id, pos, gloss_zh, is_curated
+        entry_id, headword, subject_id, subject_id, subject_id, pos, gloss_zh, is_curated, usage
     )
 
 
 def analyze_text(text, senses=(), subject_id=None):
     subject_ids = [subject_id] if subject_id else []
-    topic = Topic(dict.fromkeys(subject_ids, 1.0), {}, subject_ids, subject_id)
+    topic = Topic(
+        dict.fromkeys(subject_ids, 1.0), {}, subject_ids, subject_id, frozenset(list_stems(text))
+    )
     return analyze_words(split_words(text), SenseSelector(LEXICON, senses, topic))
 
 

@@ -12,6 +12,24 @@ def test_an_everyday_word_has_a_specialist_sense_only_in_its_subject(subject_id,
     assert readings["beam"].meaning == expected
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"), [("The tree is on the wellhead.", "采油树"), ("The tree is large.", "树")]
+)
+def test_a_narrow_sense_needs_a_word_from_its_usage(text, expected):
+    senses = [build_sense("tree", "采油树", usage="Valves on a wellhead.")]
+
+    assert read_tokens(text, senses, "ships")["tree"].meaning == expected
+
+
+def test_the_sense_whose_usage_shares_a_word_with_the_text_wins():
+    senses = [
+        build_sense("pitch", "纵摇", usage="Rotation in waves."),
+        build_sense("pitch", "螺距", usage="Advance of a blade in one turn."),
+    ]
+
+    assert read_tokens("The pitch of the blade", senses, "ships")["pitch"].meaning == "螺距"
+
+
 def test_a_plain_word_never_has_a_specialist_sense():
     readings = read_tokens("The result is good.", [build_sense("result", "战果")], "ships")
 
@@ -64,6 +82,14 @@ def test_a_unit_is_not_read_as_an_abbreviation():
         ("It runs at high speed.", "at", "以…"),
         ("It is a graph-based method.", "graph-based", "基于图的"),
         ("It is a multi-layer film.", "multi-layer", "多层"),
+        ("It is the key to quality.", "key", "关键"),
+        ("The column and the beam buckle.", "column", "柱"),
+        ("Each column of the table is full.", "column", "列"),
+        ("The force that the motor applies is small.", "applies", "施加"),
+        ("The server fails.", "fails", "发生故障"),
+        ("It picks the part up.", "picks", "拾取"),
+        ("It runs three times.", "times", "次"),
+        ("It is three times faster.", "times", "倍"),
         ("It was misconfigured.", "misconfigured", "错误配置"),
     ],
 )

@@ -8,12 +8,21 @@ INDEX = SubjectIndex(
         *[GlossaryText(CONTRACTS, "court", "The order of the court")] * 4,
         GlossaryText(HULLS, "free surface", "A free surface"),
         GlossaryText(CONTRACTS, "easement", "The surface is free"),
-    ]
+    ],
+    cues=[("law", "lawyer")],
 )
 
 
 def test_a_word_that_one_subject_uses_reveals_it():
     assert INDEX.detect_topic("Hulls rust.", []).subject_ids == ["ships"]
+
+
+def test_a_cue_reveals_a_subject_whose_glossaries_lack_it():
+    assert INDEX.detect_topic("Ask lawyers.", []).subject_ids == ["law"]
+
+
+def test_the_detected_subjects_belong_to_one_field():
+    assert len(INDEX.detect_topic("hull court", []).subject_ids) == 1
 
 
 def test_a_word_that_all_subjects_use_reveals_none():

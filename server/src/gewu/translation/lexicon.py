@@ -35,20 +35,24 @@ class Lexicon:
     readings_by_lemma: dict[str, list[Reading]]
     # By lemma and tag, then by subject id.
     subject_meanings: dict[tuple[str, Tag], dict[str, str]]
+    # The subject id and lemma of each glossary sense that is rare even in its own subject.
+    narrow_senses: set[tuple[str, str]]
+    # Subject ids, each with a word that reveals it.
+    subject_cues: set[tuple[str, str]]
     # The lemma and tag of each irregular form.
     irregular_forms: dict[str, list[tuple[str, Tag]]]
     transition_costs: dict[tuple[Tag, Tag], float]
     # By headword, tag and the noun that it governs or modifies.
     collocation_meanings: dict[tuple[str, Tag, str], str]
+    # By headword and tag, then by the lemma of any other word in the sentence.
+    cued_meanings: dict[tuple[str, Tag], dict[str, str]]
     # By headword, tag and preposition.
     frames: dict[tuple[str, Tag, str], Frame]
     measure_words_by_noun_ending: dict[str, str]
 
-    def find_reading(self, lemma: str, tag: Tag, *, intransitive: bool = False) -> Reading | None:
-        for reading in self.readings_by_lemma.get(lemma, []):
-            if reading.tag is tag and ("intransitive" in reading.features) == intransitive:
-                return reading
-        return None
+    def find_reading(self, lemma: str, tag: Tag) -> Reading | None:
+        readings = self.readings_by_lemma.get(lemma, [])
+        return next((reading for reading in readings if reading.tag is tag), None)
 
 
 @cache
@@ -57,9 +61,12 @@ def load_lexicon(directory: Path) -> Lexicon:
     return Lexicon(
         _read_words(directory / "words"),
         _read_subject_meanings(directory / "subject-meanings.tsv"),
+        _read_subject_words(directory / "narrow-senses.tsv"),
+        _read_subject_words(directory / "subject-cues.tsv"),
         _read_irregular_forms(directory / "irregular-forms.tsv"),
         _read_transition_costs(directory / "transitions.tsv"),
         _read_collocations(directory / "collocations.tsv"),
+        _read_cued_meanings(directory / "cued-meanings.tsv"),
         _read_frames(directory / "frames.tsv"),
         {row["noun_ending"]: row["measure_word"] for row in measure_words},
     )
@@ -80,6 +87,10 @@ def _read_subject_meanings(path: Path) -> dict[tuple[str, Tag], dict[str, str]]:
     for row in read_tsv(path, ("subject", "headword", "tag", "meaning_zh")):
         meanings[row["headword"], Tag[row["tag"]]][row["subject"]] = row["meaning_zh"]
     return dict(meanings)
+
+
+def _read_subject_words(path: Path) -> set[tuple[str, str]]:
+    return {(row["subject"], row["headword"]) for row in read_tsv(path, ("subject", "headword"))}
 
 
 def _read_irregular_forms(path: Path) -> dict[str, list[tuple[str, Tag]]]:
@@ -104,6 +115,14 @@ def _read_collocations(path: Path) -> dict[tuple[str, Tag, str], str]:
         (row["headword"], Tag[row["tag"]], row["collocate"]): row["meaning_zh"]
         for row in read_tsv(path, ("headword", "tag", "collocate", "meaning_zh"))
     }
+
+
+def _read_cued_meanings(path: Path) -> dict[tuple[str, Tag], dict[str, str]]:
+    meanings: dict[tuple[str, Tag], dict[str, str]] = defaultdict(dict)
+    for row in read_tsv(path, ("headword", "tag", "meaning_zh", "cues")):
+        key = (row["headword"], Tag[row["tag"]])
+        meanings[key] |= dict.fromkeys(row["cues"].split(), row["meaning_zh"])
+    return dict(meanings)
 
 
 def _read_frames(path: Path) -> dict[tuple[str, Tag, str], Frame]:

@@ -63,28 +63,43 @@ CLAUSE_OPENER_TAGS = frozenset({Tag.SUBORDINATOR, Tag.THAT, Tag.RELATIVE, Tag.QU
 PUNCTUATION_TAGS = frozenset({Tag.COMMA, Tag.STOP, Tag.OPEN, Tag.CLOSE, Tag.QUOTE})
 
 Feature = Literal[
-    "catenative",  # A verb after which "to" marks an infinitive: help.
+    "catenative",  # A word after which "to" marks an infinitive: help, difficult.
+    "causal",  # A verb that states a consequence: reduce.
     "comparative",
     "degree",  # An adverb that grades an adjective: very.
+    "deontic",  # A modal that states a duty: must.
     "duration",  # A unit of time.
-    "finite",  # A verb or auxiliary that has a subject or gives an order.
+    "embedded",  # The subject of a relative clause without "that".
+    "finite",  # A verb that has a subject or gives an order, or a set phrase with one.
     "indefinite",  # The article "a".
-    "intransitive",  # The meaning of a verb without an object.
     "negative",
     "nominal",  # A preposition that modifies the noun before it: between.
     "numeric",  # An adverb that modifies a number: about.
+    "objectless",  # A verb that often has no object: increase.
     "participial",  # A word made from a verb, or a preposition that needs a participle.
+    "particle",  # An adverb that can complete a phrasal verb: up.
     "plain",  # A word that never takes a glossary's specialist sense.
+    "possessive",
+    "predicating",  # A verb whose passive can take an adjective: be kept dry.
     "purpose",  # An infinitive marker that always states a purpose.
     "quantity",  # A number that includes its unit: 5%.
     "reporting",  # A verb whose passive subject follows it in Chinese: propose.
     "scalar",  # An adjective that takes 很 as a predicate, and not 是…的.
+    "scholarly",  # A verb that says what a paper does, so it takes 了 in any tense: propose.
     "sentential",  # Modifies a whole clause: usually, compared with.
+    "singular",  # A determiner or a verb that agrees with no plural: each, runs.
     "stative",  # A verb that takes no 了.
     "trailing",  # A preposition or subordinator whose phrase stays after the verb.
     "unit",  # A noun that follows a number without a measure word.
     "universal",  # A determiner whose subject takes 都: every.
 ]
+
+
+def get_lemma_tag(tag: Tag) -> Tag:
+    """Return the tag under which the lexicon lists a form that has `tag`."""
+    if tag in VERB_TAGS:
+        return Tag.VERB
+    return Tag.NOUN if tag is Tag.PLURAL else tag
 
 
 @dataclass(frozen=True)

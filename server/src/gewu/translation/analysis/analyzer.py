@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from sqlalchemy.orm import Session
 
 from gewu.packs.service import get_catalogue_revision
+from gewu.translation.analysis.compounds import remove_prefix
 from gewu.translation.analysis.context import refine_meanings
 from gewu.translation.analysis.morphology import list_adjectives_of_adverb, list_analyses
 from gewu.translation.analysis.priors import load_tagger
@@ -50,7 +51,9 @@ class Analyzer:
 
     def _build_subject_index(self, session: Session) -> None:
         revision = get_catalogue_revision(session)
-        self._subject_index = SubjectIndex(iterate_glossary_texts(session))
+        self._subject_index = SubjectIndex(
+            iterate_glossary_texts(session), self._lexicon.subject_cues
+        )
         self._catalogue_revision = revision
 
     def _repair_text(self, session: Session, text: str) -> str:
@@ -92,6 +95,6 @@ def _collect_spellings(words: Sequence[Word]) -> set[str]:
         spellings.update(
             parts,
             list_adjectives_of_adverb(word.spelling),
-            [" ".join(parts[1:]), " ".join(parts[:-1])],
+            [" ".join(parts[1:]), " ".join(parts[:-1]), remove_prefix(word.spelling)],
         )
     return spellings

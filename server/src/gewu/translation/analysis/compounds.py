@@ -40,8 +40,13 @@ def read_affixed_word(text: str, selector: SenseSelector) -> list[Reading]:
     return []
 
 
+def remove_prefix(spelling: str) -> str:
+    match = _PREFIXED_WORD.fullmatch(spelling)
+    return match[2] if match else spelling
+
+
 def _read_prefixed_word(text: str, selector: SenseSelector) -> list[Reading]:
-    match = _PREFIXED_WORD.fullmatch(text)
+    match = _PREFIXED_WORD.fullmatch(text.lower())
     prefix = match and selector.lexicon.find_reading(match[1], Tag.PREFIX)
     if not match or not prefix:
         return []

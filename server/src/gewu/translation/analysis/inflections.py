@@ -9,11 +9,11 @@ from gewu.translation.analysis.morphology import (
     list_analyses,
 )
 from gewu.translation.analysis.senses import SenseSelector
-from gewu.translation.tokens import Reading, Tag
+from gewu.translation.tokens import Reading, Tag, get_lemma_tag
 
 # For a part of speech that neither the lexicon nor the subject's glossary gives a word.
 FALLBACK_COST = 0.7
-COMMON_WORD_FALLBACK_COST = 3.0
+COMMON_WORD_FALLBACK_COST = 4.0
 
 _OPEN_TAGS = (Tag.NOUN, Tag.VERB, Tag.ADJECTIVE, Tag.ADVERB)
 # The verb's tag, the tag that it can serve as, the suffix of its meaning, and the cost.
@@ -33,7 +33,7 @@ def read_inflections(spelling: str, selector: SenseSelector) -> dict[Reading, fl
     costs = {tag: (reading, fallback_cost) for tag, reading in fallbacks.items()}
     if adverb := _derive_adverb(spelling, selector):
         costs[Tag.ADVERB] = (adverb, FALLBACK_COST)
-    for tag, (reading, cost) in _convert_verb_forms(fallbacks | trusted).items():
+    for tag, (reading, cost) in _convert_verb_forms(trusted, fallbacks).items():
         costs[tag] = (reading, min(cost, COMMON_WORD_FALLBACK_COST) if tag in costs else cost)
     costs |= {tag: (reading, 0) for tag, reading in trusted.items()}
     return dict(_merge_plural_headword(costs).values())
@@ -51,9 +51,10 @@ def _select_readings(
     is_function_word = bool(trusted)
     fallbacks: dict[Tag, Reading] = {}
     for analysis in list_analyses(spelling, selector.lexicon):
-        if reading := selector.select_trusted(analysis.lemma, analysis.lemma_tag):
+        lemma_tag = get_lemma_tag(analysis.tag)
+        if reading := selector.select_trusted(analysis.lemma, lemma_tag):
             trusted.setdefault(analysis.tag, _inflect_reading(reading, analysis))
-        elif reading := selector.select_fallback(analysis.lemma, analysis.lemma_tag):
+        elif reading := selector.select_fallback(analysis.lemma, lemma_tag):
             fallbacks.setdefault(analysis.tag, _inflect_reading(reading, analysis))
 
     adjective = fallbacks.get(Tag.ADJECTIVE)
@@ -78,16 +79,22 @@ def _derive_adverb(spelling: str, selector: SenseSelector) -> Reading | None:
     return None
 
 
-def _convert_verb_forms(readings: dict[Tag, Reading]) -> dict[Tag, tuple[Reading, float]]:
-    """Read "filtered water" and "the rework" from the verb, unless they are terms."""
+def _convert_verb_forms(
+    trusted: dict[Tag, Reading], fallbacks: dict[Tag, Reading]
+) -> dict[Tag, tuple[Reading, float]]:
+    """Read "filtered water" and "the rework" from the verb, unless a dictionary knows better."""
+    readings = fallbacks | trusted
     conversions = {}
     for verb_tag, tag, suffix, cost in _CONVERSIONS:
         if verb := readings.get(verb_tag):
             converted = Reading(
                 tag, verb.lemma, verb.meaning + suffix, frozenset({"participial"}), verb.entry_id
             )
-            is_term = tag in readings and readings[tag].glossary_terms
-            conversions[tag] = (readings[tag] if is_term else converted, cost)
+            listed = readings.get(tag, converted)
+            # "Mining" follows from the common verb. The nouns "mine" and "clothing" do not.
+            is_regular = verb_tag in trusted and verb_tag in (Tag.PARTICIPLE, Tag.GERUND)
+            reading = converted if is_regular and not listed.glossary_terms else listed
+            conversions[tag] = (reading, cost)
     return conversions
 
 

@@ -31,17 +31,11 @@ class Analysis(NamedTuple):
     tag: Tag
     meaning_prefix: str = ""
 
-    @property
-    def lemma_tag(self) -> Tag:
-        if self.tag in VERB_TAGS:
-            return Tag.VERB
-        return Tag.NOUN if self.tag is Tag.PLURAL else self.tag
-
 
 def list_analyses(spelling: str, lexicon: Lexicon) -> list[Analysis]:
     """Analyze a word or a term, likeliest lemma first.
 
-    A term inflects on its last word, and a phrasal verb on its first.
+    A term inflects on its last word, and a phrasal verb or "degree of freedom" on its first.
     """
     analyses = [Analysis(spelling, tag) for tag in (Tag.NOUN, Tag.VERB, Tag.ADJECTIVE, Tag.ADVERB)]
     start, space, last_word = spelling.rpartition(" ")
@@ -49,7 +43,8 @@ def list_analyses(spelling: str, lexicon: Lexicon) -> list[Analysis]:
         analyses.append(analysis._replace(lemma=start + space + analysis.lemma))
     first_word, _, end = spelling.partition(" ")
     for analysis in _remove_inflection(first_word, lexicon) if end else []:
-        analyses.append(analysis._replace(lemma=f"{analysis.lemma} {end}"))
+        if analysis.tag in VERB_TAGS or end.startswith(("of ", "per ")):
+            analyses.append(analysis._replace(lemma=f"{analysis.lemma} {end}"))
     return analyses + [
         analysis._replace(lemma=ending.sub(replacement, analysis.lemma))
         for analysis in analyses

@@ -31,9 +31,11 @@ def find_senses(session: Session, spellings: Collection[str]) -> list[CatalogueS
             Sense.pos,
             Sense.gloss_zh,
             _IS_CURATED,
+            func.concat_ws(" ", Sense.gloss_en, Example.en),
         )
         .join_from(Entry, Dictionary)
         .join(Sense)
+        .outerjoin(Sense.examples.and_(Example.position == 1))
         .where(Dictionary.is_published, Entry.search_key == any_(literal(search_keys, ARRAY(Text))))
         .where(~Entry.is_suspected_misspelling)
         .order_by(Dictionary.sort_index, Entry.id, Sense.position)

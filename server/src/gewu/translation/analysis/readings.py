@@ -57,13 +57,13 @@ def list_candidates(words: Sequence[Word], selector: SenseSelector) -> list[Cand
         if end - start > 1:
             bonus = TERM_BONUS * (end - start - 1)
             is_name = all(word.text.istitle() for word in words[start:end]) and not is_title
-            # A noun such as "running-in" is written with a hyphen.
+            # "Running-in" and "built-in" are written with a hyphen.
             is_phrasal = selector.lexicon.find_reading(words[end - 1].spelling, Tag.PREPOSITION)
             candidates += [
                 Candidate(start, end, reading, cost - bonus)
                 for reading, cost in read_inflections(spelling, selector).items()
                 if is_name or _is_curated(reading, selector)
-                if not (is_phrasal and reading.tag in NOUN_TAGS)
+                if not (is_phrasal and reading.tag in (*NOUN_TAGS, Tag.ADJECTIVE))
             ]
     return candidates
 

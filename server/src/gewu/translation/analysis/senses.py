@@ -7,14 +7,14 @@ from dataclasses import dataclass, replace
 from functools import cached_property
 
 from gewu.text.normalization import build_spelling
-from gewu.translation.analysis.subjects import Topic
+from gewu.translation.analysis.subjects import Topic, list_stems
 from gewu.translation.lexicon import Lexicon
 from gewu.translation.tokens import Reading, Tag
 
 GENERAL_FIELD_ID = "general"
 
 _TAGS_BY_POS = {"v.": Tag.VERB, "adj.": Tag.ADJECTIVE, "adv.": Tag.ADVERB}
-_NOTE = re.compile(r"（[^）]*）")
+_NOTE = re.compile(r"（[^）]*）|^[a-z]+\. ")
 _GAP = re.compile(r"\.{3}|…")
 
 
@@ -28,6 +28,8 @@ class CatalogueSense:
     pos: str
     gloss_zh: str
     is_curated: bool
+    # The English definition and the first example.
+    usage: str
 
     @property
     def tag(self) -> Tag:
@@ -45,6 +47,10 @@ class CatalogueSense:
         )
         terms = (_GAP.sub("", pattern).strip() for pattern in patterns)
         return tuple(filter(None, terms)) or (self.gloss_zh,)
+
+    @cached_property
+    def context_stems(self) -> frozenset[str]:
+        return frozenset(list_stems(self.usage)).difference(list_stems(self.headword))
 
 
 class SenseSelector:
@@ -69,6 +75,8 @@ class SenseSelector:
                 for sense in senses
                 if sense.is_curated and sense.subject_id == subject_id and sense.tag is tag
             ]
+            if (subject_id, lemma) in self.lexicon.narrow_senses:
+                candidates = list(filter(self._count_shared_keywords, candidates))
             if candidates and "plain" not in reading.features:
                 return self._apply_best_sense(reading, candidates)
         return common and self._link_entry(common)
@@ -106,6 +114,10 @@ class SenseSelector:
             reading, meaning=best.terms[0], entry_id=best.entry_id, glossary_terms=glossary_terms
         )
 
+    def _count_shared_keywords(self, sense: CatalogueSense) -> int:
+        """Count the text's keywords in a glossary sense's usage (the Lesk algorithm)."""
+        return len(sense.context_stems & self._topic.keywords) if sense.is_curated else 0
+
     def _rank_sense(
         self, sense: CatalogueSense, candidates: Sequence[CatalogueSense]
     ) -> tuple[float, ...]:
@@ -115,6 +127,7 @@ class SenseSelector:
             sense.is_curated and sense.field_id == topic.field_id,
             sense.is_curated,
             topic.subject_scores.get(sense.subject_id, 0) * agreement_count * sense.is_curated,
+            self._count_shared_keywords(sense),
             topic.dictionary_scores.get(sense.dictionary_id, 0),
             sense.field_id == topic.field_id,
             agreement_count,

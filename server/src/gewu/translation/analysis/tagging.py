@@ -6,9 +6,10 @@ from collections.abc import Sequence
 from dataclasses import replace
 from typing import NamedTuple
 
-from gewu.translation.analysis.grammar import State, TransitionCosts, advance_state, is_finite
+from gewu.translation.analysis.grammar import TransitionCosts, compute_reading_cost
 from gewu.translation.analysis.readings import Candidate
 from gewu.translation.analysis.segmentation import Word
+from gewu.translation.analysis.state import State, advance_state, is_finite, opens_contact_clause
 from gewu.translation.tokens import Token
 
 BEAM_SIZE = 12
@@ -50,7 +51,8 @@ def _find_cheapest_path(
         paths = paths_by_end[candidate.start].values()
         next_paths = paths_by_end[candidate.end]
         for path in heapq.nsmallest(BEAM_SIZE, paths, key=lambda path: path.cost):
-            state, step_cost = advance_state(path.state, candidate.reading, transition_costs)
+            state = advance_state(path.state, candidate.reading)
+            step_cost = compute_reading_cost(path.state, candidate.reading, transition_costs)
             cost = path.cost + candidate.cost + step_cost
             if state not in next_paths or cost < next_paths[state].cost:
                 next_paths[state] = Path(cost, state, Step(candidate, path.state, path.last_step))
@@ -66,4 +68,6 @@ def _build_token(words: Sequence[Word], step: Step) -> Token:
     reading = step.candidate.reading
     if is_finite(step.state, reading):
         reading = replace(reading, features=reading.features | {"finite"})
+    if opens_contact_clause(step.state, reading):
+        reading = replace(reading, features=reading.features | {"embedded"})
     return Token(text, last_word.trailing_space, reading)

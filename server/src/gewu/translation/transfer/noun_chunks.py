@@ -30,12 +30,21 @@ def _build_noun_phrase(determiners: Phrases, words: Phrases) -> Phrase:
     phrase = replace(head, category=Chunk.NP, prefix=prefix.rstrip(), body=body)
     for word in determiners:
         phrase = phrase.add_features("determined", "agentive", *word.features)
+    for word in words:
+        phrase = phrase.add_features(*word.features & {"comparative"})
+    if " and " in head.lemma:
+        phrase = phrase.add_features("list")
+    if len(words) == 1 and _is_count(head, words):
+        return phrase.add_features("numeral")
     return phrase.add_features("counted") if count else phrase
 
 
 def _is_count(word: Phrase, words: Phrases) -> bool:
     """Tell the number in "3 layers" from those in "layer 3 switch" and "3 mm plate"."""
-    if word.category is not Tag.NUMBER or "quantity" in word.features:
+    is_ordinal = (
+        word.category is Tag.ADJECTIVE and word.text.startswith("第") and len(word.text) == 2
+    )
+    if not (word.category is Tag.NUMBER or is_ordinal) or "quantity" in word.features:
         return False
     return not any(other.category in NOUN_TAGS for other in words[: words.index(word)])
 
@@ -71,6 +80,12 @@ NOUN_CHUNK_RULES = (
         _build_noun_phrase,
     ),
     Rule("emphatic pronoun", "(NP) PRONOUN=itself/themselves", use_template("{0}本身")),
+    Rule("partitive pronoun", "(NP) (PRONOUN=of_which/of_them)", use_template("{1}{0}")),
     Rule("pronoun", "(PRONOUN)", use_template("{0}", Chunk.NP)),
+    Rule(
+        "correlative comparative",
+        "ARTICLE (ADJECTIVE:comparative)",
+        use_template("{0}", Chunk.NP, feature="correlative"),
+    ),
     Rule("adjective as noun", "ARTICLE (ADJECTIVE)", use_template("{0}", Chunk.NP)),
 )

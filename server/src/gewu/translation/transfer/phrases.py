@@ -32,6 +32,7 @@ PhraseFeature = (
         "bound",  # Belongs to the frame of a verb.
         "clausal",  # A comma or a conjunction between clauses.
         "completed",  # In the past or the perfect tense.
+        "correlative",  # "The higher" in "the higher the speed".
         "counted",
         "determined",  # Has an article or a determiner.
         "fronting",  # A passive that ends with its reporting verb, so its subject can follow.
@@ -42,8 +43,12 @@ PhraseFeature = (
         "list",
         "long",  # Too long to stand before a noun.
         "modal",
+        "numeral",  # A number without a noun.
+        "owned",  # Ends with 的 and a bare noun, as 信号的幅度 does.
         "participle",
         "passive",
+        "plural",
+        "postposed",  # An adjective after its noun, or that adjective's complement.
         "remote",  # Modifies the noun before the preceding of-phrase.
     ]
 )
@@ -62,6 +67,8 @@ class Phrase:
     # A verb group's adverbs of manner, or the text after a preposition or a subordinator.
     dependent: str = ""
     frame: Frame | None = None
+    # The frame of a verb whose object precedes it in Chinese: 使…加倍.
+    object_frame: Frame | None = None
     measure_word: str = DEFAULT_MEASURE_WORD
 
     @property

@@ -9,6 +9,9 @@ from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases, join_phras
 
 MAX_ATTRIBUTIVE_LENGTH = 20
 
+_ENDINGS_BY_JUNCTION = {"是是": "", "在在": "", "将将": "将会", "不有": "没", "未有": "没"}
+_TIME_PREPOSITIONS = ("after", "before", "during", "when")
+
 
 def build_predicate(
     verbs: Phrases, adverbs: Phrases, objects: Phrases, modifiers: Phrases
@@ -33,13 +36,17 @@ def build_predicate(
     extent = join_texts(*(phrase.dependent for phrase in extents))
     if framed:
         core = join_texts(_apply_frame(verb, object_text, framed), extent)
-    elif extent:
+    elif extents and extents[0].lemma == "for":
+        core = join_texts(verb.body, object_text, extent)
+    elif extents:
         core = join_texts("将" if objects else "", object_text, verb.body, extent)
+    elif objects and verb.object_frame:
+        core = fill_template(verb.object_frame.template, object_text, head=verb.body)
     else:
         core = join_texts(_inflect_verb(verb, objects, others), object_text)
     predicate = surround_core(verb, core, others)
     is_reported = verb.features >= {"passive", "reporting"} and not any(map(_is_agent, others))
-    is_fronting = is_reported and core == verb.body
+    is_fronting = is_reported and core.partition("，")[0] == verb.body
     return predicate.add_features("fronting") if is_fronting else predicate
 
 
@@ -48,30 +55,39 @@ def surround_core(verb: Phrase, core: str, modifiers: Phrases) -> Phrase:
     trailing = [p for p in modifiers if p.category is Chunk.VP or "trailing" in p.features]
     leading = [phrase for phrase in modifiers if phrase not in trailing]
     prepositions = join_phrases(p for p in reversed(leading) if p.category is Chunk.PP)
-    prefix = verb.prefix
+    adverbs = [p for p in leading if p.category is Tag.ADVERB and "particle" not in p.features]
+    prefix = join_texts(join_phrases(p for p in adverbs if "sentential" in p.features), verb.prefix)
     if "negative" in verb.features and prepositions.startswith("在"):
         prefix, prepositions = join_texts(prepositions, prefix), ""  # 在高温下不稳定
     body = join_texts(
         prepositions,
         verb.dependent,
-        join_phrases(phrase for phrase in leading if phrase.category is Tag.ADVERB),
+        join_phrases(p for p in adverbs if "sentential" not in p.features),
         core,
         *(_render_trailing(verb, core, phrase) for phrase in trailing),
     )
-    if body.startswith(("是", "在")):
-        prefix = prefix.removesuffix(body[0])  # 总是 and 是 share a character, as do 正在 and 在.
-    if prefix.endswith("将") and body.startswith("将"):
-        prefix += "会"
-    phrase = replace(verb, category=Chunk.VP, prefix=prefix, body=body)
+    phrase = replace(verb, category=Chunk.VP, prefix=_adapt_prefix(prefix, body), body=body)
     return phrase.add_features("long") if len(body) > MAX_ATTRIBUTIVE_LENGTH else phrase
+
+
+def _adapt_prefix(prefix: str, body: str) -> str:
+    """Mend the junctions that Chinese avoids: 总是是, 正在在, 将将 and 不有."""
+    ending = _ENDINGS_BY_JUNCTION.get(prefix[-1:] + body[:1])
+    return prefix if ending is None else prefix[:-1] + ending
 
 
 def render_object(verb: Phrase, noun: Phrase) -> str:
     """Translate "a" only where a sentence introduces something: 提出了一种方法."""
-    introduces = "reporting" in verb.features or verb.body in ("是", "存在")
+    introduces = "scholarly" in verb.features or verb.body in ("是", "存在")
     if introduces and "indefinite" in noun.features and "list" not in noun.features:
         return join_texts(noun.prefix or f"一{noun.measure_word}", noun.body)
     return noun.text
+
+
+def is_completed_action(verb: Phrase) -> bool:
+    features = verb.features
+    is_asserted = "finite" in features and features.isdisjoint({"modal", "negative", "stative"})
+    return is_asserted and not features.isdisjoint({"completed", "scholarly"})
 
 
 def _is_extent(phrase: Phrase) -> bool:
@@ -98,7 +114,7 @@ def _apply_frame(verb: Phrase, object_text: str, framed: Phrase) -> str:
     if "passive" in verb.features and framed.frame.passive_template:
         template = framed.frame.passive_template + "{object}"
     elif not object_text:
-        template = template.replace("将{object}", "")
+        template = template.replace("将{object}", "").replace("{object}来", "")
     elif "{object}" not in template:
         template += "{object}"
     complement = framed.dependent if framed.category is Chunk.PP else framed.text
@@ -107,18 +123,16 @@ def _apply_frame(verb: Phrase, object_text: str, framed: Phrase) -> str:
 
 def _inflect_verb(verb: Phrase, objects: Phrases, modifiers: Phrases) -> str:
     """Add 被 to a passive that nothing else marks, and 了 to a completed action."""
-    features = verb.features
-    is_asserted = "finite" in features and features.isdisjoint({"modal", "negative", "stative"})
-    if "passive" in features:
-        is_marked = (
-            modifiers
-            or verb.dependent
-            or features & {"participle", "modal", "reporting", "stative"}
-        )
-        return verb.body if is_marked else join_texts("被", verb.body)
-    if objects and is_asserted and "completed" in features:
-        return join_texts(verb.body, "了")
-    return verb.body
+    if "passive" in verb.features:
+        return join_texts("被", verb.body) if _needs_passive_marker(verb, modifiers) else verb.body
+    return join_texts(verb.body, "了") if objects and is_completed_action(verb) else verb.body
+
+
+def _needs_passive_marker(verb: Phrase, modifiers: Phrases) -> bool:
+    """An agent, a location or a manner shows that the subject does not act. A time does not."""
+    if verb.dependent or verb.features & {"participle", "deontic", "reporting", "stative"}:
+        return False
+    return all(p.category is Chunk.VP or p.lemma in _TIME_PREPOSITIONS for p in modifiers)
 
 
 def _render_trailing(verb: Phrase, core: str, phrase: Phrase) -> str:
@@ -127,4 +141,5 @@ def _render_trailing(verb: Phrase, core: str, phrase: Phrase) -> str:
     if phrase.category is Chunk.PP:
         return join_texts("，", phrase.text)
     is_purpose = core != verb.body or "passive" in verb.features or "purpose" in phrase.features
-    return join_texts("，以", phrase.text) if is_purpose else phrase.text
+    link = "，以便" if phrase.text.startswith("以") else "，以"
+    return join_texts(link, phrase.text) if is_purpose else phrase.text

@@ -1,23 +1,40 @@
+from dataclasses import replace
+
 from gewu.translation.chinese import join_texts
 from gewu.translation.lexicon import Lexicon
 from gewu.translation.tokens import PUNCTUATION_TAGS, Sentence, Tag, Token
-from gewu.translation.transfer.boundaries import mark_clause_boundaries
-from gewu.translation.transfer.clause_rules import CLAUSE_RULES, SUBJECT_RULES
+from gewu.translation.transfer.adjective_rules import ADJECTIVE_RULES
+from gewu.translation.transfer.antecedents import resolve_pronouns
+from gewu.translation.transfer.boundaries import expand_absolute_clauses, mark_clause_boundaries
+from gewu.translation.transfer.clause_rules import (
+    CLAUSE_RULES,
+    SUBJECT_RULES,
+    TRAILING_CLAUSE_RULES,
+)
+from gewu.translation.transfer.embedded_rules import EMBEDDED_CLAUSE_RULES
 from gewu.translation.transfer.frames import bind_frames
 from gewu.translation.transfer.noun_chunks import NOUN_CHUNK_RULES
-from gewu.translation.transfer.noun_rules import (
-    NOUN_ATTACHMENT_RULES,
-    NOUN_COORDINATION_RULES,
-)
+from gewu.translation.transfer.noun_lists import BARE_NOUN_LIST_RULES, MODIFIED_NOUN_LIST_RULES
+from gewu.translation.transfer.noun_rules import NOUN_ATTACHMENT_RULES
+from gewu.translation.transfer.number_rules import NUMBER_RULES, RANGE_RULES
 from gewu.translation.transfer.phrases import DEFAULT_MEASURE_WORD, Phrase, Phrases
+from gewu.translation.transfer.preposition_rules import PREPOSITION_RULES
 from gewu.translation.transfer.rules import Rule, rewrite_backward, rewrite_forward, use_template
 from gewu.translation.transfer.verb_groups import VERB_GROUP_RULES
 from gewu.translation.transfer.verb_rules import VERB_ATTACHMENT_RULES
-from gewu.translation.transfer.word_rules import RANGE_RULES, WORD_RULES
+from gewu.translation.transfer.word_rules import WORD_RULES
 
 _FULL_WIDTH_PUNCTUATION = str.maketrans(",.;:!?()[]", "，。；：！？（）（）")
 _UNTRANSLATED_TAGS = (Tag.ARTICLE, Tag.DO, Tag.RELATIVE)
-_TEMPLATE_TAGS = (Tag.PREPOSITION, Tag.SUBORDINATOR, Tag.TO)
+_TEMPLATE_TAGS = (Tag.PREPOSITION, Tag.SUBORDINATOR, Tag.QUESTION)
+_ATTACHMENT_RULES = (
+    *PREPOSITION_RULES,
+    *NOUN_ATTACHMENT_RULES,
+    *EMBEDDED_CLAUSE_RULES,
+    *MODIFIED_NOUN_LIST_RULES,
+    *ADJECTIVE_RULES,
+    *VERB_ATTACHMENT_RULES,
+)
 
 
 class DictionaryTranslator:
@@ -45,15 +62,17 @@ class DictionaryTranslator:
         return Phrase(Tag.CITATION, f"（{self._translate_phrases(phrases)}）")
 
     def _translate_phrases(self, phrases: Phrases) -> str:
-        phrases = mark_clause_boundaries(phrases)
-        phrases = rewrite_backward(phrases, WORD_RULES)
+        phrases = mark_clause_boundaries(expand_absolute_clauses(phrases))
+        phrases = resolve_pronouns(phrases)
+        phrases = rewrite_backward(phrases, NUMBER_RULES + WORD_RULES)
         phrases = rewrite_forward(phrases, RANGE_RULES)
         phrases = bind_frames(phrases, self._lexicon)
         phrases = rewrite_forward(phrases, NOUN_CHUNK_RULES + VERB_GROUP_RULES)
-        phrases = rewrite_backward(phrases, NOUN_COORDINATION_RULES)
-        phrases = rewrite_backward(phrases, NOUN_ATTACHMENT_RULES + VERB_ATTACHMENT_RULES)
+        phrases = rewrite_backward(phrases, BARE_NOUN_LIST_RULES)
+        phrases = rewrite_backward(phrases, _ATTACHMENT_RULES)
         phrases = rewrite_forward(phrases, SUBJECT_RULES)
         phrases = rewrite_backward(phrases, CLAUSE_RULES)
+        phrases = rewrite_backward(phrases, TRAILING_CLAUSE_RULES)
         return join_texts(*map(_render_phrase, phrases))
 
     def _build_phrase(self, token: Token) -> Phrase:
@@ -66,10 +85,13 @@ class DictionaryTranslator:
             text = reading.meaning.removesuffix("的")  # It forms a term with its noun: 非线性方程.
         else:
             text = reading.meaning or token.text
-        category = Tag.NOUN if reading.tag is Tag.PLURAL else reading.tag
         measure_word = self._find_measure_word(reading.meaning)
-        phrase = Phrase(category, text, reading.lemma, reading.features, measure_word=measure_word)
-        return phrase.add_features("agentive") if reading.tag in (Tag.PLURAL, Tag.NAME) else phrase
+        phrase = Phrase(
+            reading.tag, text, reading.lemma, reading.features, measure_word=measure_word
+        )
+        if reading.tag is Tag.PLURAL:
+            return replace(phrase, category=Tag.NOUN).add_features("agentive", "plural")
+        return phrase.add_features("agentive") if reading.tag is Tag.NAME else phrase
 
     def _find_measure_word(self, noun: str) -> str:
         for start in range(len(noun)):
@@ -80,9 +102,7 @@ class DictionaryTranslator:
 
 def _render_phrase(phrase: Phrase) -> str:
     """Render a phrase, or a function word that no rule has consumed."""
-    if phrase.category in _UNTRANSLATED_TAGS or (phrase.category, phrase.lemma) == (
-        Tag.THAT,
-        "that",
-    ):
+    is_complementizer = phrase.category is Tag.THAT and phrase.lemma == "that"
+    if is_complementizer or phrase.category in _UNTRANSLATED_TAGS:
         return ""
     return phrase.text.replace("…", "") if phrase.category in _TEMPLATE_TAGS else phrase.text

@@ -12,13 +12,14 @@ _AUXILIARIES = "TO? MODAL/DO/HAVE/BE/NOT/ADVERB*"
 
 def _build_verb_group(preceding: Phrases, verbs: Phrases, following: Phrases) -> Phrase:
     verb, auxiliaries = verbs[0], preceding + following
-    features = _find_voice_and_aspect(auxiliaries, verb) | {_find_form(auxiliaries, verb)}
+    features = _collect_features(auxiliaries, verb) | {_find_form(auxiliaries, verb)}
     adverbs = _select_words(auxiliaries, Tag.ADVERB)
     leading_adverbs = [word for word in adverbs if word.features & {"sentential", "numeric"}]
     is_progressive = verb.category is Tag.GERUND and _select_words(auxiliaries, Tag.BE)
+    is_passive_event = "passive" in features and "stative" not in verb.features
     prefix = join_texts(
         join_phrases(leading_adverbs),
-        _render_negation(auxiliaries, verb, is_completed="completed" in features),
+        _render_negation(auxiliaries, verb, is_event="completed" in features or is_passive_event),
         join_phrases(_select_words(auxiliaries, Tag.MODAL)),
         "正在" if is_progressive else "",
     )
@@ -29,13 +30,13 @@ def _build_verb_group(preceding: Phrases, verbs: Phrases, following: Phrases) ->
     return group.add_features(*features)
 
 
-def _render_negation(auxiliaries: Phrases, verb: Phrase, *, is_completed: bool) -> str:
+def _render_negation(auxiliaries: Phrases, verb: Phrase, *, is_event: bool) -> str:
     negation = join_phrases(_select_words(auxiliaries, Tag.NOT))
     if negation != "不":
         return negation
     if "finite" in verb.features and _select_words(auxiliaries, Tag.DO):
         return "不要"  # Only in an order is the verb after "do" finite.
-    return "未" if is_completed else negation
+    return "未" if is_event else negation
 
 
 def _find_form(auxiliaries: Phrases, verb: Phrase) -> PhraseFeature:
@@ -47,16 +48,19 @@ def _find_form(auxiliaries: Phrases, verb: Phrase) -> PhraseFeature:
     return "participle" if is_bare_participle else "gerund"
 
 
-def _find_voice_and_aspect(auxiliaries: Phrases, verb: Phrase) -> set[PhraseFeature]:
+def _collect_features(auxiliaries: Phrases, verb: Phrase) -> set[PhraseFeature]:
     tags = {word.category for word in auxiliaries}
     features: set[PhraseFeature] = set()
     if verb.category is Tag.PARTICIPLE and (Tag.BE in tags or Tag.HAVE not in tags):
         features.add("passive")
+    if verb.category is Tag.VERB_S:
+        features.add("singular")
     if Tag.NOT in tags:
         features.add("negative")
     is_past = verb.category is Tag.PAST or any(w.lemma in ("was", "were") for w in auxiliaries)
     if Tag.MODAL in tags:
         features.add("modal")
+        features.update(*(word.features & {"deontic", "negative"} for word in auxiliaries))
     elif (is_past or Tag.HAVE in tags) and verb.category is not Tag.BE:
         features.add("completed")
     return features

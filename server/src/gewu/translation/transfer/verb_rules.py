@@ -7,41 +7,35 @@ from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases, join_phras
 from gewu.translation.transfer.predicates import build_predicate, render_object, surround_core
 from gewu.translation.transfer.rules import Rule, use_template
 
+MAX_UNPUNCTUATED_LENGTH = 16
+
 _OBJECTS = "((?: NP (?: NP (?!VP:finite) )? | VP:gerund )?)"
 _MODIFIERS = "((?: PP | ADVERB | VP:infinitive )*)"
+_DITRANSITIVE_TEMPLATES = {
+    "assign": "为…分配{object}",
+    "call": "将…称为{object}",
+    "consider": "将…视为{object}",
+    "give": "给予…{object}",
+    "offer": "为…提供{object}",
+    "pay": "向…支付{object}",
+    "send": "向…发送{object}",
+}
 _VERB_CONJUNCTIONS = {"and": "并", "as well as": "并", "or": "或"}
 
 
-def _complete_adjective(adjectives: Phrases, complements: Phrases) -> Phrase:
-    adjective, complement = adjectives[0], complements[0]
-    assert complement.frame
-    is_infinitive = complement.category is Chunk.VP
-    head = adjective.text.removesuffix("的")
-    template = complement.frame.template
-    if is_infinitive and head.startswith("太"):
-        template = "{head}而无法…"
-    complement_text = complement.text if is_infinitive else complement.dependent
-    # A template that replaces the adjective must not drop its "less" or its "-er".
-    degree = adjective.body[0] if adjective.body.startswith(("更", "最")) else ""
-    prefix = "" if "{head}" in template else adjective.prefix + degree
-    body = fill_template(template, complement_text, head=head)
-    phrase = replace(adjective, prefix=prefix, body=body)
-    return phrase.add_features("graded", "impersonal" if is_infinitive else "adjectival")
-
-
-def _move_adverb_forward(adjectives: Phrases, adverbs: Phrases) -> Phrase:
-    return replace(adjectives[0], prefix=adverbs[0].text + adjectives[0].prefix)
-
-
-def _measure_comparison(amounts: Phrases, adjectives: Phrases) -> Phrase:
-    body = join_texts(adjectives[0].text.replace("更", ""), amounts[0].text)
-    return replace(adjectives[0], prefix="", body=body)
+def _remove_particle(adjective: Phrase) -> str:
+    """Remove a final 的, unless it closes 是…的."""
+    return adjective.text if "是" in adjective.text else adjective.text.removesuffix("的")
 
 
 def _build_adjective_predicate(verbs: Phrases, adjectives: Phrases, modifiers: Phrases) -> Phrase:
     verb, adjective = verbs[0], adjectives[0]
-    stem = adjective.text.removesuffix("的")
-    if adjective.features & {"graded", "comparative", "list"} or verb.dependent:
+    stem = _remove_particle(adjective)
+    if (
+        adjective.features & {"graded", "comparative", "list"}
+        or verb.dependent
+        or stem.startswith("最")
+    ):
         core = stem
     elif "scalar" in adjective.features:
         core = stem if "negative" in verb.features else f"很{stem}"
@@ -59,7 +53,8 @@ def _build_noun_predicate(verbs: Phrases, nouns: Phrases, modifiers: Phrases) ->
 def _build_location_predicate(verbs: Phrases, locations: Phrases, modifiers: Phrases) -> Phrase:
     location = join_phrases(locations)
     is_verbal = location.startswith("在") or any("stative" in p.features for p in locations)
-    core = location if is_verbal else join_texts(verbs[0].body, location)
+    is_adverbial = verbs[0].dependent and not locations  # "The ship is at sea."
+    core = location if is_verbal or is_adverbial else join_texts(verbs[0].body, location)
     return surround_core(verbs[0], core, modifiers)
 
 
@@ -72,20 +67,21 @@ def _build_causative(
         if "impersonal" in results[0].features and objects[0].lemma == "it"
         else objects[0].text
     )
-    core = join_texts("使", causee, link, results[0].text.removesuffix("的"))
+    core = join_texts("使", causee, link, _remove_particle(results[0]))
     return surround_core(verbs[0], core, modifiers)
 
 
 def _build_ditransitive(verbs: Phrases, objects: Phrases, modifiers: Phrases) -> Phrase:
-    return surround_core(verbs[0], join_texts("给予", join_phrases(objects)), modifiers)
+    verb, (recipient, theme) = verbs[0], objects
+    template = _DITRANSITIVE_TEMPLATES[verb.lemma]
+    return surround_core(
+        verb, fill_template(template, recipient.text, object=theme.text), modifiers
+    )
 
 
 def _build_linking_predicate(verbs: Phrases, adjectives: Phrases, modifiers: Phrases) -> Phrase:
-    verb = verbs[0]
-    link = (
-        "变得" if verb.lemma in ("become", "get", "grow", "turn") else verb.body.removesuffix("是")
-    )
-    return surround_core(verb, join_texts(link, adjectives[0].text.removesuffix("的")), modifiers)
+    core = join_texts(verbs[0].body, _remove_particle(adjectives[0]))
+    return surround_core(verbs[0], core, modifiers)
 
 
 def _coordinate_predicates(first: Phrases, conjunctions: Phrases, second: Phrases) -> Phrase:
@@ -93,6 +89,10 @@ def _coordinate_predicates(first: Phrases, conjunctions: Phrases, second: Phrase
     link = _VERB_CONJUNCTIONS.get(conjunction.lemma, f"，{conjunction.text}")
     if link == "并" and second[0].text.startswith(("不", "未", "是", "无")):
         link = "，且"  # 并不 would be an emphatic negation.
+    if link == "或" and "要么" in first[0].prefix:
+        link = "，要么"
+    if link == "并" and len(first[0].body + second[0].body) > MAX_UNPUNCTUATED_LENGTH:
+        link = "，并"
     body = join_texts(first[0].body, link, second[0].text)
     return replace(first[0], body=body).add_features("list")
 
@@ -100,22 +100,17 @@ def _coordinate_predicates(first: Phrases, conjunctions: Phrases, second: Phrase
 VERB_ATTACHMENT_RULES = (
     Rule("let", "(VERB_GROUP=let) (NP) (VP=be)", use_template("设{1}{2}", Chunk.VP)),
     Rule(
-        "adverb before a complement", "(ADJECTIVE) (ADVERB) (?=PP:adjectival)", _move_adverb_forward
-    ),
-    Rule("adjective with complement", "(ADJECTIVE) (PP/VP:adjectival)", _complete_adjective),
-    Rule(
-        "measured comparison",
-        "(NP:quantity) (ADJECTIVE:adjectival/comparative)",
-        _measure_comparison,
-    ),
-    Rule(
         "causative",
         "(?!VERB_GROUP:passive) (VERB_GROUP=make/keep/render/leave)"
         f" (NP) (ADJECTIVE | NP (?!VP) | (?!VP:modal | VP=is/are/was/were) VP:finite)"
         f" {_MODIFIERS}",
         _build_causative,
     ),
-    Rule("give", f"(VERB_GROUP=give) (NP NP) (?!VP:finite) {_MODIFIERS}", _build_ditransitive),
+    Rule(
+        "two objects",
+        f"(VERB_GROUP={'/'.join(_DITRANSITIVE_TEMPLATES)}) (NP NP) (?!VP:finite) {_MODIFIERS}",
+        _build_ditransitive,
+    ),
     Rule("linking verb", f"(VERB_GROUP) (ADJECTIVE) {_MODIFIERS}", _build_linking_predicate),
     Rule(
         "verb phrase",
@@ -125,6 +120,7 @@ VERB_ATTACHMENT_RULES = (
     Rule("copula with adjective", f"(COPULA) (ADJECTIVE) {_MODIFIERS}", _build_adjective_predicate),
     Rule("copula with noun", f"(COPULA) (NP | VP:infinitive) {_MODIFIERS}", _build_noun_predicate),
     Rule("copula with preposition", f"(COPULA) (PP?) {_MODIFIERS}", _build_location_predicate),
+    Rule("respectively", "(VP:finite) COMMA (ADVERB=respectively)", use_template("{1}{0}")),
     Rule(
         "focused preposition",
         "(ADVERB=only/even/mainly/especially/particularly) (?!PP:bound/adjectival) (PP)",
