@@ -176,6 +176,12 @@ describe("with version 1 installed and version 2 published", () => {
     expect([...storage.files.keys()]).toEqual([expect.stringMatching(/\.sqlite$/)]);
   });
 
+  test("an update that does not open leaves version 1 searchable", async () => {
+    jest.spyOn(storage, "openDatabase").mockRejectedValue(new Error("File is not a database"));
+
+    expect(await readTortGloss(await downloadAllPacks(manager))).toBe("侵权");
+  });
+
   test("an update with one wrong byte leaves version 1 searchable", async () => {
     interceptChunk(1, corruptFirstByte);
 

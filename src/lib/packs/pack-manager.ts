@@ -102,6 +102,7 @@ export class PackManager {
     if (signal.aborted) return;
     const { id, checksum, packSizeBytes } = dictionary;
     const fileName = getCompleteFileName(dictionary);
+    if (this.store.getInstalled(id)) await this.verifyUpdate(dictionary);
     await this.closePack(id);
     await deletePackFiles(this.storage, id, (file) => file.isComplete);
     await this.storage.renameFile(getPartialFileName(dictionary), fileName);
@@ -109,6 +110,20 @@ export class PackManager {
     this.store.setInstalled(id, { pack, checksum, sizeBytes: packSizeBytes });
     this.store.setDownload(id, null);
     this.abortControllers.delete(id);
+  }
+
+  /** Deletes an update that has the right checksum but does not open, and then rejects. */
+  private async verifyUpdate(dictionary: Dictionary): Promise<void> {
+    const fileName = getPartialFileName(dictionary);
+    try {
+      const { database } = await this.openPackFile(fileName);
+      await database.close();
+    } catch (error) {
+      logError(`open update ${dictionary.id}`, error);
+      await this.storage.deleteFile(fileName);
+      this.store.setProgress(dictionary.id, 0);
+      throw new PackDownloadError("corrupt", dictionary);
+    }
   }
 
   private failDownload(dictionaryId: string, error: unknown): void {
