@@ -18,7 +18,9 @@ def test_a_raw_gloss_is_split_into_terms(text, expected):
     assert parse_raw_gloss(text) == expected
 
 
-@pytest.mark.parametrize("damaged_term", ["氯\ue143嗪", "氯┭嗪", "2-羟-", "纤维(高强", "see hull"])
+@pytest.mark.parametrize(
+    "damaged_term", ["氯\ue143嗪", "氯┭嗪", "蜡Ж法", "枞油ㄅ", "2-羟-", "纤维(高强", "see hull"]
+)
 def test_a_damaged_term_is_dropped(damaged_term):
     assert parse_raw_gloss(f"船体; {damaged_term}") == ("船体",)
 

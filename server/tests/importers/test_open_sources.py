@@ -77,7 +77,7 @@ def test_an_unattested_plural_does_not_hide_its_common_lemma(paths):
     write_ecdict(
         paths,
         make_ecdict_row("approach", "n. 方法", bnc=500, exchange="s:approaches"),
-        make_ecdict_row("approaches", "n. 处理", exchange="0:approach/1:s"),
+        make_ecdict_row("approaches", "n. 处理", tag="ielts", exchange="0:approach/1:s"),
     )
 
     assert read_senses(paths) == {"general-words:approach": ["n. 方法"]}

@@ -32,6 +32,17 @@ def test_a_misspelling_is_flagged_but_a_glossary_word_never_is(paths):
     assert [entry.headword for entry in entries if entry.is_suspected_misspelling] == ["protocal"]
 
 
+def test_a_superlative_near_a_frequent_word_is_not_flagged(paths):
+    write_ecdict(
+        paths,
+        make_ecdict_row("true", "a. 真实的", bnc=400, exchange="t:truest"),
+        make_ecdict_row("trust", "n. 真实可信", bnc=900),
+        make_ecdict_row("truest", "a. 最真实的"),
+    )
+
+    assert not any(entry.is_suspected_misspelling for entry in read_content(paths).entries)
+
+
 def test_a_core_term_ranks_between_a_common_word_and_an_obscure_one(paths):
     write_ecdict(
         paths,

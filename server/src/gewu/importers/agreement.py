@@ -103,7 +103,7 @@ def remove_disagreeing_terms(
         subject_terms = filter(pattern.search, sense.terms) if pattern else sense.terms
         words = set(split_words(sense.headword)) - rules.ignored_words
         if terms := tuple(term for term in subject_terms if checker.is_translation(term, words)):
-            yield sense._replace(terms=terms)
+            yield sense if terms == sense.terms else sense._replace(terms=terms)
 
 
 def _build_checkers(

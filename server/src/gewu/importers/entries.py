@@ -119,10 +119,11 @@ class EntryBuilder:
         basic_words: list[str] = []
         for headword, senses in self._lexicon.senses_by_headword.items():
             facts = self._lexicon.facts_by_headword.get(headword, NO_FACTS)
-            if facts.is_attested or senses[0].source_id != ECDICT_SOURCE_ID:
+            is_person = headword in self._surnames
+            if facts.is_attested or not (is_person or senses[0].source_id == ECDICT_SOURCE_ID):
                 attested_words.update(split_words(headword))
             if facts.rank and headword.isalpha() and headword.islower():
-                inflections = self._inflector.look_up_forms(headword, {"n.", "v."})
+                inflections = self._inflector.look_up_forms(headword, {"n.", "v.", "adj."})
                 forms = [headword, *(inflection.form for inflection in inflections)]
                 gloss = "".join(term for sense in senses for term in sense.terms)
                 for form in forms:

@@ -32,7 +32,9 @@ class GeneralSelector:
         if sense.source_id != ECDICT_SOURCE_ID or not sense.headword.endswith(("s", "ed")):
             return False
         facts = self._get_facts(sense.headword)
-        if facts.is_attested or facts.lemma is None or self._wordnet.get_synsets(sense.headword):
+        # The IELTS tag is no evidence of a word of its own, since that list has mere plurals.
+        is_independent = facts.rank > 0 or facts.tags not in ("", "ielts")
+        if is_independent or facts.lemma is None or self._wordnet.get_synsets(sense.headword):
             return False
         return self._get_facts(facts.lemma).is_common
 

@@ -9,7 +9,6 @@ from opencc import OpenCC
 TERM_SEPARATOR = "；"
 
 _HAN = "\u3400-\u9fff\U00020000-\U0003134f"
-_HAN_CHARACTER = re.compile(f"[{_HAN}]")
 _HAN_RUN = re.compile(f"[{_HAN}]+")
 # Most glosses have nothing to repair.
 _PLAIN_GLOSS = re.compile(f" *[{_HAN}]+(?:[,;，；] *[{_HAN}]+)* *")
@@ -25,9 +24,12 @@ _RAW_SEPARATOR = re.compile(
 _RAW_NOTE = re.compile(
     r"[(\[<〔【（](?![!-'*-Z^-z]{1,4}[)\]])\s*([^()\[\]<>〔〕【】（）]*?)\s*[)\]>〕】）]"
 )
-# A placeholder for a character that the source could not encode, or
-# the remains of a truncated or nested note.
-_DAMAGE = re.compile(r"[\ue000-\uf8ff\u2500-\u25ff\ufffd钅?\\=（）]|-$|[(\[][^)\]]*$|^[^(\[]*[)\]]")
+# A placeholder for a character that the source could not encode (such as a Cyrillic or Bopomofo
+# letter), or the remains of a truncated or nested note.
+_DAMAGE = re.compile(
+    r"[\u0400-\u04ff\u2500-\u25ff\u3100-\u312f\ue000-\uf8ff\ufffd钅?\\=（）]"
+    r"|-$|[(\[][^)\]]*$|^[^(\[]*[)\]]"
+)
 _ELLIPSIS = re.compile(r"\.{2,}|…+")
 
 
@@ -56,12 +58,12 @@ def normalize_term(term: str) -> str:
 
 
 def contains_chinese(text: str) -> bool:
-    return _HAN_CHARACTER.search(text) is not None
+    return _HAN_RUN.search(text) is not None
 
 
 def collect_characters(terms: Iterable[str]) -> set[str]:
     """Return the Chinese characters of `terms`, without those of notes and the particle 的."""
-    return set(_HAN_CHARACTER.findall(remove_notes("".join(terms)))) - {"的"}
+    return set("".join(_HAN_RUN.findall(remove_notes("".join(terms)))).replace("的", ""))
 
 
 def simplify_characters(text: str) -> str:

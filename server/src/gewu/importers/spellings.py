@@ -4,7 +4,7 @@ import re
 
 from gewu.importers.files import TomlModel
 
-_WORD = re.compile("[A-Za-z]+")
+_WORD_BOUNDARY = re.compile(r"\b")
 
 
 class SpellingRules(TomlModel):
@@ -19,9 +19,10 @@ class Respeller:
 
     def list_variants(self, headword: str) -> list[str]:
         """Return "fibre channel" for "fiber channel", and "α helix" for "alpha helix"."""
+        parts = _WORD_BOUNDARY.split(headword)
         variants = [
-            _WORD.sub(lambda word: self._spell_british(word[0]), headword),
-            _WORD.sub(lambda word: self._rules.greek_letters.get(word[0], word[0]), headword),
+            "".join(map(self._spell_british, parts)),
+            "".join(self._rules.greek_letters.get(part, part) for part in parts),
         ]
         return [variant for variant in variants if variant != headword]
 

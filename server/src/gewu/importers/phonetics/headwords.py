@@ -29,6 +29,9 @@ class HeadwordTranscriber:
     def __init__(self, words: WordTranscriber, rules: PronunciationRules) -> None:
         self._words = words
         self._rules = rules
+        self._us_letter_names = {
+            letter: build_from_uk_ipa(name, letter).us for letter, name in rules.letters.items()
+        } | _US_LETTER_NAMES
         self._token_cache: dict[str, Pronunciation | None] = {}
 
     def look_up_headword(self, headword: str) -> Pronunciation | None:
@@ -65,10 +68,7 @@ class HeadwordTranscriber:
         if not set(letters) <= self._rules.letters.keys():
             return None
         uk_names = [self._rules.letters[letter] for letter in letters]
-        us_names = [
-            _US_LETTER_NAMES.get(letter) or build_from_uk_ipa(name, letter).us
-            for letter, name in zip(letters, uk_names, strict=True)
-        ]
+        us_names = [self._us_letter_names[letter] for letter in letters]
         return Pronunciation(_stress_letters(uk_names), _stress_letters(us_names))
 
 
@@ -93,6 +93,8 @@ def _spell_number(digits: str) -> str:
 
 
 def _join_words(words: Sequence[Pronunciation | None]) -> Pronunciation | None:
+    if len(words) == 1:
+        return words[0]
     known_words = [word for word in words if word is not None]
     if not words or len(known_words) < len(words):
         return None
