@@ -39,6 +39,7 @@ const commonServerOptions = {
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
+  globalSetup: "./e2e/support/wait-for-engines.ts",
   fullyParallel: true,
   workers: 2,
   reporter: "list",
