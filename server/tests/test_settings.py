@@ -3,7 +3,7 @@ from pathlib import Path
 import pytest
 
 from gewu.auth.settings import AuthSettings
-from gewu.loading.settings import SourceSettings
+from gewu.importers.settings import SourceSettings
 from gewu.settings import Settings
 from gewu.translation.settings import TranslationSettings
 

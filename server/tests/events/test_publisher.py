@@ -6,8 +6,8 @@ import pytest
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import sessionmaker
 
-from gewu.events.notifications import UserNotification
 from gewu.events.publisher import NotificationPublisher
+from gewu.notifications import UserNotification
 
 TIMEOUT_SECONDS = 10
 FIRST = UserNotification(kind="records_changed", user_id=uuid4())

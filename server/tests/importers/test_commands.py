@@ -7,7 +7,7 @@ import pytest
 from typer.testing import CliRunner
 
 from gewu.importers.commands import app
-from gewu.loading.settings import SourceSettings
+from gewu.importers.settings import SourceSettings
 from tests.importers.factories import (
     make_ecdict_row,
     make_full_row,

@@ -5,12 +5,12 @@ from fastapi import APIRouter, Depends, FastAPI, status
 
 from gewu.api.dependencies import DatabaseSession, SessionFactory
 from gewu.api.rate_limits import RateLimit
+from gewu.api.transactions import run_transaction
 from gewu.auth import codes, mail, service
 from gewu.auth.dependencies import AppAuthSettings, CurrentTime, RequiredIdentity
 from gewu.auth.errors import InvalidCodeError
 from gewu.auth.schemas import CodeRequest, VerifyRequest, VerifyResponse
 from gewu.auth.settings import AuthSettings
-from gewu.auth.transactions import run_transaction
 from gewu.errors import ApiError
 
 

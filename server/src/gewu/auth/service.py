@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from gewu.auth import schemas
 from gewu.auth.models import AccessToken, SignInCode, User
 from gewu.auth.tokens import Identity, issue_token
-from gewu.events.notifications import UserNotification, notify_users
+from gewu.notifications import UserNotification, notify_users
 
 
 def sign_in(

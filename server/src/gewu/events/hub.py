@@ -11,7 +11,7 @@ import psycopg
 
 from gewu.auth.tokens import Identity
 from gewu.database import CONNECT_TIMEOUT_SECONDS
-from gewu.events.notifications import CONTENT_CHANNEL, USER_CHANNEL, UserNotification
+from gewu.notifications import CONTENT_CHANNEL, USER_CHANNEL, UserNotification
 from gewu.settings import Settings
 
 logger = logging.getLogger(__name__)

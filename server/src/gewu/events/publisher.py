@@ -10,8 +10,8 @@ import logging
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session, sessionmaker
 
-from gewu.auth.transactions import run_transaction
-from gewu.events.notifications import UserNotification, notify_users
+from gewu.api.transactions import run_transaction
+from gewu.notifications import UserNotification, notify_users
 
 logger = logging.getLogger(__name__)
 

@@ -8,10 +8,10 @@ from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from gewu.api.dependencies import SessionFactory
+from gewu.api.transactions import run_transaction
 from gewu.auth.dependencies import AppAuthSettings
 from gewu.auth.errors import InvalidTokenError
 from gewu.auth.tokens import check_revocation, decode_token
-from gewu.auth.transactions import run_transaction
 from gewu.events.hub import EventHub, Subscription
 from gewu.events.publisher import NotificationPublisher
 from gewu.schemas import Schema

@@ -6,7 +6,7 @@ from typing import Annotated
 import typer
 
 from gewu.importers.content import ContentError, SourcePaths
-from gewu.loading.settings import SourceSettings
+from gewu.importers.settings import SourceSettings
 
 # Each command imports its readers itself, so that the other commands of the CLI start quickly.
 app = typer.Typer(help="Check the content files and download optional sources.")

@@ -5,7 +5,7 @@ import typer
 from pydantic import ValidationError
 
 from gewu.importers.content import ContentError
-from gewu.loading.settings import SourceSettings
+from gewu.importers.settings import SourceSettings
 from gewu.provisioning.errors import ProvisioningError
 from gewu.provisioning.sources import install_optional_sources, locate_sources
 from gewu.settings import Settings

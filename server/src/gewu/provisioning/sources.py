@@ -5,7 +5,7 @@ from pathlib import Path
 
 from gewu.importers.commands import download_sources
 from gewu.importers.content import SourcePaths
-from gewu.loading.settings import SourceSettings
+from gewu.importers.settings import SourceSettings
 from gewu.settings import Settings
 
 NAER_DIRECTORY = "naer"

@@ -1,10 +1,10 @@
 from fastapi import APIRouter, Response
 
 from gewu.api.dependencies import SessionFactory
+from gewu.api.transactions import run_transaction
 from gewu.auth.dependencies import CurrentTime, PossiblyRevokedIdentity
-from gewu.auth.transactions import run_transaction
 from gewu.events.dependencies import Publisher
-from gewu.events.notifications import UserNotification
+from gewu.notifications import UserNotification
 from gewu.sync import service
 from gewu.sync.schemas import SyncRequest, SyncResponse
 
