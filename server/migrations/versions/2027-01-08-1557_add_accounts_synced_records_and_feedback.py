@@ -43,6 +43,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("users_email_key")),
     )
     op.create_table(
+        "deleted_users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("deleted_users_pkey")),
+    )
+    op.create_table(
         "access_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -103,6 +108,7 @@ def downgrade() -> None:
     op.drop_table("feedback")
     op.drop_index(op.f("access_tokens_user_id_idx"), table_name="access_tokens")
     op.drop_table("access_tokens")
+    op.drop_table("deleted_users")
     op.drop_table("users")
     op.drop_index(op.f("sign_in_codes_expires_at_idx"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")

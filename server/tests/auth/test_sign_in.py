@@ -172,7 +172,7 @@ def test_a_failed_send_does_not_start_the_resend_interval(client, mailbox):
     assert request_code(client).status_code == 204
 
 
-def test_a_refused_recipient_is_told_to_check_the_address(client, mailbox):
+def test_a_refused_recipient_gets_address_refused(client, mailbox):
     mailbox.recipient_reply = "550 No such user"
 
     assert request_code(client).json()["code"] == "address_refused"

@@ -4,7 +4,7 @@ import jwt
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import ValidationError
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from gewu.auth.models import User
 from gewu.auth.tokens import TOKEN_LIFETIME
@@ -74,7 +74,7 @@ def test_deleting_the_account_erases_only_its_data(client, session):
     ("method", "path", "expected_code"),
     [("POST", "/auth/sign-out", "invalid_token"), ("DELETE", "/account", "account_deleted")],
 )
-def test_a_revoked_token_tells_whether_its_account_exists(
+def test_a_revoked_token_tells_whether_its_account_was_deleted(
     client, session, method, path, expected_code
 ):
     token = create_token(session)
@@ -82,6 +82,14 @@ def test_a_revoked_token_tells_whether_its_account_exists(
     client.request(method, path, headers=build_headers(token))
 
     assert post_sync(client, token).json()["code"] == expected_code
+
+
+def test_an_account_missing_from_a_restored_backup_is_not_reported_as_deleted(client, session):
+    token = create_token(session)
+
+    session.execute(delete(User))
+
+    assert post_sync(client, token).json()["code"] == "invalid_token"
 
 
 def test_a_revoked_token_cannot_delete_the_account(client, session):

@@ -17,6 +17,17 @@ class User(Base):
     last_synced_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 
+class DeletedUser(Base):
+    """The random id of a deleted account, whose devices must erase their copies of its data.
+
+    A missing `User` row does not prove a deletion: a restored backup lacks newer accounts too.
+    """
+
+    __tablename__ = "deleted_users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
 class AccessToken(Base):
     """One signed-in device. A bearer token is valid only while its row exists."""
 

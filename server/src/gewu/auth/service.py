@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from gewu.auth import schemas
-from gewu.auth.models import AccessToken, SignInCode, User
+from gewu.auth.models import AccessToken, DeletedUser, SignInCode, User
 from gewu.auth.tokens import Identity, issue_token
 from gewu.notifications import UserNotification, notify_users
 
@@ -37,4 +37,5 @@ def delete_account(session: Session, user_id: UUID) -> None:
     email = select(User.email).where(User.id == user_id).scalar_subquery()
     session.execute(delete(SignInCode).where(SignInCode.email == email))
     session.execute(delete(User).where(User.id == user_id))
+    session.execute(insert(DeletedUser).values(id=user_id).on_conflict_do_nothing())
     notify_users(session, [UserNotification(kind="account_deleted", user_id=user_id)])

@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from gewu.auth.errors import AccountDeletedError, InvalidTokenError
-from gewu.auth.models import AccessToken, User
+from gewu.auth.models import AccessToken, DeletedUser
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=180)
@@ -48,7 +48,8 @@ def decode_token(token: str, secret: SecretStr) -> Identity:
 def check_revocation(session: Session, identity: Identity) -> None:
     """Raise InvalidTokenError after sign-out, and AccountDeletedError after account deletion."""
     if session.connection().scalar(_SELECT_TOKEN_ID, {"token_id": identity.token_id}) is None:
-        raise InvalidTokenError if session.get(User, identity.user_id) else AccountDeletedError
+        is_deleted = session.get(DeletedUser, identity.user_id) is not None
+        raise AccountDeletedError if is_deleted else InvalidTokenError
 
 
 def _load_key(secret: SecretStr) -> jwt.Key:
