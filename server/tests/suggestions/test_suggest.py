@@ -60,6 +60,28 @@ def test_the_more_frequent_of_two_equally_close_words_is_first(client, session):
     assert fetch_texts(client, "able") == ["table", "cable"]
 
 
+def test_a_word_much_less_probable_than_the_best_is_omitted(client, session):
+    create_entry(session, "protocol", frequency=45)
+    create_entry(session, "photocall", frequency=15)
+
+    assert fetch_texts(client, "protocal") == ["protocol"]
+
+
+def test_a_word_of_another_field_does_not_set_the_cutoff(client, session):
+    create_dictionary(session, "law", field_id="law")
+    create_entry(session, "protocol", frequency=45)
+    create_entry(session, "proposal", dictionary_id="law", frequency=15)
+
+    assert fetch_texts(client, "protocal", fieldIds=["law"]) == ["proposal"]
+
+
+def test_a_homophone_is_listed_when_no_spelling_is_close(client, session):
+    create_entry(session, "fizzes", frequency=15)
+    create_entry(session, "physics", frequency=40)
+
+    assert "physics" in fetch_texts(client, "fiziks")
+
+
 def test_a_word_in_two_dictionaries_is_listed_once(client, session):
     create_entry(session, "router")
     create_entry(session, "router", dictionary_id="mechanical")

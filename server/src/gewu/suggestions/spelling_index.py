@@ -4,7 +4,7 @@ import heapq
 import zlib
 from array import array
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
 import numpy as np
@@ -27,11 +27,19 @@ UNSHARED_LETTER_COST = 1.6
 SOUND_EDIT_COST = 1.3
 HOMOPHONE_DISCOUNT = 0.6
 FREQUENCY_DISCOUNT = 0.21
+# Beside a close spelling, one that is this much costlier is almost never the intended word.
+MAX_COST_ABOVE_BEST = 8.0
+MAX_CLOSE_SPELLING_COST = 8.0
 
 
 class Spelling(NamedTuple):
     search_key: str
     frequency: int
+
+
+class Correction(NamedTuple):
+    cost: float
+    search_key: str
 
 
 class SpellingIndex:
@@ -41,7 +49,7 @@ class SpellingIndex:
         for spelling in spellings:
             self._buckets[len(spelling.search_key)].add_spelling(spelling)
 
-    def rank_corrections(self, typed: str) -> list[str]:
+    def rank_corrections(self, typed: str) -> list[Correction]:
         """Return the search keys that the search key `typed` may stand for, likeliest first."""
         phonetic_key = build_phonetic_key(typed)
         max_edit_count = MAX_EDIT_COUNT + (len(typed) >= LONG_QUERY_LENGTH)
@@ -49,15 +57,27 @@ class SpellingIndex:
         homophones: list[Spelling] = []
         for length, bucket in self._buckets.items():
             if abs(length - len(typed)) <= max_edit_count:
-                similar_spellings += bucket.find_similar(typed, max_edit_count)
+                similar_spellings += bucket.find_similar_spellings(typed, max_edit_count)
             if abs(length - len(typed)) <= MAX_HOMOPHONE_LENGTH_DIFFERENCE and phonetic_key:
                 homophones += bucket.find_homophones(phonetic_key)
 
-        candidates = _select_closest(typed, similar_spellings) | _select_closest(typed, homophones)
-        costs = sorted(
-            (_compute_cost(typed, phonetic_key, item), item.search_key) for item in candidates
+        candidates = _select_candidates(typed, similar_spellings) | _select_candidates(
+            typed, homophones
         )
-        return [search_key for _, search_key in costs if search_key != typed]
+        return sorted(
+            Correction(_compute_cost(typed, phonetic_key, spelling), spelling.search_key)
+            for spelling in candidates
+            if spelling.search_key != typed
+        )
+
+
+def remove_improbable_corrections(corrections: Sequence[Correction]) -> Sequence[Correction]:
+    """Apply the cost cutoff to `corrections`, which must be sorted by cost."""
+    # Without a close spelling, the intended word may be a homophone, whose cost is high.
+    if not corrections or corrections[0].cost > MAX_CLOSE_SPELLING_COST:
+        return corrections
+    max_cost = corrections[0].cost + MAX_COST_ABOVE_BEST
+    return [correction for correction in corrections if correction.cost <= max_cost]
 
 
 class _LengthBucket:
@@ -78,7 +98,7 @@ class _LengthBucket:
         phonetic_key = build_phonetic_key(search_key) if frequency else ""
         self._phonetic_hashes.append(zlib.crc32(phonetic_key.encode()))
 
-    def find_similar(self, typed: str, max_edit_count: int) -> list[Spelling]:
+    def find_similar_spellings(self, typed: str, max_edit_count: int) -> list[Spelling]:
         # One edit adds at most one letter and removes at most one, and an edit that changes the
         # length does only one of these. That rules out most keys.
         length_difference = len(self._search_keys[0]) - len(typed)
@@ -110,7 +130,7 @@ def _build_letter_mask(search_key: str) -> int:
     return sum({1 << (ord(character) % LETTER_MASK_BITS) for character in search_key})
 
 
-def _select_closest(typed: str, spellings: Iterable[Spelling]) -> set[Spelling]:
+def _select_candidates(typed: str, spellings: Iterable[Spelling]) -> set[Spelling]:
     """Select by an estimated cost, since the full one is too slow for thousands of spellings."""
 
     def estimate_cost(spelling: Spelling) -> float:

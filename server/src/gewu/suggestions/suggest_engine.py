@@ -9,7 +9,7 @@ from gewu.suggestions.queries import find_senses_with_forms, iterate_spellings
 from gewu.suggestions.query_key import build_query_key
 from gewu.suggestions.records import SenseRow
 from gewu.suggestions.schemas import Suggestion, SuggestRequest, SuggestResponse
-from gewu.suggestions.spelling_index import SpellingIndex
+from gewu.suggestions.spelling_index import SpellingIndex, remove_improbable_corrections
 from gewu.text.normalization import build_search_key
 
 MAX_SUGGESTIONS = 10
@@ -25,7 +25,8 @@ class SuggestEngine:
         typed = build_query_key(request.query)
         if not any(character.isalpha() for character in typed):
             return SuggestResponse(suggestions=[])
-        search_keys = self._index.get_index(session).rank_corrections(typed)
+        corrections = self._index.get_index(session).rank_corrections(typed)
+        search_keys = [correction.search_key for correction in corrections]
 
         # Reading the entries anew also drops those that a stale index still holds.
         senses = find_senses_with_forms(session, search_keys, request.field_ids)
@@ -34,7 +35,11 @@ class SuggestEngine:
         for form, sense in sorted(options, key=lambda option: _get_sort_key(*option)):
             options_by_key.setdefault(build_search_key(form), (form, sense))
 
-        ranked_options = [options_by_key[key] for key in search_keys if key in options_by_key]
+        # The cutoff follows the filters, so that a word of another field cannot set it.
+        served_corrections = remove_improbable_corrections(
+            [correction for correction in corrections if correction.search_key in options_by_key]
+        )
+        ranked_options = [options_by_key[search_key] for _, search_key in served_corrections]
         return SuggestResponse(
             suggestions=[
                 Suggestion(text=form, short_gloss=shorten_gloss(sense.gloss_zh), **sense._asdict())
