@@ -12,6 +12,7 @@ from sqlalchemy.orm import sessionmaker
 from gewu.api.access_log import redact_query_strings
 from gewu.api.error_handling import ErrorResponse, install_error_handling
 from gewu.api.rate_limits import RateLimiter
+from gewu.api.transactions import TRANSACTION_THREAD_COUNT
 from gewu.auth.router import router as auth_router
 from gewu.books.router import router as books_router
 from gewu.catalogue.router import router as catalogue_router
@@ -89,7 +90,7 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     database_engine = create_database_engine(settings)
     inference_client = CeleryInferenceClient(settings)
     app.state.session_factory = sessionmaker(database_engine)
-    app.state.session_semaphore = asyncio.Semaphore(POOL_SIZE)
+    app.state.session_semaphore = asyncio.Semaphore(POOL_SIZE - TRANSACTION_THREAD_COUNT)
     app.state.rate_limiter = RateLimiter(settings)
     app.state.inference_client = inference_client
     yield

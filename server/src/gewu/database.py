@@ -41,6 +41,8 @@ def create_database_engine(settings: Settings) -> Engine:
     return create_engine(
         build_database_url(settings),
         pool_size=POOL_SIZE,
+        # An overflow connection is closed after use, so a backlog would reconnect continually.
+        max_overflow=0,
         pool_pre_ping=True,
         # Parameters hold users' text, which must stay out of logged exceptions.
         hide_parameters=True,

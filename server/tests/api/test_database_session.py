@@ -4,10 +4,15 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
-from gewu.api.dependencies import DatabaseSession
+from gewu.api.dependencies import DatabaseSession, SessionFactory
+from gewu.api.transactions import run_transaction
 from gewu.app import create_app
-from gewu.database import open_session
+from gewu.database import POOL_SIZE, open_session
 from gewu.errors import InvalidInputError
+
+
+def get_backend_pid(session):
+    return session.scalar(text("SELECT pg_backend_pid()"))
 
 
 @pytest.fixture
@@ -26,6 +31,14 @@ def client(committing_settings):
     @app.get("/numbers")
     def list_numbers(session: DatabaseSession) -> list[int]:
         return list(session.scalars(text("SELECT value FROM numbers")))
+
+    @app.get("/session-pid")
+    def get_session_pid(session: DatabaseSession) -> int:
+        return get_backend_pid(session)
+
+    @app.get("/transaction-pid")
+    async def get_transaction_pid(session_factory: SessionFactory) -> int:
+        return await run_transaction(session_factory, get_backend_pid)
 
     with TestClient(app, raise_server_exceptions=False) as client:
         yield client
@@ -54,3 +67,10 @@ def test_more_concurrent_requests_than_threads_and_connections_all_succeed(clien
         responses = list(executor.map(client.get, ["/numbers"] * 150))
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_a_backlog_uses_only_the_pooled_connections(client):
+    with ThreadPoolExecutor(150) as executor:
+        responses = list(executor.map(client.get, ["/session-pid", "/transaction-pid"] * 75))
+
+    assert len({response.raise_for_status().json() for response in responses}) <= POOL_SIZE

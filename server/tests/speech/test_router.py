@@ -71,7 +71,7 @@ def test_a_headword_that_pico_cannot_read_has_no_clip(client, session):
     assert request_clip(client, "带宽").status_code == 404
 
 
-def test_markup_is_not_obeyed(client, session):
+def test_markup_is_not_interpreted(client, session):
     text = 'Wait <break time="30s"/> here.'
     create_entry(session, example_en=text)
 

@@ -34,7 +34,7 @@ async def get_request_language(connection: HTTPConnection) -> Language:
 RequestLanguage = Annotated[Language, Depends(get_request_language)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 Inference = Annotated[InferenceClient, Depends(get_inference_client)]
-# For a route that waits (for inference, on a WebSocket) and must not hold a connection meanwhile.
+# For `run_transaction`, in a route that must not hold a connection while it waits.
 SessionFactory = Annotated[sessionmaker[Session], Depends(get_session_factory)]
 
 

@@ -3,9 +3,11 @@ from typing import Annotated
 import aiofiles.os
 from fastapi import APIRouter, Depends
 from fastapi.responses import FileResponse
+from sqlalchemy.orm import Session
 
 from gewu.api.dependencies import AppSettings, Inference, SessionFactory
 from gewu.api.rate_limits import RateLimit
+from gewu.api.transactions import run_transaction
 from gewu.catalogue.service import is_published_text
 from gewu.daily.service import is_published_sentence
 from gewu.schemas import TrimmedText
@@ -22,14 +24,17 @@ CLIP_CACHE_CONTROL = "public, max-age=86400"
 _CLIP_CONTENT = {CLIP_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}
 
 
-def _validate_clip_request(
+def _require_published_text(session: Session, text: str) -> None:
+    if not (is_published_text(session, text) or is_published_sentence(session, text)):
+        raise ClipNotFoundError
+
+
+async def _validate_clip_request(
     session_factory: SessionFactory,
     accent: Accent,
     text: Annotated[str, TrimmedText(max_length=MAX_TEXT_LENGTH)],
 ) -> ClipRequest:
-    with session_factory() as session:
-        if not (is_published_text(session, text) or is_published_sentence(session, text)):
-            raise ClipNotFoundError
+    await run_transaction(session_factory, _require_published_text, text)
     return ClipRequest(accent=accent, text=text)
 
 
