@@ -198,3 +198,12 @@ def test_only_the_last_three_versions_are_kept(client, committing_settings):
 
     assert client.get("/packs/networks?version=1").status_code == 404
     assert len(list(committing_settings.data_directory.rglob("*.sqlite"))) == 3
+
+
+def test_a_build_deletes_the_file_of_an_uncommitted_build(client, committing_settings):
+    orphan_path = committing_settings.data_directory / "packs" / "networks" / "orphan.sqlite"
+    orphan_path.touch()
+
+    publish_edit(committing_settings, CHANGE_GLOSS)
+
+    assert not orphan_path.exists()

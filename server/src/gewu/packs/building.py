@@ -102,7 +102,8 @@ def _publish_snapshot(session: Session, settings: Settings, snapshot: Dictionary
     version = current.version + 1 if current else 1
     pack = _store_pack(settings, snapshot, version, content_checksum)
     session.add(pack)
-    _delete_old_versions(session, settings, pack)
+    _delete_old_versions(session, pack)
+    _delete_unreferenced_files(session, settings, pack.dictionary_id)
 
 
 def _restore_file(settings: Settings, snapshot: DictionarySnapshot, pack: Pack) -> bool:
@@ -142,12 +143,20 @@ def _store_pack(
     return pack
 
 
-def _delete_old_versions(session: Session, settings: Settings, current: Pack) -> None:
+def _delete_old_versions(session: Session, current: Pack) -> None:
     old_packs = select(Pack).where(
         Pack.dictionary_id == current.dictionary_id,
         (Pack.version <= current.version - RETAINED_VERSION_COUNT)
         | (Pack.format_version != current.format_version),
     )
     for pack in session.scalars(old_packs):
-        get_pack_path(settings, pack).unlink(missing_ok=True)
         session.delete(pack)
+
+
+def _delete_unreferenced_files(session: Session, settings: Settings, dictionary_id: str) -> None:
+    """Delete the files of deleted versions, and of builds that were never committed."""
+    packs = session.scalars(select(Pack).filter_by(dictionary_id=dictionary_id))
+    referenced_paths = {get_pack_path(settings, pack) for pack in packs}
+    for path in get_pack_directory(settings, dictionary_id).glob("*.sqlite"):
+        if path not in referenced_paths:
+            path.unlink()
