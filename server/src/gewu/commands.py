@@ -40,12 +40,9 @@ def run_workers(
     concurrency: Annotated[int, typer.Option(min=1, help="Processes for each queue.")] = 1,
 ) -> None:
     """Run the Celery workers and the periodic tasks."""
-    from gewu.worker import run_all_workers, run_worker
+    from gewu.worker import supervise_workers
 
-    if queue:
-        run_worker(Settings(), queue, concurrency)
-    else:
-        run_all_workers(Settings(), concurrency)
+    supervise_workers(Settings(), [queue] if queue else list(Queue), concurrency)
 
 
 @app.command()

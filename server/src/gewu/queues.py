@@ -6,7 +6,8 @@ from enum import StrEnum
 class Queue(StrEnum):
     INTERACTIVE = "interactive"
     HEAVY = "heavy"
+    OCR = "ocr"
     MAINTENANCE = "maintenance"
 
 
-INFERENCE_QUEUES = (Queue.INTERACTIVE, Queue.HEAVY)
+INFERENCE_QUEUES = (Queue.INTERACTIVE, Queue.HEAVY, Queue.OCR)

@@ -7,8 +7,6 @@ import multiprocessing.connection
 import signal
 from datetime import timedelta
 
-from celery import Celery
-
 from gewu.allocator import set_mmap_threshold
 from gewu.broker import create_celery
 from gewu.inference.runner import register_inference_task
@@ -24,9 +22,9 @@ TASK_MODULES: dict[Queue, list[str]] = {
     ],
     Queue.HEAVY: [
         "gewu.recognition.asr.tasks",
-        "gewu.recognition.ocr.tasks",
         "gewu.translation.tasks",
     ],
+    Queue.OCR: ["gewu.recognition.ocr.tasks"],
     Queue.MAINTENANCE: ["gewu.daily.tasks", "gewu.packs.tasks"],
 }
 
@@ -51,8 +49,7 @@ def run_worker(settings: Settings, queue: Queue, concurrency: int) -> None:
     celery = create_celery(settings)
     options = [f"--queues={queue}", f"--hostname={queue}@%h", f"--concurrency={concurrency}"]
     if queue is Queue.MAINTENANCE:
-        _configure_maintenance(celery)
-        options.append("--beat")
+        celery.conf.worker_max_memory_per_child = MAX_MAINTENANCE_MEMORY_KIB
     else:
         register_inference_task(celery, settings, queue)
     set_mmap_threshold()
@@ -60,12 +57,15 @@ def run_worker(settings: Settings, queue: Queue, concurrency: int) -> None:
     celery.worker_main(["--quiet", "worker", "--without-gossip", "--without-mingle", *options])
 
 
-def run_all_workers(settings: Settings, concurrency: int) -> None:
-    """Run a worker for each queue until SIGINT or SIGTERM, or until one of them exits."""
+def supervise_workers(settings: Settings, queues: list[Queue], concurrency: int) -> None:
+    """Run a worker for each of `queues` until SIGINT or SIGTERM, or until one of them exits."""
     processes = [
         multiprocessing.Process(target=run_worker, args=(settings, queue, concurrency))
-        for queue in Queue
+        for queue in queues
     ]
+    if Queue.MAINTENANCE in queues:
+        # Celery does not monitor the process that `worker --beat` starts.
+        processes.append(multiprocessing.Process(target=_run_beat, args=(settings,)))
     _prepare_fork()
     for process in processes:
         process.start()
@@ -87,9 +87,9 @@ def _prepare_fork() -> None:
     gc.freeze()
 
 
-def _configure_maintenance(celery: Celery) -> None:
+def _run_beat(settings: Settings) -> None:
+    celery = create_celery(settings)
     celery.conf.update(
-        worker_max_memory_per_child=MAX_MAINTENANCE_MEMORY_KIB,
         # The default scheduler writes a state file to the working directory.
         beat_scheduler="celery.beat:Scheduler",
         beat_schedule={
@@ -101,3 +101,4 @@ def _configure_maintenance(celery: Celery) -> None:
             for task_name, interval in PERIODIC_TASKS.items()
         },
     )
+    celery.start(["--quiet", "beat"])

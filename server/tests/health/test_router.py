@@ -1,3 +1,4 @@
+import threading
 from unittest.mock import AsyncMock
 
 from fastapi.testclient import TestClient
@@ -13,7 +14,11 @@ def get_health(settings):
 
 def test_health_lists_the_engines_of_all_queues(client, inference):
     inference.get_engine_names = AsyncMock(
-        return_value={Queue.INTERACTIVE: {"suggest": "speller"}, Queue.HEAVY: {"ocr": "reader"}}
+        return_value={
+            Queue.INTERACTIVE: {"suggest": "speller"},
+            Queue.HEAVY: {},
+            Queue.OCR: {"ocr": "reader"},
+        }
     )
 
     assert client.get("/health").json() == {
@@ -22,6 +27,12 @@ def test_health_lists_the_engines_of_all_queues(client, inference):
         "broker": "ok",
         "engines": {"suggest": "speller", "ocr": "reader"},
     }
+
+
+def test_health_is_degraded_without_the_ocr_worker(client, inference):
+    inference.get_engine_names = AsyncMock(return_value={Queue.INTERACTIVE: {}, Queue.HEAVY: {}})
+
+    assert client.get("/health").json()["status"] == "degraded"
 
 
 def test_health_is_degraded_without_workers(settings):
@@ -38,5 +49,16 @@ def test_health_is_degraded_with_redis_down(settings_without_redis):
 
 def test_health_is_503_with_postgresql_down(settings_without_database):
     response = get_health(settings_without_database)
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+
+
+def test_health_is_503_when_postgresql_does_not_respond(client, monkeypatch):
+    ping_release = threading.Event()
+    monkeypatch.setattr("gewu.health.router._ping_database", lambda _: ping_release.wait())
+    monkeypatch.setattr("gewu.health.router.DATABASE_TIMEOUT_SECONDS", 0.01)
+
+    response = client.get("/health")
+    ping_release.set()
 
     assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")

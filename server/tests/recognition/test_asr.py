@@ -93,7 +93,7 @@ def test_decodes_a_recording_slightly_over_the_duration_limit(encoding):
     assert len(samples) / BYTES_PER_SECOND == pytest.approx(15.5, abs=0.1)
 
 
-def test_steady_noise_is_not_speech():
+def test_constant_noise_is_not_speech():
     noise = np.random.default_rng(0).normal(scale=2000, size=SAMPLE_RATE).astype(np.int16)
 
     assert trim_silence(noise.tobytes()) == b""

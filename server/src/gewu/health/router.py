@@ -1,17 +1,32 @@
+import asyncio
+
 from fastapi import APIRouter, Depends
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from gewu.api.dependencies import Inference, SessionFactory
+from gewu.api.transactions import run_transaction
+from gewu.errors import DatabaseUnavailableError
 from gewu.health.schemas import Health
 from gewu.inference.errors import InferenceUnavailableError
 from gewu.queues import INFERENCE_QUEUES
 
+DATABASE_TIMEOUT_SECONDS = 3
+
 router = APIRouter(tags=["health"])
 
 
-def _check_database(session_factory: SessionFactory) -> None:
-    with session_factory() as session:
-        session.execute(select(1))
+def _ping_database(session: Session) -> None:
+    session.execute(select(1))
+
+
+async def _check_database(session_factory: SessionFactory) -> None:
+    # psycopg has no read timeout, so a query to an unresponsive server would wait indefinitely.
+    try:
+        async with asyncio.timeout(DATABASE_TIMEOUT_SECONDS):
+            await run_transaction(session_factory, _ping_database)
+    except TimeoutError as error:
+        raise DatabaseUnavailableError from error
 
 
 @router.get("/health", dependencies=[Depends(_check_database)])

@@ -23,6 +23,6 @@ class AsrRequest(Schema):
     samples: bytes
 
 
-OCR = InferenceJob("ocr", Queue.HEAVY, OcrRequest, RecognizedImage)
+OCR = InferenceJob("ocr", Queue.OCR, OcrRequest, RecognizedImage)
 ASR = InferenceJob("asr", Queue.HEAVY, AsrRequest, RecognizedSpeech)
 HANDWRITING = InferenceJob("handwriting", Queue.INTERACTIVE, Handwriting, RecognizedHandwriting)
