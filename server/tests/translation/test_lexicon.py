@@ -25,8 +25,10 @@ def test_every_preposition_and_subordinator_has_one_slot_for_its_complement():
     assert [template for template in templates if template.count("…") != 1] == []
 
 
-def test_subject_meanings_name_existing_subjects():
+def test_the_lexicon_names_only_existing_subjects():
     with (CONTENT_DIRECTORY / "dictionaries.tsv").open(encoding="utf-8") as file:
         subject_ids = {row["subject"] or row["id"] for row in csv.DictReader(file, delimiter="\t")}
 
-    assert set().union(*LEXICON.subject_meanings.values()) <= subject_ids
+    named_ids = {subject_id for subject_id, _ in LEXICON.narrow_senses | LEXICON.subject_cues}
+
+    assert named_ids.union(*LEXICON.subject_meanings.values()) <= subject_ids

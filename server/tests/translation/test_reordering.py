@@ -23,6 +23,8 @@ NOUN_CASES = {
     "postposed adjective": ("Files larger than 5 MB are rare.", "比 5 MB 更大的文件很罕见。"),
     "participle frame": ("It reduces the time required to stop.", "它缩短停止所需的时间。"),
     "infinitive modifier": ("the ability to learn", "学习的能力"),
+    "coordinated infinitives": ("the ability to add or remove data", "添加或去除数据的能力"),
+    "passive infinitive": ("the file to be deleted", "要被删除的文件"),
     "participle clause": ("We use data sent by sensors.", "我们使用由传感器发送的数据。"),
     "relative clause": ("Each node that stores data is safe.", "每个存储数据的节点是安全的。"),
     "object relative clause": ("The method that we use is simple.", "我们使用的方法很简单。"),
@@ -67,6 +69,10 @@ VERB_CASES = {
     "passive frame": ("The pump is used to remove water.", "泵用于去除水。"),
     "extent": ("It reduces the cost by 20%.", "它将成本降低 20%。"),
     "from and to": ("The speed rose from 4 to 7.", "速度从 4 升至 7。"),
+    "origin": ("It moves oil from A1 to B1.", "它将油从 A1 移动到 B1。"),
+    "time ago": ("It stopped two years ago.", "它两年前停止。"),
+    "time later": ("It stopped two years later.", "它两年后停止。"),
+    "adjective with a gerund": ("It is unaffected by adding oil.", "它不受添加油的影响。"),
     "elapsed time": ("It stops two hours after the test.", "它在测试之后两小时停止。"),
     "as possible": ("Stop as quickly as possible.", "尽可能快速停止。"),
     "factor": ("It grows by a factor of 3.", "它增长 3 倍。"),
@@ -190,6 +196,11 @@ def test_phrases_are_put_into_chinese_order(text, expected):
 )
 def test_text_that_is_not_english_passes_through_unchanged(text):
     assert text in translate_text(f"We convert {text} into a table.")
+
+
+@pytest.mark.parametrize("text", ["the ability to", "how quickly"])
+def test_an_unfinished_phrase_shows_no_template_slot(text):
+    assert "…" not in translate_text(text)
 
 
 def test_a_known_abbreviation_stays_in_the_translation():

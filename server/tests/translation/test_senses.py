@@ -64,6 +64,10 @@ def test_a_capitalized_name_is_not_read_as_a_common_noun():
     assert read_tokens("It was proved by Smith.", senses)["Smith"].meaning == ""
 
 
+def test_a_unit_has_no_specialist_sense_after_a_number():
+    assert read_tokens("It is 5 meters.", subject_id="buildings")["meters"].meaning == "米"
+
+
 def test_a_unit_is_not_read_as_an_abbreviation():
     senses = [build_sense("MW", "分子量", pos="abbr.")]
 

@@ -37,6 +37,9 @@ from tests.translation.factories import build_sense, read_tokens
         ("Nodes collect data and forward it.", "forward", Tag.VERB),
         ("Once trained, it runs.", "Once", Tag.PREPOSITION),
         ("It is three times faster than steel.", "faster", Tag.ADJECTIVE),
+        ("We study heat, shrinkage and creep.", "creep", Tag.NOUN),
+        ("The load is below 40%.", "below", Tag.PREPOSITION),
+        ("It is opened about two hours later.", "about", Tag.ADVERB),
         ("Then A is empty.", "A", Tag.SYMBOL),
     ],
 )

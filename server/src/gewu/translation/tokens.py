@@ -76,6 +76,7 @@ Feature = Literal[
     "nominal",  # A preposition that modifies the noun before it: between.
     "numeric",  # An adverb that modifies a number: about.
     "objectless",  # A verb that often has no object: increase.
+    "ordinal",
     "participial",  # A word made from a verb, or a preposition that needs a participle.
     "particle",  # An adverb that can complete a phrasal verb: up.
     "plain",  # A word that never takes a glossary's specialist sense.

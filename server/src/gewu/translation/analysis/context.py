@@ -26,14 +26,14 @@ def _refine_reading(
 ) -> Reading:
     """`preceding` has the nearest token first."""
     follows_number = preceding and preceding[0].reading.tag is Tag.NUMBER
-    if follows_number and (unit := _read_unit(token, following)):
+    if follows_number and (unit := _read_unit(token, following, lexicon)):
         return unit
     if meaning := find_contextual_meaning(token.reading, preceding, following, lexicon):
         return replace(token.reading, meaning=meaning, glossary_terms=())
     return token.reading
 
 
-def _read_unit(token: Token, following: Tokens) -> Reading | None:
+def _read_unit(token: Token, following: Tokens, lexicon: Lexicon) -> Reading | None:
     if _UNIT_SYMBOL.fullmatch(token.text):
         return Reading(Tag.SYMBOL)  # In "5 MW", MW is no molecular weight.
     if DURATION_SYMBOL.fullmatch(token.text):
@@ -42,4 +42,8 @@ def _read_unit(token: Token, following: Tokens) -> Reading | None:
         is_factor = following and following[0].reading.tag in _COMPARISON_TAGS
         meaning = "倍" if is_factor else "次"
         return Reading(Tag.NOUN, "times", meaning, frozenset({"unit"}), token.reading.entry_id)
+    unit = lexicon.find_reading(token.reading.lemma, Tag.NOUN)
+    if unit and "unit" in token.reading.features:
+        # In "5 meters", a meter is no instrument.
+        return replace(token.reading, meaning=unit.meaning, glossary_terms=())
     return None

@@ -50,19 +50,21 @@ def build_expectation(previous_tag: Tag, reading: Reading) -> Expectation:
             return _require_tags(Tag.GERUND, Tag.PARTICIPLE, Tag.ADVERB)
     if reading.tag in VERB_TAGS:
         return _build_verb_expectation(reading)
-    return _build_opener_expectation(previous_tag, reading)
+    return _build_function_word_expectation(previous_tag, reading)
 
 
 def _require_tags(*tags: Tag) -> Expectation:
     return Expectation(tags, -EXPECTED_TAG_BONUS, UNEXPECTED_TAG_COST)
 
 
-def _build_opener_expectation(previous_tag: Tag, reading: Reading) -> Expectation:
+def _build_function_word_expectation(previous_tag: Tag, reading: Reading) -> Expectation:
     match reading.tag, reading.lemma:
         case Tag.QUESTION, "which" if previous_tag is Tag.COMMA:
             return _REJECTION
         case Tag.QUESTION, "which" | "how many":
             return _require_tags(*NOUN_TAGS, Tag.ADJECTIVE)
+        case Tag.PREPOSITION, "about":
+            return Expectation((Tag.NUMBER,), UNLIKELY_TAG_COST)
         case Tag.RELATIVE, "who":
             return _require_tags(*VERB_TAGS, *AUXILIARY_TAGS, Tag.ADVERB)
     return Expectation()
@@ -83,7 +85,8 @@ def _build_adverb_expectation(previous_tag: Tag, adverb: Reading) -> Expectation
         return _require_tags(Tag.NUMBER)
     if " " in adverb.lemma:
         return Expectation((Tag.NOUN, Tag.PLURAL), UNEXPECTED_TAG_COST)  # "in full force"
-    return Expectation((Tag.ARTICLE, Tag.PRONOUN), UNLIKELY_TAG_COST)  # "forward the packet"
+    # In "forward the packet" and "below 5%", the word is no adverb.
+    return Expectation((Tag.ARTICLE, Tag.PRONOUN, Tag.NUMBER), UNLIKELY_TAG_COST)
 
 
 def _build_adjective_expectation(previous_tag: Tag, adjective: Reading) -> Expectation:

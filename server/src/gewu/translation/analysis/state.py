@@ -27,6 +27,7 @@ class State(NamedTuple):
     subject_tag: Tag | None = None
     last_verb_tag: Tag | None = None
     is_last_verb_catenative: bool = False
+    is_last_verb_infinitive: bool = False
     # A comma or a conjunction since the last finite verb allows a further clause.
     is_coordinated: bool = False
     # The noun phrase began with "a" or "each", so its head is no plural.
@@ -42,6 +43,9 @@ def is_finite(state: State, reading: Reading) -> bool:
     if reading.tag is not Tag.VERB and reading.tag not in AUXILIARY_TAGS:
         return reading.tag in (Tag.VERB_S, Tag.PAST)
     is_governed = state.previous_tag in (Tag.TO, Tag.MODAL, Tag.DO)
+    continues_infinitive = state.previous_tag is Tag.AND and state.is_last_verb_infinitive
+    if continues_infinitive and reading.tag is Tag.VERB:
+        return False  # "to add or remove"
     return not is_governed and reading.lemma not in ("be", "been", "being")
 
 
@@ -85,6 +89,7 @@ def _advance_past_verb(state: State, verb: Reading) -> State:
     next_state = state._replace(
         previous_tag=previous_tag,
         last_verb_tag=verb.tag,
+        is_last_verb_infinitive=state.previous_tag is Tag.TO,
         is_singular=False,
         is_last_verb_catenative="catenative" in verb.features,
     )
@@ -125,6 +130,8 @@ def _advance_past_tag(state: State, tag: Tag) -> State:
         joins_subjects = tag is Tag.AND and state.open_clause_count > 0
         subject_tag = _ANY_SUBJECT if joins_subjects else None
         return next_state._replace(is_coordinated=True, subject_tag=subject_tag)
+    if tag in NOUN_TAGS and state.previous_tag is Tag.COMMA:
+        return next_state._replace(last_verb_tag=None)  # A list of nouns goes on with a noun.
     if not state.subject_tag and state.previous_tag in NOUN_TAGS and tag is Tag.PREPOSITION:
         return next_state._replace(subject_tag=state.previous_tag)
     return next_state

@@ -21,7 +21,7 @@ def _resolve_pronoun(phrase: Phrase, preceding: Phrases, following: Phrases) -> 
     if phrase.lemma in ("one", "ones") and _is_noun_position(preceding, following):
         return _find_described_noun(preceding) or replace(phrase, category=Tag.NOUN, body="")
     if phrase.category is Tag.RELATIVE and phrase.lemma != "whose":
-        return replace(phrase, body=_repeat_antecedent(preceding))
+        return replace(phrase, body=_repeat_antecedent(preceding, following))
     if phrase.lemma in ("they", "them") and _refers_to_people(phrase, preceding):
         return replace(phrase, body="他们")
     if phrase.category is Tag.PRONOUN and phrase.lemma in ("that", "those"):
@@ -57,9 +57,12 @@ def _find_compared_noun(preceding: Phrases) -> Phrase | None:
     return compared
 
 
-def _repeat_antecedent(preceding: Phrases) -> str:
+def _repeat_antecedent(preceding: Phrases, following: Phrases) -> str:
     """Return the subject of a relative clause that stays after its noun: 该方法."""
+    has_singular_verb = any(phrase.category is Tag.VERB_S for phrase in following[:1])
     match [phrase for phrase in preceding[-2:] if phrase.category is not Tag.COMMA]:
+        case [*_, noun] if "plural" in noun.features and has_singular_verb:
+            return "它"  # The antecedent is further back.
         case [*_, Phrase(category=Tag.NOUN) as noun]:
             return join_texts("这些" if "plural" in noun.features else "该", noun.text)
         case [*_, Phrase(category=Tag.NAME)]:

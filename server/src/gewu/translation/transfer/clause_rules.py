@@ -1,5 +1,6 @@
 """Rules that form clauses and order them."""
 
+import re
 from dataclasses import replace
 
 from gewu.translation.chinese import fill_template, join_texts
@@ -9,6 +10,7 @@ from gewu.translation.transfer.rules import Rule, use_template
 
 _CLAUSE = "(CLAUSE | VP:finite)"
 _CONTENT = "(PP/ADVERB/SUBCLAUSE/COMMA* CLAUSE)"
+_SUBJECT_PRONOUN = re.compile("^它们?(?![们中上的])")
 _LINKS_BY_SUBORDINATOR = {"if": "，则", "unless": "，否则"}
 
 
@@ -43,7 +45,7 @@ def _build_subordinate_clause(subordinators: Phrases, clauses: Phrases) -> Phras
 def _front_subordinate_clause(clauses: Phrases, subordinate_clauses: Phrases) -> Phrase:
     subordinate = subordinate_clauses[0]
     # A pronoun cannot precede the noun that it refers to.
-    content = subordinate.dependent.removeprefix("它们").removeprefix("它")
+    content = _SUBJECT_PRONOUN.sub("", subordinate.dependent)
     link = _LINKS_BY_SUBORDINATOR.get(subordinate.lemma, "，")
     text = join_texts(
         subordinate.text.replace(subordinate.dependent, content), link, clauses[0].text
@@ -64,7 +66,7 @@ SUBJECT_RULES = (
         use_template("{1}{0}{2}吗", Chunk.CLAUSE, head=2),
     ),
     Rule("impersonal it", "NP=it (VP:impersonal | VP=take)", use_template("{0}", Chunk.CLAUSE)),
-    Rule("prohibition", "(NP:negative) (VP:deontic)", _build_prohibition),
+    Rule("prohibition", "(NP:negative) (?!VP:fronting) (VP:deontic)", _build_prohibition),
     Rule(
         "leading alternative",
         "AND=rather_than/instead_of (VP:gerund | PP=using) COMMA (NP) (VP:finite)",

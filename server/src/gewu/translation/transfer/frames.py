@@ -159,7 +159,7 @@ class _FrameBinder:
         """Tell "reduces the delay in networks" from "tests the pump in water"."""
         if _LOCATION.fullmatch(self._marker.body) or self._marker.body == "为…":
             is_abstract = not verb.features.isdisjoint({"causal", "scholarly"})
-            return is_abstract or self._get_previous_preposition() not in (None, "of")
+            return is_abstract or self._get_previous_preposition() not in (None, "of", "than")
         has_nominal_meaning = noun_frame is not None and noun_frame.template == self._marker.body
         return has_nominal_meaning or self._frame_key in ("from", "above", "below", "beyond")
 

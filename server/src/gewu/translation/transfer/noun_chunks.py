@@ -9,6 +9,7 @@ from gewu.translation.transfer.phrases import (
     DEFAULT_MEASURE_WORD,
     Chunk,
     Phrase,
+    PhraseFeature,
     Phrases,
     join_phrases,
 )
@@ -28,23 +29,26 @@ def _build_noun_phrase(determiners: Phrases, words: Phrases) -> Phrase:
         prefix = prefix[:-1] + (head.measure_word if needs_measure_word else "")
 
     phrase = replace(head, category=Chunk.NP, prefix=prefix.rstrip(), body=body)
+    return phrase.add_features(*_collect_features(determiners, words))
+
+
+def _collect_features(determiners: Phrases, words: Phrases) -> set[PhraseFeature]:
+    features: set[PhraseFeature] = set()
     for word in determiners:
-        phrase = phrase.add_features("determined", "agentive", *word.features)
-    for word in words:
-        phrase = phrase.add_features(*word.features & {"comparative"})
-    if " and " in head.lemma:
-        phrase = phrase.add_features("list")
-    if len(words) == 1 and _is_count(head, words):
-        return phrase.add_features("numeral")
-    return phrase.add_features("counted") if count else phrase
+        features |= {"determined", "agentive", *word.features}
+    if any("comparative" in word.features for word in words):
+        features.add("comparative")
+    if " and " in words[-1].lemma:
+        features.add("list")
+    if any(_is_count(word, words) for word in words):
+        features.add("counted" if len(words) > 1 else "numeral")
+    return features
 
 
 def _is_count(word: Phrase, words: Phrases) -> bool:
     """Tell the number in "3 layers" from those in "layer 3 switch" and "3 mm plate"."""
-    is_ordinal = (
-        word.category is Tag.ADJECTIVE and word.text.startswith("第") and len(word.text) == 2
-    )
-    if not (word.category is Tag.NUMBER or is_ordinal) or "quantity" in word.features:
+    is_number = word.category is Tag.NUMBER or "ordinal" in word.features
+    if not is_number or "quantity" in word.features:
         return False
     return not any(other.category in NOUN_TAGS for other in words[: words.index(word)])
 

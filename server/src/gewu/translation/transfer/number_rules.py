@@ -30,8 +30,9 @@ def _build_multiple(factors: Phrases) -> Phrase:
     return Phrase(Tag.PREPOSITION, join_texts("…的", factors[0].text))
 
 
-def _build_time_limit(durations: Phrases) -> Phrase:
-    body = join_texts("在…后", durations[0].text, "内")
+def _build_time_limit(durations: Phrases, markers: Phrases) -> Phrase:
+    template = "在…前" if markers[0].lemma == "before" else "在…后"
+    body = join_texts(template, durations[0].text, "内")
     return Phrase(Tag.PREPOSITION, body, "after")
 
 
@@ -63,6 +64,7 @@ NUMBER_RULES = (
     ),
     Rule("first few", "ADJECTIVE=first (NUMBER/DETERMINER)", use_template("前{0}")),
     Rule("last years", "ADJECTIVE=last/past (NUMBER:duration)", use_template("过去{0}")),
+    Rule("time ago", "(NUMBER:duration) ADVERB=ago", use_template("{0}前", Tag.ADVERB)),
     Rule("formula", "(SYMBOL) (SYMBOL/NUMBER)", use_template("{0}{1}")),
     Rule(
         "approximation",
@@ -103,7 +105,7 @@ RANGE_RULES = (
     ),
     Rule(
         "time limit",
-        "PREPOSITION=within (NUMBER:duration) PREPOSITION=of/after/from",
+        "PREPOSITION=within (NUMBER:duration) (PREPOSITION=of/after/from/before)",
         _build_time_limit,
     ),
     Rule(

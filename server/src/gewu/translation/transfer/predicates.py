@@ -22,17 +22,31 @@ def build_predicate(
         negation = "未" if "completed" in verb.features else "不"
         verb = replace(verb, prefix=negation + verb.prefix).add_features("negative")
         objects = [replace(objects[0], prefix=""), *objects[1:]]
-    object_text = join_texts(*(render_object(verb, phrase) for phrase in objects))
+    if "passive" in verb.features:
+        modifiers = [_mark_agent(verb, phrase) for phrase in modifiers]
 
+    core, others = _build_core(verb, objects, modifiers)
+    predicate = surround_core(verb, core, others)
+    is_reported = verb.features >= {"passive", "reporting"} and not any(map(_is_agent, others))
+    is_fronting = is_reported and core.partition("，")[0] == verb.body
+    return predicate.add_features("fronting") if is_fronting else predicate
+
+
+def _build_core(verb: Phrase, objects: Phrases, modifiers: Phrases) -> tuple[str, Phrases]:
+    """Return the verb with its object, frame and extent, and the modifiers that remain."""
     # In "from A to B", the frame of "to" shapes the verb.
     framed = min(
         filter(attrgetter("frame"), modifiers), key=lambda p: p.lemma == "from", default=None
     )
     extents = [phrase for phrase in modifiers if _is_extent(phrase) and phrase is not framed]
-    others = [phrase for phrase in modifiers if phrase is not framed and phrase not in extents]
-    if "passive" in verb.features:
-        others = [_mark_agent(verb, phrase) for phrase in others]
+    # The origin follows the object: 将油从泵输送到罐.
+    is_moved = objects and framed and framed.lemma in ("to", "into")
+    origins = [phrase for phrase in modifiers if is_moved and phrase.lemma == "from"]
+    others = [phrase for phrase in modifiers if phrase not in [framed, *extents, *origins]]
 
+    object_text = join_texts(
+        *(render_object(verb, noun) for noun in objects), join_phrases(origins)
+    )
     extent = join_texts(*(phrase.dependent for phrase in extents))
     if framed:
         core = join_texts(_apply_frame(verb, object_text, framed), extent)
@@ -44,10 +58,7 @@ def build_predicate(
         core = fill_template(verb.object_frame.template, object_text, head=verb.body)
     else:
         core = join_texts(_inflect_verb(verb, objects, others), object_text)
-    predicate = surround_core(verb, core, others)
-    is_reported = verb.features >= {"passive", "reporting"} and not any(map(_is_agent, others))
-    is_fronting = is_reported and core.partition("，")[0] == verb.body
-    return predicate.add_features("fronting") if is_fronting else predicate
+    return core, others
 
 
 def surround_core(verb: Phrase, core: str, modifiers: Phrases) -> Phrase:
@@ -114,7 +125,7 @@ def _apply_frame(verb: Phrase, object_text: str, framed: Phrase) -> str:
     if "passive" in verb.features and framed.frame.passive_template:
         template = framed.frame.passive_template + "{object}"
     elif not object_text:
-        template = template.replace("将{object}", "").replace("{object}来", "")
+        template = template.replace("将{object}", "")
     elif "{object}" not in template:
         template += "{object}"
     complement = framed.dependent if framed.category is Chunk.PP else framed.text

@@ -19,8 +19,9 @@ def build_prepositional_phrase(prepositions: Phrases, objects: Phrases) -> Phras
     if preposition.lemma == "for" and "duration" in objects[-1].features:
         # It says how long, not what for.
         phrase = replace(phrase, frame=None, features=frozenset())
-    if preposition.lemma == "by" and objects[-1].category is Chunk.VP:
-        phrase = replace(phrase, frame=None)  # It gives a means, not an agent.
+    is_means = preposition.lemma == "by" and objects[-1].category is Chunk.VP
+    if is_means and "bound" in preposition.features:
+        phrase = replace(phrase, frame=None)  # The verb's frame is for an agent.
     return phrase.add_features(*objects[-1].features & _INHERITED_FEATURES)
 
 

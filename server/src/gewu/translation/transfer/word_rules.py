@@ -55,7 +55,7 @@ WORD_RULES = (
     Rule("graded adverb", "(ADVERB:degree) (ADVERB)", use_template("{0}{1}", head=1)),
     Rule(
         "correlative",
-        "ADVERB=both/either (NOUN/NAME/ARTICLE/ADJECTIVE/PREPOSITION)",
+        "ADVERB=both/either (NOUN/NAME/ARTICLE/DETERMINER/ADJECTIVE/PREPOSITION)",
         use_template("{0}"),
     ),
     Rule(
