@@ -1,8 +1,15 @@
 // Runs every process of the development stack until Ctrl-C, or until one of them fails.
 import concurrently from "concurrently";
 import dotenv from "dotenv";
+import { PassThrough } from "node:stream";
 
 dotenv.config({ path: [".env", "dev/development.env"], quiet: true });
+
+// Ctrl-C reaches each process twice, from the terminal and from concurrently. Uvicorn answers the
+// second with a traceback, so the output ends at the first.
+const outputStream = new PassThrough();
+outputStream.pipe(process.stdout);
+process.once("SIGINT", () => outputStream.unpipe());
 
 const { result } = concurrently(
   [
@@ -14,7 +21,7 @@ const { result } = concurrently(
     { name: "metro", command: "expo start --port 8081" },
     { name: "preview", command: "node --import tsx dev/preview/server.ts" },
   ],
-  { killOthersOn: "failure", prefixColors: "auto" },
+  { killOthersOn: "failure", prefixColors: "auto", outputStream },
 );
 
 // concurrently has already printed which process failed.
