@@ -3,8 +3,8 @@ import re
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from gewu.text.repair import join_lines
 from gewu.translation.analysis.analyzer import AnalyzedText
-from gewu.translation.analysis.repair import join_lines
 from gewu.translation.serializers import serialize_translation
 from gewu.translation.tokens import Tag
 from tests.translation.factories import LEXICON, analyze_text, translate_text
@@ -17,7 +17,7 @@ def list_lemmas(tag):
     return [lemma for lemma in LEXICON.readings_by_lemma if LEXICON.find_reading(lemma, tag)]
 
 
-def number_names(words):
+def fill_name_placeholders(words):
     return " ".join(f"N{i}X" if word == NAME_PLACEHOLDER else word for i, word in enumerate(words))
 
 
@@ -25,7 +25,9 @@ def number_names(words):
 word_groups = [*filter(None, map(list_lemmas, Tag)), OTHER_WORDS, list(',.;()"')]
 words = st.one_of(*map(st.sampled_from, word_groups))
 phrases = st.one_of(st.tuples(words), st.tuples(words, st.just(NAME_PLACEHOLDER)))
-english_texts = st.lists(phrases, max_size=12).map(lambda groups: number_names(sum(groups, ())))
+english_texts = st.lists(phrases, max_size=12).map(
+    lambda groups: fill_name_placeholders(sum(groups, ()))
+)
 seeded = settings(derandomize=True, deadline=None, max_examples=200)
 
 

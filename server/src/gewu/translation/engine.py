@@ -30,7 +30,7 @@ class TranslationEngine:
         self, session: Session, settings: Settings, clock: Callable[[], float] = time.monotonic
     ) -> None:
         lexicon = load_lexicon(TranslationSettings().content_directory / "translation")
-        self._analyzer = Analyzer(session, lexicon)
+        self._analyzer = Analyzer(session, settings, lexicon)
         self._dictionary_translator = DictionaryTranslator(lexicon)
         self._model_directory = get_model_directory(settings)
         # The worker's heartbeat thread reads `name`, which may load the model.

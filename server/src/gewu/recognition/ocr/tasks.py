@@ -21,7 +21,7 @@ from gewu.recognition.ocr.lines import TextLine, find_text_angle, read_line
 from gewu.recognition.ocr.words import locate_words
 from gewu.recognition.schemas import RecognizedImage
 from gewu.settings import Settings
-from gewu.translation.analysis.repair import join_lines, join_split_words, list_split_words
+from gewu.text.repair import join_lines, join_split_words, list_split_words
 
 # Lines below it are usually parts of a picture.
 MIN_LINE_CONFIDENCE = 0.5

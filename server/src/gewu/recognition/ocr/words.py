@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from gewu.recognition.ocr.geometry import build_bounding_box
 from gewu.recognition.ocr.lines import TextLine
 from gewu.recognition.schemas import RecognizedWord
-from gewu.translation.analysis.repair import join_lines
+from gewu.text.repair import join_lines
 
 _CHINESE_RANGE = "\u4e00-\u9fff"
 _ALPHANUMERIC = rf"[^\W_{_CHINESE_RANGE}]"

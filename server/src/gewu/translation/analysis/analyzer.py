@@ -3,14 +3,15 @@ from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
 
-from gewu.packs.service import get_catalogue_revision
+from gewu.packs.refreshing_index import RefreshingIndex
+from gewu.settings import Settings
+from gewu.text.repair import join_lines, join_split_words, list_split_words
 from gewu.translation.analysis.compounds import remove_prefix
 from gewu.translation.analysis.context import refine_meanings
 from gewu.translation.analysis.morphology import list_adjectives_of_adverb, list_analyses
 from gewu.translation.analysis.priors import load_tagger
 from gewu.translation.analysis.queries import find_senses, iterate_glossary_texts
 from gewu.translation.analysis.readings import iterate_spans, list_candidates
-from gewu.translation.analysis.repair import join_lines, join_split_words, list_split_words
 from gewu.translation.analysis.segmentation import (
     Word,
     ends_paragraph,
@@ -32,29 +33,23 @@ class AnalyzedText:
 
 
 class Analyzer:
-    def __init__(self, session: Session, lexicon: Lexicon) -> None:
+    def __init__(self, session: Session, settings: Settings, lexicon: Lexicon) -> None:
         self._lexicon = lexicon
-        self._build_subject_index(session)
+        self._subject_index = RefreshingIndex(session, settings, self._load_subject_index)
         load_tagger()
 
     def analyze_text(
         self, session: Session, text: str, hinted_field_ids: Collection[str]
     ) -> AnalyzedText:
-        if get_catalogue_revision(session) != self._catalogue_revision:
-            self._build_subject_index(session)
         repaired_text = self._repair_text(session, text)
-        topic = self._subject_index.detect_topic(repaired_text, hinted_field_ids)
+        topic = self._subject_index.get_index(session).detect_topic(repaired_text, hinted_field_ids)
         words = split_words(repaired_text)
         senses = find_senses(session, self._collect_lemmas(_collect_spellings(words)))
         sentences = analyze_words(words, SenseSelector(self._lexicon, senses, topic))
         return AnalyzedText(repaired_text, sentences, topic.field_id)
 
-    def _build_subject_index(self, session: Session) -> None:
-        revision = get_catalogue_revision(session)
-        self._subject_index = SubjectIndex(
-            iterate_glossary_texts(session), self._lexicon.subject_cues
-        )
-        self._catalogue_revision = revision
+    def _load_subject_index(self, session: Session) -> SubjectIndex:
+        return SubjectIndex(iterate_glossary_texts(session), self._lexicon.subject_cues)
 
     def _repair_text(self, session: Session, text: str) -> str:
         joined_text = join_lines(text)

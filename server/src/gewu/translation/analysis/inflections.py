@@ -44,7 +44,7 @@ def _select_readings(
 ) -> tuple[dict[Tag, Reading], dict[Tag, Reading]]:
     """Return the trusted readings and the fallback readings, each by tag."""
     trusted: dict[Tag, Reading] = {
-        reading.tag: selector.select_trusted(spelling, reading.tag) or reading
+        reading.tag: selector.select_curated_reading(spelling, reading.tag) or reading
         for reading in selector.lexicon.readings_by_lemma.get(spelling, [])
         if reading.tag not in (*_OPEN_TAGS, Tag.PREFIX, Tag.SUFFIX)
     }
@@ -52,7 +52,7 @@ def _select_readings(
     fallbacks: dict[Tag, Reading] = {}
     for analysis in list_analyses(spelling, selector.lexicon):
         lemma_tag = get_lemma_tag(analysis.tag)
-        if reading := selector.select_trusted(analysis.lemma, lemma_tag):
+        if reading := selector.select_curated_reading(analysis.lemma, lemma_tag):
             trusted.setdefault(analysis.tag, _inflect_reading(reading, analysis))
         elif reading := selector.select_fallback(analysis.lemma, lemma_tag):
             fallbacks.setdefault(analysis.tag, _inflect_reading(reading, analysis))
@@ -73,7 +73,7 @@ def _inflect_reading(reading: Reading, analysis: Analysis) -> Reading:
 
 def _derive_adverb(spelling: str, selector: SenseSelector) -> Reading | None:
     for lemma in list_adjectives_of_adverb(spelling):
-        if adjective := selector.select_trusted(lemma, Tag.ADJECTIVE):
+        if adjective := selector.select_curated_reading(lemma, Tag.ADJECTIVE):
             meaning = adjective.meaning.removesuffix("的") + "地"
             return Reading(Tag.ADVERB, spelling, meaning, entry_id=adjective.entry_id)
     return None

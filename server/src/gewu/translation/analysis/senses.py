@@ -61,7 +61,7 @@ class SenseSelector:
         for sense in senses:
             self._senses_by_lemma[build_spelling(sense.headword)].append(sense)
 
-    def select_trusted(self, lemma: str, tag: Tag) -> Reading | None:
+    def select_curated_reading(self, lemma: str, tag: Tag) -> Reading | None:
         """Select from the detected subjects' glossaries, then from the lexicon."""
         senses = self._list_word_senses(lemma)
         common = self.lexicon.find_reading(lemma, tag)

@@ -51,7 +51,7 @@ def _move_adverb_forward(adjectives: Phrases, adverbs: Phrases) -> Phrase:
     return replace(adjectives[0], prefix=adverbs[0].text + adjectives[0].prefix)
 
 
-def _measure_comparison(amounts: Phrases, adjectives: Phrases) -> Phrase:
+def _build_differential_comparative(amounts: Phrases, adjectives: Phrases) -> Phrase:
     body = join_texts(adjectives[0].text.replace("更", "").removesuffix("的"), amounts[0].text)
     return replace(adjectives[0], prefix="", body=body)
 
@@ -70,6 +70,6 @@ ADJECTIVE_RULES = (
     Rule(
         "measured comparison",
         "(NP:quantity) (ADJECTIVE:adjectival/comparative)",
-        _measure_comparison,
+        _build_differential_comparative,
     ),
 )

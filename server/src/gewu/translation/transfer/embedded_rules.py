@@ -3,7 +3,7 @@
 from gewu.translation.chinese import fill_template, join_texts
 from gewu.translation.transfer.noun_rules import insert_description
 from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases, join_phrases
-from gewu.translation.transfer.predicates import surround_core
+from gewu.translation.transfer.predicates import attach_verb_modifiers
 from gewu.translation.transfer.rules import Rule, use_template
 
 # A long clause stays after its noun, unless the main verb is still to come.
@@ -15,7 +15,7 @@ def _build_degree_question(questions: Phrases, clause: Phrases) -> Phrase:
 
 
 def _complete_verb(verbs: Phrases, clause: Phrases) -> Phrase:
-    return surround_core(verbs[0], join_texts(verbs[0].body, join_phrases(clause)), [])
+    return attach_verb_modifiers(verbs[0], join_texts(verbs[0].body, join_phrases(clause)), [])
 
 
 def _build_time_phrase(subordinators: Phrases, subjects: Phrases, predicates: Phrases) -> Phrase:

@@ -7,7 +7,7 @@ from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases, join_phras
 from gewu.translation.transfer.rules import Rule, use_template
 
 
-def _prepend_owner(nouns: Phrases, modifiers: Phrases) -> Phrase:
+def _prepend_possessor(nouns: Phrases, modifiers: Phrases) -> Phrase:
     """Put a modifier before the determiner: 网络中的每个节点."""
     noun, modifier = nouns[0], modifiers[0].text.removeprefix("在").removesuffix("的")
     if modifiers[0].lemma == "of" and "owned" in modifiers[0].features:
@@ -76,7 +76,7 @@ NOUN_ATTACHMENT_RULES = (
         "(NP) (PP=from:nominal) (PP=to:remote)",
         use_template("从{1_dependent}到{2_dependent}的{0}"),
     ),
-    Rule("of-phrase", "(NP) (?!PP:bound) (PP=of)", _prepend_owner),
+    Rule("of-phrase", "(NP) (?!PP:bound) (PP=of)", _prepend_possessor),
     Rule(
         "descriptive preposition",
         "(NP) (PP=for/with/without/based_on/using/to/called/named/termed:nominal)",
@@ -85,7 +85,7 @@ NOUN_ATTACHMENT_RULES = (
     Rule(
         "location after a possessive", "(NP:possessive) (PP=in/on/over:nominal)", _insert_location
     ),
-    Rule("locative modifier", "(NP) (PP:nominal)", _prepend_owner),
+    Rule("locative modifier", "(NP) (PP:nominal)", _prepend_possessor),
     Rule(
         "postposed adjective",
         "(?!NP:quantity) (NP) (ADJECTIVE:postposed | ADJECTIVE=available/present (?=VP:finite))",

@@ -16,12 +16,12 @@ def _build_quantity(numbers: Phrases, units: Phrases) -> Phrase:
     return replace(unit, category=Tag.NUMBER, body=body).add_features("quantity")
 
 
-def _describe_amount(adjectives: Phrases, nouns: Phrases) -> Phrase:
+def _build_quantifier(adjectives: Phrases, nouns: Phrases) -> Phrase:
     body = join_texts(adjectives[0].text.removesuffix("的"), nouns[0].text, "的")
     return replace(adjectives[0], category=Tag.DETERMINER, prefix="", body=body)
 
 
-def _count_kinds(counts: Phrases) -> Phrase:
+def _apply_kind_classifier(counts: Phrases) -> Phrase:
     body = join_texts(counts[0].text.removesuffix("个"), "类")
     return replace(counts[0], category=Tag.DETERMINER, body=body)
 
@@ -88,12 +88,12 @@ NUMBER_RULES = (
         "described amount",
         "ARTICLE=a/an (ADJECTIVE)"
         " (NOUN=number/amount/quantity/fraction/proportion/portion/percentage) PREPOSITION=of",
-        _describe_amount,
+        _build_quantifier,
     ),
     Rule(
         "counted kinds",
         "(NUMBER/DETERMINER) NOUN=type/kind/sort PREPOSITION=of",
-        _count_kinds,
+        _apply_kind_classifier,
     ),
 )
 

@@ -26,7 +26,7 @@ def build_predicate(
         modifiers = [_mark_agent(verb, phrase) for phrase in modifiers]
 
     core, others = _build_core(verb, objects, modifiers)
-    predicate = surround_core(verb, core, others)
+    predicate = attach_verb_modifiers(verb, core, others)
     is_reported = verb.features >= {"passive", "reporting"} and not any(map(_is_agent, others))
     is_fronting = is_reported and core.partition("，")[0] == verb.body
     return predicate.add_features("fronting") if is_fronting else predicate
@@ -61,7 +61,7 @@ def _build_core(verb: Phrase, objects: Phrases, modifiers: Phrases) -> tuple[str
     return core, others
 
 
-def surround_core(verb: Phrase, core: str, modifiers: Phrases) -> Phrase:
+def attach_verb_modifiers(verb: Phrase, core: str, modifiers: Phrases) -> Phrase:
     """Return the verb phrase that has `modifiers` around `core`, the verb with its object."""
     trailing = [p for p in modifiers if p.category is Chunk.VP or "trailing" in p.features]
     leading = [phrase for phrase in modifiers if phrase not in trailing]

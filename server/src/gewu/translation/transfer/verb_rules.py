@@ -4,7 +4,11 @@ from dataclasses import replace
 
 from gewu.translation.chinese import fill_template, join_texts
 from gewu.translation.transfer.phrases import Chunk, Phrase, Phrases, join_phrases
-from gewu.translation.transfer.predicates import build_predicate, render_object, surround_core
+from gewu.translation.transfer.predicates import (
+    attach_verb_modifiers,
+    build_predicate,
+    render_object,
+)
 from gewu.translation.transfer.rules import Rule, use_template
 
 MAX_UNPUNCTUATED_LENGTH = 16
@@ -41,13 +45,15 @@ def _build_adjective_predicate(verbs: Phrases, adjectives: Phrases, modifiers: P
         core = stem if "negative" in verb.features else f"很{stem}"
     else:
         core = join_texts("是", stem, "的")
-    return surround_core(verb, core, modifiers).add_features(*adjective.features & {"impersonal"})
+    return attach_verb_modifiers(verb, core, modifiers).add_features(
+        *adjective.features & {"impersonal"}
+    )
 
 
 def _build_noun_predicate(verbs: Phrases, nouns: Phrases, modifiers: Phrases) -> Phrase:
     verb, noun = verbs[0], nouns[0]
     copula = "为" if "quantity" in noun.features else verb.body
-    return surround_core(verb, join_texts(copula, render_object(verb, noun)), modifiers)
+    return attach_verb_modifiers(verb, join_texts(copula, render_object(verb, noun)), modifiers)
 
 
 def _build_location_predicate(verbs: Phrases, locations: Phrases, modifiers: Phrases) -> Phrase:
@@ -55,7 +61,7 @@ def _build_location_predicate(verbs: Phrases, locations: Phrases, modifiers: Phr
     is_verbal = location.startswith("在") or any("stative" in p.features for p in locations)
     is_adverbial = verbs[0].dependent and not locations  # "The ship is at sea."
     core = location if is_verbal or is_adverbial else join_texts(verbs[0].body, location)
-    return surround_core(verbs[0], core, modifiers)
+    return attach_verb_modifiers(verbs[0], core, modifiers)
 
 
 def _build_causative(
@@ -68,20 +74,20 @@ def _build_causative(
         else objects[0].text
     )
     core = join_texts("使", causee, link, _remove_particle(results[0]))
-    return surround_core(verbs[0], core, modifiers)
+    return attach_verb_modifiers(verbs[0], core, modifiers)
 
 
 def _build_ditransitive(verbs: Phrases, objects: Phrases, modifiers: Phrases) -> Phrase:
     verb, (recipient, theme) = verbs[0], objects
     template = _DITRANSITIVE_TEMPLATES[verb.lemma]
-    return surround_core(
+    return attach_verb_modifiers(
         verb, fill_template(template, recipient.text, object=theme.text), modifiers
     )
 
 
 def _build_linking_predicate(verbs: Phrases, adjectives: Phrases, modifiers: Phrases) -> Phrase:
     core = join_texts(verbs[0].body, _remove_particle(adjectives[0]))
-    return surround_core(verbs[0], core, modifiers)
+    return attach_verb_modifiers(verbs[0], core, modifiers)
 
 
 def _coordinate_predicates(first: Phrases, conjunctions: Phrases, second: Phrases) -> Phrase:

@@ -38,7 +38,7 @@ def _grade_as_sufficient(adjectives: Phrases) -> Phrase:
     return replace(adjectives[0], prefix="足够").add_features("graded")
 
 
-def _announce_result(adjectives: Phrases) -> Phrase:
+def _build_result_construction(adjectives: Phrases) -> Phrase:
     body = join_texts("非常", adjectives[0].text.removesuffix("的"), "，以至于")
     return replace(adjectives[0], prefix="", body=body).add_features("graded")
 
@@ -51,7 +51,7 @@ WORD_RULES = (
     ),
     Rule("than with a preposition", "(PREPOSITION=than) PREPOSITION", _compare_with_phrase),
     Rule("enough", "(ADJECTIVE) ADVERB/DETERMINER=enough", _grade_as_sufficient),
-    Rule("so that", "ADVERB=so (ADJECTIVE) THAT", _announce_result),
+    Rule("so that", "ADVERB=so (ADJECTIVE) THAT", _build_result_construction),
     Rule("graded adverb", "(ADVERB:degree) (ADVERB)", use_template("{0}{1}", head=1)),
     Rule(
         "correlative",

@@ -1,6 +1,6 @@
 import pytest
 
-from gewu.translation.analysis.repair import join_lines, join_split_words
+from gewu.text.repair import join_lines, join_split_words
 
 
 @pytest.mark.parametrize(
