@@ -79,6 +79,19 @@ test("the phrase around the tapped word is offered", async () => {
   expect(await screen.findByText("迎角；攻角")).toBeOnTheScreen();
 });
 
+test.each(["normal", "offline"] as const)(
+  "a word without an entry opens the phrase around it when the server is %s",
+  async (serverMode) => {
+    const app = await loadTestAppWithPacks(["it", "general"]);
+    await renderBaseScreen(app);
+    app.services.server.mode = serverMode;
+
+    tapWord("over TCP/IP links", "TCP");
+
+    expect(await screen.findByText("传输控制协议/网际协议")).toBeOnTheScreen();
+  },
+);
+
 test("an entry id opens that entry instead of the tapped word", async () => {
   await renderBaseScreen(await loadTestAppWithPacks());
 

@@ -19,7 +19,10 @@ interface TapResolutionState {
   error: Error | null;
 }
 
-/** Resolves a tap in the installed packs, and on the server if none of them has the word. */
+/**
+ * Resolves a tap in the installed packs, and on the server if none of them has the word. A word
+ * that has no entry in either resolves to the phrase around it, if there is one.
+ */
 export function useTapResolution({ text, offset, headword }: LookupRequest): TapResolutionState {
   const api = useApi();
   const { packs, packsKey } = useInstalledPacks();
@@ -50,6 +53,9 @@ export function useTapResolution({ text, offset, headword }: LookupRequest): Tap
   if (tap && isRemoteWord && remote.data) {
     const { entry, lemma } = remote.data;
     return { tap: { ...tap, headword: entry.headword, lemma }, isResolving: false, error: null };
+  }
+  if (tap?.phrase && isRemoteWord && !remote.isLoading) {
+    return { tap: { ...tap, headword: tap.phrase }, isResolving: false, error: null };
   }
   return { tap, isResolving: local.isLoading || remote.isLoading, error: remote.error };
 }
