@@ -2,7 +2,7 @@ import { setUpDevice } from "./support/device";
 import {
   choosePhoto,
   denyMediaPermissions,
-  dragThrough,
+  dragPointer,
   renderPhoto,
   writeCell,
 } from "./support/recognition";
@@ -30,7 +30,7 @@ test("a word on a cropped photo opens the lookup sheet", async ({ page, context 
   const image = page.getByLabel("Your photo");
   const { width, height } = await image.boundingBox();
 
-  await dragThrough(image, [
+  await dragPointer(image, [
     [width / 2, height],
     [width / 2, height / 2],
   ]);

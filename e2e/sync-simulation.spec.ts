@@ -30,7 +30,7 @@ async function runStep(
   const device = devices[deviceIndex];
   switch (action.kind) {
     case "edit":
-      return history.makeEdit(device.client.userData, action.edit);
+      return history.applyEdit(device.client.userData, action.edit);
     case "sync":
       return device.syncRecords();
     case "syncWithFault":
@@ -51,7 +51,7 @@ function syncWithFault(device: SimulatedDevice, history: EditHistory, fault: Fau
       return device.syncWithDroppedResponse();
     case "editInFlight":
       return device.syncWithEditInFlight(() =>
-        history.makeEdit(device.client.userData, fault.edit),
+        history.applyEdit(device.client.userData, fault.edit),
       );
     case "crash":
       return device.syncWithCrash(fault.completedWriteCount);

@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 
-const RELEASE = { APP_VARIANT: "", API_BASE_URL: "https://api.example.com" };
+const RELEASE_ENVIRONMENT = { APP_VARIANT: "", API_BASE_URL: "https://api.example.com" };
 
 function readConfig(environment) {
   const output = execFileSync(
@@ -25,7 +25,7 @@ describe("a release build", () => {
   let config, ios, android;
 
   beforeAll(() => {
-    config = readConfig(RELEASE);
+    config = readConfig(RELEASE_ENVIRONMENT);
     ({ ios, android } = config._internal.modResults);
   });
 
@@ -112,7 +112,7 @@ describe("a release build", () => {
 });
 
 test.each(["", "http://api.example.com"])("a release build refuses API_BASE_URL %p", (url) => {
-  expect(() => readConfig({ ...RELEASE, API_BASE_URL: url })).toThrow(
+  expect(() => readConfig({ ...RELEASE_ENVIRONMENT, API_BASE_URL: url })).toThrow(
     "requires an https API_BASE_URL",
   );
 });

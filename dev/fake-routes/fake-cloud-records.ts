@@ -6,7 +6,7 @@ interface Row {
   updatedAt: string;
   syncedAt: number;
   /** Adds the record to its collection in `recordSet`. */
-  addTo: (recordSet: RecordSet) => void;
+  addToRecordSet: (recordSet: RecordSet) => void;
 }
 
 /** One account's records. Unlike the real server, it neither validates, clamps nor pages. */
@@ -30,7 +30,7 @@ export class FakeCloudRecords {
   listRecords(since = 0): RecordSet {
     const recordSet = createRecordSet();
     for (const row of this.rows.values()) {
-      if (row.syncedAt > since) row.addTo(recordSet);
+      if (row.syncedAt > since) row.addToRecordSet(recordSet);
     }
     return recordSet;
   }
@@ -44,11 +44,11 @@ export class FakeCloudRecords {
       const key = `${name}/${KEY_GETTERS[name](record)}`;
       let row = this.rows.get(key);
       if (!row || record.updatedAt > row.updatedAt) {
-        const addTo = (recordSet: RecordSet) => recordSet[name].push(record);
-        row = { updatedAt: record.updatedAt, syncedAt: ++this.lastSyncedAt, addTo };
+        const addToRecordSet = (recordSet: RecordSet) => recordSet[name].push(record);
+        row = { updatedAt: record.updatedAt, syncedAt: ++this.lastSyncedAt, addToRecordSet };
         this.rows.set(key, row);
       }
-      row.addTo(winners);
+      row.addToRecordSet(winners);
     }
   }
 }

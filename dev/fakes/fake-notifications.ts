@@ -30,11 +30,13 @@ export class FakeNotifications implements Notifications {
     this.hasOpenedSystemSettings = true;
   }
 
-  async replaceScheduled(notifications: readonly ScheduledNotification[]): Promise<void> {
+  async replaceScheduledNotifications(
+    notifications: readonly ScheduledNotification[],
+  ): Promise<void> {
     this.scheduled = notifications;
   }
 
-  async dismissDelivered(): Promise<void> {
+  async dismissDeliveredNotifications(): Promise<void> {
     this.deliveredCount = 0;
   }
 

@@ -1,4 +1,4 @@
-import type { EventSocket } from "@/src/lib/api/api-client";
+import type { EventSocket } from "@/src/lib/platform/api-connection";
 
 /** The app's end of a WebSocket. A test plays the server through the `emit` methods. */
 export class FakeSocket implements EventSocket {

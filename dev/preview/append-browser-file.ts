@@ -1,4 +1,4 @@
-import type { LocalFile } from "@/src/lib/api/append-file";
+import type { LocalFile } from "@/src/lib/platform/append-file";
 
 /** A browser's FormData takes a file's bytes instead of its URI. */
 export async function appendBrowserFile(

@@ -19,7 +19,7 @@ export function createBrowserNotifications(): Notifications {
       return getPermission();
     },
     openSystemSettings: grantPermission,
-    async replaceScheduled(notifications) {
+    async replaceScheduledNotifications(notifications) {
       timers.forEach((timer) => window.clearTimeout(timer));
       const action = { label: i18n.t("study.today.start"), onPress: () => tapListener?.() };
       timers = notifications
@@ -28,7 +28,7 @@ export function createBrowserNotifications(): Notifications {
         .map(({ body, delayMs }) => window.setTimeout(() => showToast(body, action), delayMs));
     },
     // A toast dismisses itself.
-    dismissDelivered: async () => {},
+    dismissDeliveredNotifications: async () => {},
     subscribeToTaps(listener) {
       tapListener = listener;
       return () => (tapListener = null);

@@ -1,8 +1,8 @@
 import type { PermissionSource } from "@/src/lib/platform/permission";
 
-const CONSTRAINTS = { camera: { video: true }, microphone: { audio: true } };
+const MEDIA_CONSTRAINTS = { camera: { video: true }, microphone: { audio: true } };
 
-export function createBrowserPermission(name: keyof typeof CONSTRAINTS): PermissionSource {
+export function createBrowserPermission(name: keyof typeof MEDIA_CONSTRAINTS): PermissionSource {
   return {
     async getPermission() {
       const { state } = await navigator.permissions.query({ name });
@@ -13,7 +13,7 @@ export function createBrowserPermission(name: keyof typeof CONSTRAINTS): Permiss
     },
     async requestPermission() {
       try {
-        closeStream(await navigator.mediaDevices.getUserMedia(CONSTRAINTS[name]));
+        closeStream(await navigator.mediaDevices.getUserMedia(MEDIA_CONSTRAINTS[name]));
         return { status: "granted", canAskAgain: true };
       } catch {
         return { status: "denied", canAskAgain: false };

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 /** Waits for the control with the accessible `name` and presses it. */
 export async function pressButton(name: string | RegExp, role = "button"): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name }));
 }

@@ -22,7 +22,8 @@ jest.mock("@gorhom/bottom-sheet", () => {
 jest.mock("expo-network", () => ({ useNetworkState: () => ({ isConnected: true }) }));
 
 // expo-router's renderRouter turns fake timers on, so every phone test starts with them.
-beforeEach(() => jest.useFakeTimers());
+// A fixed local noon keeps the results independent of the real date and time of day.
+beforeEach(() => jest.useFakeTimers({ now: new Date("2027-03-01T12:00") }));
 afterEach(() => jest.clearAllTimers());
 
 // expo-router/drawer still imports InteractionManager.

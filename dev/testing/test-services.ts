@@ -10,22 +10,22 @@ import { FakeSecureStore } from "@/dev/fakes/fake-secure-store";
 import { FakeSharedText } from "@/dev/fakes/fake-shared-text";
 import { MemoryPackStorage } from "@/dev/fakes/memory-pack-storage";
 import { MemoryStorage } from "@/dev/fakes/memory-storage";
-import type { ApiConnection } from "@/src/lib/api/api-client";
+import type { ApiConnection } from "@/src/lib/platform/api-connection";
 import type { PlatformServices } from "@/src/lib/platform/services";
 
 /** One phone in memory. Launching the app twice on the same instance is a restart. */
 export class TestServices implements PlatformServices {
   readonly apiConnection: ApiConnection;
-  readonly backHandler = new FakeBackHandler();
-  readonly packStorage = new MemoryPackStorage();
   readonly audioOutput = new FakeAudioOutput();
-  readonly secureStore = new FakeSecureStore();
-  readonly notifications = new FakeNotifications();
-  readonly dateTimePicker = new FakeDateTimePicker();
-  readonly fileTransfer = new FakeFileTransfer();
   readonly audioRecorder = new FakeAudioRecorder();
+  readonly backHandler = new FakeBackHandler();
   readonly cameraPermission = new FakePermission();
+  readonly dateTimePicker = new FakeDateTimePicker();
   readonly deleteTemporaryFile = jest.fn(async (_uri: string) => {});
+  readonly fileTransfer = new FakeFileTransfer();
+  readonly notifications = new FakeNotifications();
+  readonly packStorage = new MemoryPackStorage();
+  readonly secureStore = new FakeSecureStore();
   readonly setColorScheme = jest.fn();
   readonly sharedText = new FakeSharedText();
   readonly storage = new MemoryStorage();

@@ -5,7 +5,7 @@ import { setUpDevice } from "@/e2e/support/device";
 import {
   choosePhoto,
   denyMediaPermissions,
-  dragThrough,
+  dragPointer,
   renderPhoto,
   writeCell,
 } from "@/e2e/support/recognition";
@@ -32,11 +32,11 @@ scene("camera", async ({ page, context, t, captureScreen }) => {
   await choosePhoto(libraryButton, await renderPhoto(page, PAGE_HTML));
   const image = page.getByLabel(t("recognition.camera.photo"));
   const { width, height } = await image.boundingBox();
-  await dragThrough(image, [
+  await dragPointer(image, [
     [0, 0],
     [12, 12],
   ]);
-  await dragThrough(image, [
+  await dragPointer(image, [
     [width, height],
     [width - 12, height * 0.63],
   ]);

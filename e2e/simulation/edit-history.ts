@@ -43,7 +43,7 @@ export class EditHistory {
   /** An edit's id is its index. */
   private readonly edits: RecordedEdit[] = [];
 
-  async makeEdit(
+  async applyEdit(
     userData: UserData,
     { collectionName, keyIndex, isDeletion }: Edit,
   ): Promise<void> {

@@ -53,10 +53,10 @@ export class SimulatedDevice {
     this.api.interceptors.response.eject(interceptorId);
   }
 
-  async syncWithEditInFlight(makeEdit: () => Promise<void>): Promise<void> {
+  async syncWithEditInFlight(applyEdit: () => Promise<void>): Promise<void> {
     const interceptorId = this.api.interceptors.request.use(async (request) => {
       this.api.interceptors.request.eject(interceptorId);
-      await makeEdit();
+      await applyEdit();
       return request;
     });
     await this.syncRecords();

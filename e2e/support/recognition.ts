@@ -27,7 +27,7 @@ export function denyMediaPermissions(page: Page): Promise<void> {
 }
 
 /** Drags through `positions`, which are in pixels from the top left corner of `element`. */
-export async function dragThrough(element: Locator, positions: Position[]): Promise<void> {
+export async function dragPointer(element: Locator, positions: Position[]): Promise<void> {
   const { mouse } = element.page();
   const box = await element.boundingBox();
   for (const [index, [x, y]] of positions.entries()) {
@@ -50,10 +50,10 @@ function buildArc([x, y]: Position, startDegrees: number, endDegrees: number): P
 
 /** Writes the word "cell" on `canvas`. */
 export async function writeCell(canvas: Locator): Promise<void> {
-  await dragThrough(canvas, buildArc([90, 340], 45, 315));
-  await dragThrough(canvas, [[135, 340], ...buildArc([160, 340], 0, 320)]);
+  await dragPointer(canvas, buildArc([90, 340], 45, 315));
+  await dragPointer(canvas, [[135, 340], ...buildArc([160, 340], 0, 320)]);
   for (const x of [220, 262]) {
-    await dragThrough(canvas, [
+    await dragPointer(canvas, [
       [x, 262],
       [x - 3, 368],
     ]);

@@ -1,27 +1,15 @@
-import axios, { type AxiosInstance, type CreateAxiosDefaults, isAxiosError } from "axios";
+import axios, { type AxiosInstance, isAxiosError } from "axios";
+
+import type { HttpConnection } from "@/src/lib/platform/api-connection";
 
 import { ApiError } from "./api-error";
-import type { LocalFile } from "./append-file";
 import type { components } from "./schema";
 
 export type ApiClient = AxiosInstance;
 /** The request and response bodies, generated from server/openapi.json. */
 export type ApiSchemas = components["schemas"];
 
-export const REQUEST_TIMEOUT_MS = 15_000;
-
-export type EventSocket = Pick<WebSocket, "onopen" | "onmessage" | "onclose" | "send" | "close">;
-
-interface HttpConnection {
-  baseUrl: string;
-  adapter: CreateAxiosDefaults["adapter"];
-}
-
-export interface ApiConnection extends HttpConnection {
-  openSocket: (url: string) => EventSocket;
-  /** Adds a file on the device to a multipart form. */
-  appendFile: (form: FormData, field: string, file: LocalFile) => Promise<void>;
-}
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Creates the app's one HTTP client. Its requests reject with ApiError. */
 export function createApiClient(connection: HttpConnection, getLanguage: () => string): ApiClient {

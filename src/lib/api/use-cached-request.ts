@@ -3,9 +3,9 @@ import { z } from "zod";
 
 import { runInBackground } from "@/src/lib/log/log";
 import { useServices } from "@/src/lib/platform/services";
+import { buildStoredValueQuery, saveStoredValue } from "@/src/lib/platform/use-stored-value";
 import type { KeyValueStorage } from "@/src/lib/storage/key-value-storage";
 import type { StoredValue } from "@/src/lib/storage/stored-value";
-import { buildStoredValueQuery, saveStoredValue } from "@/src/lib/storage/use-stored-value";
 
 import type { ApiClient } from "./api-client";
 import { useApi } from "./use-api";

@@ -3,6 +3,8 @@ import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { FAKE_SIGN_IN_CODE } from "@/dev/fake-routes/fake-accounts";
 import { buildCards, buildPlan } from "@/dev/fixtures/study-records";
+import { advanceTime } from "@/dev/testing/advance-time";
+import { pressButton } from "@/dev/testing/press-button";
 import { loadTestApp, renderApp } from "@/dev/testing/render-app";
 import {
   EMAIL,
@@ -13,10 +15,6 @@ import {
   syncDevices,
 } from "@/dev/testing/sync-device";
 import { TestServices } from "@/dev/testing/test-services";
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function submitEmail() {
   fireEvent.changeText(await screen.findByLabelText("E-mail address"), EMAIL);
@@ -71,7 +69,7 @@ test("a new code is offered after the countdown", async () => {
   await submitEmail();
   await screen.findByText("New code in 60 s");
 
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceTime(60_000);
 
   expect(await screen.findByRole("button", { name: "Send a new code" })).toBeOnTheScreen();
 });
@@ -166,11 +164,11 @@ test("signing out cancels the account's reminders", async () => {
   const { session, services } = await openAccount();
   await act(() => session.userData.cards.edit(() => buildCards(1, { nextDue: "2020-01-01" })));
   await act(() => session.userData.plans.edit(() => [buildPlan()]));
-  await act(() => jest.advanceTimersByTimeAsync(5_000));
+  await advanceTime(5_000);
   expect(services.notifications.scheduled).not.toEqual([]);
 
   await act(() => session.signOut());
-  await act(() => jest.advanceTimersByTimeAsync(5_000));
+  await advanceTime(5_000);
 
   expect(services.notifications.scheduled).toEqual([]);
 });

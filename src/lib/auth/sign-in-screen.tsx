@@ -3,9 +3,10 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { navigateBack } from "@/src/lib/components/navigate-back";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { showToast } from "@/src/lib/components/toast";
-import { goBack, TopBar } from "@/src/lib/components/top-bar";
+import { TopBar } from "@/src/lib/components/top-bar";
 
 import { CodeForm } from "./code-form";
 import { EmailForm } from "./email-form";
@@ -31,7 +32,7 @@ export function SignInScreen(): ReactElement {
 
   function finishSignIn(): void {
     showToast(t("auth.signedIn"));
-    goBack();
+    navigateBack();
   }
 
   return (

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { describeError } from "@/src/lib/api/describe-error";
 import { useCachedRequest } from "@/src/lib/api/use-cached-request";
-import { sortByFieldOrder } from "@/src/lib/catalogue/field-order";
 import { useCatalogueNames } from "@/src/lib/catalogue/use-catalogue";
 import { Banner } from "@/src/lib/components/banner";
 import { ListCard } from "@/src/lib/components/card";
 import { LoadingState } from "@/src/lib/components/loading-state";
 import { FieldHeading } from "@/src/lib/components/section-heading";
 import { groupBy } from "@/src/lib/dictionary/collections";
+import { sortByFieldOrder } from "@/src/lib/dictionary/field-order";
 import { useFieldOrder } from "@/src/lib/user-data/use-preferences";
 import { useRecords, useUserData } from "@/src/lib/user-data/use-user-data";
 

@@ -8,7 +8,7 @@ import {
   useCachedRequest,
 } from "@/src/lib/api/use-cached-request";
 import { useServices } from "@/src/lib/platform/services";
-import { buildStoredValueQuery } from "@/src/lib/storage/use-stored-value";
+import { buildStoredValueQuery } from "@/src/lib/platform/use-stored-value";
 
 import { type Book, buildBookRequest } from "./book";
 

@@ -1,11 +1,11 @@
 import { useMemo } from "react";
 
 import { type CachedRequestState, useCachedRequest } from "@/src/lib/api/use-cached-request";
+import { sortByFieldOrder } from "@/src/lib/dictionary/field-order";
 import { useLocalize } from "@/src/lib/i18n/language";
 import { useFieldOrder } from "@/src/lib/user-data/use-preferences";
 
 import { type Catalogue, catalogueRequest, type Field } from "./catalogue";
-import { sortByFieldOrder } from "./field-order";
 
 export function useCatalogue(): CachedRequestState<Catalogue> {
   return useCachedRequest(catalogueRequest);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
+import { type StoredValueState, useStoredValue } from "@/src/lib/platform/use-stored-value";
 import type { StoredValue } from "@/src/lib/storage/stored-value";
-import { type StoredValueState, useStoredValue } from "@/src/lib/storage/use-stored-value";
 
 const storedSelectedFieldIds: StoredValue<string[]> = {
   key: "device/selected-fields",

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useBackButton } from "@/src/lib/hooks/use-back-button";
+import { useBackButton } from "@/src/lib/platform/use-back-button";
 
 interface BackButtonListenerProps {
   onPress: () => void;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useBackButton } from "@/src/lib/hooks/use-back-button";
+import { useBackButton } from "@/src/lib/platform/use-back-button";
 
 import { IconButton } from "./icon-button";
 import { Text } from "./text";

@@ -29,14 +29,14 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const { mutate, isPending, error } = useMutation({ mutationFn: onConfirm, onSuccess: onClose });
 
-  function dismissUnlessPending(): void {
+  function dismissDialog(): void {
     if (!isPending) onClose();
   }
 
   return (
     <Dialog
       title={title}
-      onDismiss={dismissUnlessPending}
+      onDismiss={dismissDialog}
       actions={
         <>
           <Button

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import { useBackButton } from "@/src/lib/hooks/use-back-button";
+import { useBackButton } from "@/src/lib/platform/use-back-button";
 import { radii } from "@/src/lib/theme/metrics";
 import { useColors } from "@/src/lib/theme/theme";
 

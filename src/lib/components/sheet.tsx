@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useBackButton } from "@/src/lib/hooks/use-back-button";
+import { useBackButton } from "@/src/lib/platform/use-back-button";
 import { radii } from "@/src/lib/theme/metrics";
 import { useColors } from "@/src/lib/theme/theme";
 

@@ -1,10 +1,11 @@
-import { router, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
 import { DrawerActions } from "expo-router/react-navigation";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "./icon-button";
+import { navigateBack } from "./navigate-back";
 import { Text } from "./text";
 
 interface TopBarProps {
@@ -13,18 +14,12 @@ interface TopBarProps {
   children?: ReactNode;
 }
 
-/** Returns to the previous screen, or to Home when a link opened the current one. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
-
 /** The bar of a secondary screen, with a back arrow. */
 export function TopBar({ title, children }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <IconButton icon="arrow-left" label={t("common.back")} onPress={goBack} />
+      <IconButton icon="arrow-left" label={t("common.back")} onPress={navigateBack} />
       <BarTitle title={title} />
       {children}
     </View>

@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { TODAY } from "@/dev/fixtures/study-records";
+import { pressButton } from "@/dev/testing/press-button";
 import { loadTestApp, renderApp, renderComponent, type TestApp } from "@/dev/testing/render-app";
 import { addCalendarDays } from "@/src/lib/dates/calendar";
 
@@ -13,13 +14,13 @@ beforeEach(async () => {
   app = await loadTestApp();
 });
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press((await screen.findAllByRole("button", { name }))[0]);
+async function markNextItemDone() {
+  await userEvent.press((await screen.findAllByRole("button", { name: "Mark as done" }))[0]);
 }
 
 async function finishBothItems() {
-  await pressButton("Mark as done");
-  await pressButton("Mark as done");
+  await markNextItemDone();
+  await markNextItemDone();
 }
 
 /** Finishes each of the `dayCount` days up to today, except `skippedDate`. */
@@ -91,7 +92,7 @@ test("finishing both items starts a streak", async () => {
 test("the Study tab counts the items that are done", async () => {
   renderApp(app, "/study");
   await pressButton("Daily, 0 of 2 done");
-  await pressButton("Mark as done");
+  await markNextItemDone();
   await pressButton("Back");
   expect(await screen.findByText("1/2")).toBeOnTheScreen();
 });

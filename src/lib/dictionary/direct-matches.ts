@@ -8,7 +8,7 @@ import { MAX_PHRASE_WORD_COUNT } from "./resolve-words";
 import { buildResultRow, classifyHeadwordMatch } from "./result-rows";
 import type { ResultRow } from "./search-types";
 
-const ORDINARY_WORD = /^\p{L}\p{Ll}*$/u;
+const LOWER_OR_TITLE_CASE_WORD = /^\p{L}\p{Ll}*$/u;
 
 interface DirectMatches {
   rows: ResultRow[];
@@ -46,7 +46,7 @@ export async function findDirectMatches(index: FormIndex, query: string): Promis
   const guessedRows = await findLemmaRows(index, guessedLemmas);
   return {
     rows: [...guessedRows, ...keyOnlyRows],
-    isExact: guessedRows.length > 0 && !ORDINARY_WORD.test(query),
+    isExact: guessedRows.length > 0 && !LOWER_OR_TITLE_CASE_WORD.test(query),
   };
 }
 

@@ -71,20 +71,20 @@ export function containsExample(senses: string): boolean {
 }
 
 function decodeInflection(unit: string): Inflection {
-  return { kind: getByCode(INFLECTION_KINDS_BY_CODE, unit.charAt(0)), form: unit.slice(1) };
+  return { kind: getValueByCode(INFLECTION_KINDS_BY_CODE, unit.charAt(0)), form: unit.slice(1) };
 }
 
 function decodeSense(pack: Pack, group: string): Sense {
   const [senseRecord = "", ...exampleRecords] = group.split(RECORD_SEPARATOR);
   const [pos = "", glossZh = "", sourceCode, glossEn = null] = splitUnits(senseRecord);
-  const { id: sourceId, isModelWritten } = getByCode(pack.metadata.sources, sourceCode);
+  const { id: sourceId, isModelWritten } = getValueByCode(pack.metadata.sources, sourceCode);
   const examples = exampleRecords.map((record) => decodeExample(pack, record));
   return { pos, glossZh, glossEn, sourceId, isModelWritten, examples };
 }
 
 function decodeExample(pack: Pack, record: string): Example {
   const [en = "", zh = "", sourceCode, attribution = null] = splitUnits(record);
-  const { id: sourceId, isModelWritten } = getByCode(pack.metadata.sources, sourceCode);
+  const { id: sourceId, isModelWritten } = getValueByCode(pack.metadata.sources, sourceCode);
   return { en, zh, sourceId, isModelWritten, attribution };
 }
 
@@ -96,7 +96,7 @@ function splitUnits(record: string): string[] {
   return record === "" ? [] : record.split(UNIT_SEPARATOR);
 }
 
-function getByCode<Value>(values: readonly Value[], code: string | undefined): Value {
+function getValueByCode<Value>(values: readonly Value[], code: string | undefined): Value {
   const value = values[Number(code)];
   if (value === undefined) {
     throw new RangeError(`Pack has the code ${code}; expected one below ${values.length}`);

@@ -76,7 +76,7 @@ export function rankGlossMatches(matches: readonly GlossMatch[]): ReverseCandida
   return (
     Array.from(matchesByHeadword.values())
       .filter(
-        ([best]) => !isMereInflection(best, matchesByHeadword.get(best.entry.lemma ?? "")?.[0]),
+        ([best]) => !isInflectionOnly(best, matchesByHeadword.get(best.entry.lemma ?? "")?.[0]),
       )
       // Among equals, the translation that more dictionaries give is the more usual one.
       .sort((left, right) => compareMatches(left[0], right[0]) || right.length - left.length)
@@ -119,7 +119,7 @@ function getRankingFrequency({ headword, frequency }: GlossedEntry): number {
 }
 
 /** A gerund such as "routing" names a concept, so it stays beside its lemma. */
-function isMereInflection(match: GlossMatch, lemmaMatch: GlossMatch | undefined): boolean {
+function isInflectionOnly(match: GlossMatch, lemmaMatch: GlossMatch | undefined): boolean {
   if (!lemmaMatch || lemmaMatch.entry.lemma === match.entry.headword) {
     return false;
   }

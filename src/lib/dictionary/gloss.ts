@@ -1,4 +1,4 @@
-const NOTES = /（[^）]*）/g;
+const PARENTHESIZED_NOTES = /（[^）]*）/g;
 const TERM_SEPARATOR = "；";
 const TERM_SEPARATOR_OUTSIDE_NOTE = /；(?![^（]*）)/;
 const INFLECTION_NOTE =
@@ -8,7 +8,7 @@ const SHORT_GLOSS_TERM_COUNT = 4;
 
 /** Returns the terms of `glossZh` without their notes. */
 export function listGlossTerms(glossZh: string): string[] {
-  return glossZh.replace(NOTES, "").split(TERM_SEPARATOR);
+  return glossZh.replace(PARENTHESIZED_NOTES, "").split(TERM_SEPARATOR);
 }
 
 export function shortenGloss(glossZh: string): string {

@@ -26,7 +26,7 @@ export async function readListedRows<Row>(
  * Cuts `lists` to `limit` entries in all: the first of each list, then the most frequent ones.
  * Lists take turns among entries of equal frequency, and are read no further than needed.
  */
-export function takeMostFrequent(
+export function selectMostFrequentRanks(
   lists: readonly RankList<Iterable<number, undefined>>[],
   limit: number,
 ): { lists: RankList[]; isCapped: boolean } {

@@ -70,7 +70,7 @@ function chooseEntry(index: FormIndex, form: string, lemmas: string[]): Resolved
     .flatMap((lemma) => index.getEntries(lemma, "headword"))
     .find((entry) => !entry.isSuspectedMisspelling);
   const entry =
-    listOwnEntries(index, form).find((ownEntry) => !isMereInflection(ownEntry, lemmaEntry)) ??
+    listOwnEntries(index, form).find((ownEntry) => !isInflectionOnly(ownEntry, lemmaEntry)) ??
     lemmaEntry ??
     index.getEntries(form, "headword")[0] ??
     index.getEntries(form, "alias")[0];
@@ -85,7 +85,7 @@ function listOwnEntries(index: FormIndex, form: string): Entry[] {
     .filter(({ headword }) => headword === form || headword === spelling);
 }
 
-function isMereInflection(entry: Entry, lemmaEntry: Entry | undefined): boolean {
+function isInflectionOnly(entry: Entry, lemmaEntry: Entry | undefined): boolean {
   const isRarePlural =
     entry.headword.endsWith("s") &&
     entry.headword === entry.headwordNorm &&

@@ -8,7 +8,7 @@ import { getFrequency, type Pack } from "./pack";
 import type { MatchKind, ResultRow } from "./search-types";
 
 /** Up to this frequency, hardly any text uses a word. */
-export const MAX_OBSCURE_FREQUENCY = 5;
+export const MAX_RARE_WORD_FREQUENCY = 5;
 
 export const SUMMARY_COLUMNS = "rank, headword, senses";
 export type SummaryRow = Pick<EntryRow, "rank" | "headword" | "senses">;
@@ -35,7 +35,7 @@ export function classifyHeadwordMatch(query: string, { headword, frequency }: En
   const isWrittenDifferently =
     isAbbreviation(headword) || (headword.includes(" ") && listWords(query).length === 1);
   const isUnlikely =
-    isPluralOfAbbreviation(query) || (isWrittenDifferently && frequency <= MAX_OBSCURE_FREQUENCY);
+    isPluralOfAbbreviation(query) || (isWrittenDifferently && frequency <= MAX_RARE_WORD_FREQUENCY);
   return isUnlikely && headword !== query ? "keyOnly" : "exact";
 }
 

@@ -24,7 +24,12 @@ import {
 } from "./gloss-ranking";
 import { getFrequency } from "./pack";
 import type { PackSet } from "./pack-set";
-import { countRanks, type RankList, readListedRows, takeMostFrequent } from "./ranked-entries";
+import {
+  countRanks,
+  type RankList,
+  readListedRows,
+  selectMostFrequentRanks,
+} from "./ranked-entries";
 import type { ReverseMatches } from "./search-types";
 
 // How many entries' glosses one query reads. The index chooses the most promising ones.
@@ -119,7 +124,7 @@ function readCandidates(packSet: PackSet, tiers: CandidateTier[]): Promise<Gloss
   for (const listTier of tiers) {
     const remainingCount = MAX_CHECKED_ENTRIES - countRanks(candidates);
     if (remainingCount > 0) {
-      candidates.push(...takeMostFrequent(listTier(), remainingCount).lists);
+      candidates.push(...selectMostFrequentRanks(listTier(), remainingCount).lists);
     }
   }
   return packSet.collectResults(async (pack) => {

@@ -22,7 +22,7 @@ export const MAX_GROUP_ROWS = 5;
 export const MAX_DICTIONARY_ROWS = 500;
 
 // Its only wildcard is a final question mark.
-const QUESTION = /^[^?*？＊]+[?？]$/;
+const QUESTION_PATTERN = /^[^?*？＊]+[?？]$/;
 
 type Matches =
   HeadwordMatches | WildcardMatches | ReverseMatches | { queryType: "rejectedWildcard" };
@@ -109,7 +109,7 @@ async function findMatches(
   }
   // After a miss the symbols may be text: "A* sea", "what is latency?".
   const literalMatches = await searchLiteralText(packSet, query, getRowLimit);
-  return literalMatches.groups.length > 0 || QUESTION.test(query)
+  return literalMatches.groups.length > 0 || QUESTION_PATTERN.test(query)
     ? literalMatches
     : wildcardMatches;
 }

@@ -70,7 +70,7 @@ export interface ReverseMatches {
   candidates: ReverseCandidate[];
 }
 
-export interface SearchNotices {
+interface SearchNotices {
   /** Fields outside `selectedFieldIds` that have a match, in the user's order. */
   otherFieldIds: string[];
   /** Dictionaries whose packs could not be read and need a new download. */
@@ -78,8 +78,8 @@ export interface SearchNotices {
 }
 
 export type HeadwordResult = HeadwordMatches & SearchNotices;
-export type WildcardResult = WildcardMatches & SearchNotices;
-export type ReverseResult = ReverseMatches & SearchNotices;
+type WildcardResult = WildcardMatches & SearchNotices;
+type ReverseResult = ReverseMatches & SearchNotices;
 
 export type SearchResult =
   | { queryType: "empty" }

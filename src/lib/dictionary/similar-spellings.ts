@@ -23,11 +23,11 @@ export function createBlockScanner(typed: string, maxEditCount: 1 | 2): BlockSca
 
   function findCandidates(block: SpellingBlock, maxBitCount: number): number[] {
     if (!canSearchFragments) {
-      return findCloseSignatures(block.signatures, signature, maxBitCount);
+      return findSimilarSignatures(block.signatures, signature, maxBitCount);
     }
     const indexes = findFragmentMatches(block, fragments, maxEditCount);
     const signatures = indexes.map((index) => block.signatures[index] ?? 0);
-    const positions = findCloseSignatures(signatures, signature, maxBitCount);
+    const positions = findSimilarSignatures(signatures, signature, maxBitCount);
     return [...new Set(positions.map((position) => indexes[position] ?? 0))];
   }
 
@@ -74,7 +74,7 @@ function findFragmentMatches(
 }
 
 /** Drops most signatures that differ from `target` in more than `maxBitCount` bits, 4 at most. */
-function findCloseSignatures(
+function findSimilarSignatures(
   signatures: ArrayLike<number>,
   target: number,
   maxBitCount: number,

@@ -36,7 +36,7 @@ export async function correctStem(packSet: PackSet, typed: string): Promise<Sugg
   await index.loadForms([...homophones, ...closeLemmas].map(({ spelling }) => spelling));
 
   const derivedForms = closeLemmas
-    .filter(({ spelling }) => lacksInflection(index, spelling, suffix))
+    .filter(({ spelling }) => isInflectionMissing(index, spelling, suffix))
     .map((lemma) => inflectCandidate(lemma, addSuffix(lemma.spelling, suffix)));
   const homophoneForms = homophones.flatMap((lemma) =>
     listInflections(index, lemma.spelling)
@@ -55,7 +55,7 @@ function listInflections(index: FormIndex, word: string): Inflection[] {
 }
 
 /** Where packs record the form ("debugging"), a derived one ("debuging") can only be wrong. */
-function lacksInflection(index: FormIndex, word: string, suffix: string): boolean {
+function isInflectionMissing(index: FormIndex, word: string, suffix: string): boolean {
   const derivedKind = suffix === "s" ? "plural" : "past";
   return (
     index.getLemmas(word).length === 0 &&

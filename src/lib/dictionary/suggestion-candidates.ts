@@ -5,7 +5,7 @@ import { FORM_KIND } from "./form-kind";
 import { getFrequency, type Pack } from "./pack";
 import type { PackSet } from "./pack-set";
 import { decodeRanks } from "./rank-encoding";
-import { readListedRows, sortRanks, takeMostFrequent } from "./ranked-entries";
+import { readListedRows, sortRanks, selectMostFrequentRanks } from "./ranked-entries";
 import { type BlockScanner, createBlockScanner } from "./similar-spellings";
 import {
   countNonLetters,
@@ -63,7 +63,7 @@ export async function findHomophones(
     const ranks = sortRanks(rows.flatMap((row) => decodeRanks(row.ranks)));
     return [{ pack, ranks: ranks.filter((rank) => rank < pack.firstSuspectedRank) }];
   });
-  const { lists } = takeMostFrequent(homophones, MAX_HOMOPHONES);
+  const { lists } = selectMostFrequentRanks(homophones, MAX_HOMOPHONES);
   return packSet.collectResults(async (pack) => {
     const rows = await readListedRows<{ rank: number; headword: string }>(
       pack,

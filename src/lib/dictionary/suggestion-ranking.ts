@@ -1,4 +1,4 @@
-import { respellBySound } from "@/src/lib/text/sound-spelling";
+import { respellPhonetically } from "@/src/lib/text/sound-spelling";
 import { computeTypoCost } from "@/src/lib/text/typo-cost";
 
 import { groupBy } from "./collections";
@@ -7,7 +7,7 @@ export const MAX_SUGGESTIONS = 10;
 export const MAX_EDIT_COUNT = 2;
 
 // All in the units of computeTypoCost.
-const COSTS = {
+const RANKING_COSTS = {
   distantHomophone: 4.4,
   perUnsharedLetter: 0.9,
   homophoneDiscount: 0.8,
@@ -48,9 +48,13 @@ function computeErrorCost(typed: string, intended: string, isHomophone: boolean)
   if (!isHomophone) {
     return typoCost;
   }
-  const unsharedCount = countUnsharedLetters(respellBySound(typed), respellBySound(intended));
-  const soundCost = COSTS.distantHomophone + COSTS.perUnsharedLetter * unsharedCount;
-  return Math.min(typoCost, soundCost) - COSTS.homophoneDiscount;
+  const unsharedCount = countUnsharedLetters(
+    respellPhonetically(typed),
+    respellPhonetically(intended),
+  );
+  const soundCost =
+    RANKING_COSTS.distantHomophone + RANKING_COSTS.perUnsharedLetter * unsharedCount;
+  return Math.min(typoCost, soundCost) - RANKING_COSTS.homophoneDiscount;
 }
 
 function countUnsharedLetters(first: string, second: string): number {
@@ -60,6 +64,7 @@ function countUnsharedLetters(first: string, second: string): number {
 }
 
 function computeRarityCost({ frequency, isInflection }: SpellingEvidence): number {
-  const frequencyCost = frequency === 0 ? COSTS.unattested : -COSTS.frequencyDiscount * frequency;
-  return frequencyCost + (isInflection ? COSTS.inflection : 0);
+  const frequencyCost =
+    frequency === 0 ? RANKING_COSTS.unattested : -RANKING_COSTS.frequencyDiscount * frequency;
+  return frequencyCost + (isInflection ? RANKING_COSTS.inflection : 0);
 }

@@ -3,7 +3,7 @@ import { compilePattern, findRarestLiteral, WILDCARDS } from "@/src/lib/text/wil
 
 import { FORM_KIND } from "./form-kind";
 import type { PackSet } from "./pack-set";
-import { type RankList, readListedRows, takeMostFrequent } from "./ranked-entries";
+import { type RankList, readListedRows, selectMostFrequentRanks } from "./ranked-entries";
 import { decodeResultRow, SUMMARY_COLUMNS, type SummaryRow } from "./result-rows";
 import type { ResultGroup, WildcardMatches } from "./search-types";
 import {
@@ -21,7 +21,7 @@ type RankGenerator = Generator<number, undefined>;
 /** Finds the headwords that match all of `query`, where `?` is one letter and `*` any letters. */
 export async function searchWildcard(packSet: PackSet, query: string): Promise<WildcardMatches> {
   const matches = await findMatchingRanks(packSet, buildSpelling(query));
-  const { lists, isCapped } = takeMostFrequent(matches, MAX_WILDCARD_RESULTS);
+  const { lists, isCapped } = selectMostFrequentRanks(matches, MAX_WILDCARD_RESULTS);
   const groups = await packSet.collectResults(async (pack): Promise<ResultGroup[]> => {
     const summaryRows = await readListedRows<SummaryRow>(pack, lists, SUMMARY_COLUMNS);
     const rows = summaryRows.map((row) => decodeResultRow(pack, row, "wildcard"));

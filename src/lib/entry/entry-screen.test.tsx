@@ -136,7 +136,7 @@ test("the banner downloads the dictionaries that hold the word", async () => {
 
   await pressButton("Download");
 
-  await waitFor(() => expect(app.packManager.store.getInstalled("biochemistry")).toBeDefined());
+  await waitFor(() => expect(app.packManager.store.getInstalledPack("biochemistry")).toBeDefined());
 });
 
 test.each([

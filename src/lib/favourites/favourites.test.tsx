@@ -5,6 +5,7 @@ import { buildFavourite } from "@/dev/fixtures/build-favourite";
 import type { EntryFixture } from "@/dev/fixtures/dictionary-fixture";
 import { NETWORKS } from "@/dev/fixtures/sample/networks";
 import { buildWords } from "@/dev/fixtures/study-records";
+import { pressButton } from "@/dev/testing/press-button";
 import { loadTestAppWithPacks, renderApp, type TestApp } from "@/dev/testing/render-app";
 import type { Favourite } from "@/src/lib/user-data/records";
 
@@ -37,10 +38,6 @@ function listCardEntryIds() {
   return app.session.userData.cards.list().map(({ entryId }) => entryId);
 }
 
-async function pressControl(name: string | RegExp, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function installNetworksPack(contentVersion: number, entries: EntryFixture[]) {
   const { catalogue } = app.services.server;
   catalogue.fixtures = [{ ...NETWORKS, contentVersion, entries }];
@@ -57,41 +54,41 @@ async function submitSearch(text: string) {
 describe("an entry", () => {
   test("saves the entry of the field in view", async () => {
     renderApp(app, "/entry?headword=cell");
-    await pressControl("Biochemistry", "radio");
-    await pressControl("Add to favourites");
+    await pressButton("Biochemistry", "radio");
+    await pressButton("Add to favourites");
     expect(listFavourites()).toMatchObject([{ entryId: "biochemistry:cell", sentence: null }]);
   });
 
   test("removes a favourite that was saved from another dictionary", async () => {
     renderApp(app, "/entry?headword=cell&fieldId=it");
-    await pressControl("Add to favourites");
-    await pressControl("Biochemistry", "radio");
-    await pressControl("Remove from favourites");
+    await pressButton("Add to favourites");
+    await pressButton("Biochemistry", "radio");
+    await pressButton("Remove from favourites");
     expect(listFavourites()).toMatchObject([{ headword: "cell", deleted: true }]);
   });
 
   test("adds the entry of the field in view to a plan", async () => {
     renderApp(app, "/entry?headword=cell&fieldId=biochemistry");
-    await pressControl("Add to plan");
-    await pressControl(/My words/);
+    await pressButton("Add to plan");
+    await pressButton(/My words/);
     expect(listCardEntryIds()).toEqual(["biochemistry:cell"]);
   });
 
   test("offers to retry a failed save", async () => {
     renderApp(app, "/entry?headword=router");
     app.services.storage.writeError = new Error("Disk full");
-    await pressControl("Add to favourites");
+    await pressButton("Add to favourites");
     app.services.storage.writeError = null;
-    await pressControl("Retry");
+    await pressButton("Retry");
     expect(listFavourites()).toMatchObject([{ headword: "router" }]);
   });
 });
 
 test("the lookup sheet saves the sentence in which the word was tapped", async () => {
   renderApp(app, "/entry?headword=bandwidth");
-  await pressControl("latency", "link");
+  await pressButton("latency", "link");
   await screen.findByRole("heading", { name: "latency" });
-  await pressControl("Add to favourites");
+  await pressButton("Add to favourites");
   expect(listFavourites()).toMatchObject([
     { headword: "latency", sentence: "Video needs high bandwidth and low latency." },
   ]);
@@ -105,23 +102,23 @@ describe("a headword with a slash opens its entry", () => {
 
   test("from Results", async () => {
     await submitSearch("TCP/IP");
-    await pressControl(/传输控制协议/);
+    await pressButton(/传输控制协议/);
     await expectEntryScreen();
   });
 
   test("from the lookup sheet", async () => {
     await storeFavourites(buildFavourite("router", { sentence: "It speaks TCP/IP." }));
     renderApp(app, "/favourites");
-    await pressControl("TCP", "link");
-    await pressControl(/TCP\/IP/);
-    await pressControl("Full entry");
+    await pressButton("TCP", "link");
+    await pressButton(/TCP\/IP/);
+    await pressButton("Full entry");
     await expectEntryScreen();
   });
 
   test("from Favourites", async () => {
     await storeFavourites(buildFavourite("TCP/IP"));
     renderApp(app, "/favourites");
-    await pressControl(/传输控制协议/);
+    await pressButton(/传输控制协议/);
     await expectEntryScreen();
   });
 });
@@ -134,7 +131,7 @@ test("a favourite opens its entry after a pack update adds 100 entries before it
   await storeFavourites(buildFavourite("router"));
   await installNetworksPack(2, [...earlierEntries, { headword: "router", glossZh: "路由器" }]);
   renderApp(app, "/favourites");
-  await pressControl(/路由器/);
+  await pressButton(/路由器/);
   expect(await screen.findByRole("heading", { name: "router" })).toBeOnTheScreen();
 });
 
@@ -147,7 +144,7 @@ describe("after a pack update edits the gloss of a favourite", () => {
 
   test("a search leads to it as a favourite", async () => {
     await submitSearch("cache");
-    await pressControl(/高速缓存/);
+    await pressButton(/高速缓存/);
     expect(await screen.findByRole("button", { name: "Remove from favourites" })).toBeOnTheScreen();
   });
 
@@ -165,7 +162,7 @@ describe("the list", () => {
     );
     renderApp(app, "/favourites");
     await screen.findByText("Its dictionary isn’t downloaded");
-    await pressControl("Download");
+    await pressButton("Download");
     expect(await screen.findByText(/迎角/)).toBeOnTheScreen();
   });
 
@@ -175,8 +172,8 @@ describe("the list", () => {
     );
     await storeFavourites(...favourites);
     renderApp(app, "/favourites");
-    await pressControl("Sort");
-    await pressControl("A to Z", "radio");
+    await pressButton("Sort");
+    await pressButton("A to Z", "radio");
     const secondRow = await screen.findByText("word1");
     await act(async () => fireEvent(secondRow, "swipeableWillOpen"));
     expect(listDeletedHeadwords()).toEqual(["word1"]);
@@ -185,10 +182,10 @@ describe("the list", () => {
   test("restores a deleted favourite on undo", async () => {
     await storeFavourites(buildFavourite("router"));
     renderApp(app, "/favourites");
-    await pressControl("Options for router");
-    await pressControl("Remove from favourites");
+    await pressButton("Options for router");
+    await pressButton("Remove from favourites");
     await screen.findByText("No favourites yet");
-    await pressControl("Undo");
+    await pressButton("Undo");
     expect(await screen.findByText("router")).toBeOnTheScreen();
   });
 
@@ -196,8 +193,8 @@ describe("the list", () => {
     await storeFavourites(buildFavourite("router", { sentence: "Our secret router." }));
     renderApp(app, "/favourites");
     await screen.findByText("Our secret router.");
-    await pressControl("Options for router");
-    await pressControl("Remove the saved sentence");
+    await pressButton("Options for router");
+    await pressButton("Remove the saved sentence");
     expect(listFavourites()).toMatchObject([{ sentence: null, deleted: false }]);
   });
 
@@ -208,19 +205,19 @@ describe("the list", () => {
       buildFavourite("router"),
     );
     renderApp(app, "/favourites");
-    await pressControl("Select");
-    await pressControl("Select all");
-    await pressControl(/port/, "checkbox");
-    await pressControl("Add to plan");
-    await pressControl(/My words/);
+    await pressButton("Select");
+    await pressButton("Select all");
+    await pressButton(/port/, "checkbox");
+    await pressButton("Add to plan");
+    await pressButton(/My words/);
     expect(listCardEntryIds()).toEqual(["networks:latency", "networks:router"]);
   });
 
   test("exports through the share sheet", async () => {
     await storeFavourites(buildFavourite("bandwidth"));
     renderApp(app, "/favourites");
-    await pressControl("More");
-    await pressControl(/Export as CSV/);
+    await pressButton("More");
+    await pressButton(/Export as CSV/);
     expect(app.services.fileTransfer.sharedFiles).toEqual([
       { name: "gewu-favourites.csv", text: expect.stringContaining("bandwidth,n. 带宽") },
     ]);
@@ -230,29 +227,29 @@ describe("the list", () => {
 describe("importing", () => {
   async function pickFile(bytes: Uint8Array) {
     app.services.fileTransfer.selection = buildPickedFile(bytes);
-    await pressControl("Choose a file");
+    await pressButton("Choose a file");
   }
 
   beforeEach(async () => {
     renderApp(app, "/favourites");
-    await pressControl("Import a word list");
+    await pressButton("Import a word list");
   });
 
   test("a file saves its known words and lists the unknown one", async () => {
     await pickFile(Buffer.from("router\t路由器\nxyzzy\t咒语\nlatency\t时延"));
-    await pressControl("1 not found", "radio");
+    await pressButton("1 not found", "radio");
     expect(screen.getByText("xyzzy")).toBeOnTheScreen();
 
-    await pressControl("Add to favourites");
+    await pressButton("Add to favourites");
     expect(await screen.findByText("2 words")).toBeOnTheScreen();
   });
 
   test("pasted text sends the checked words into a plan", async () => {
     await userEvent.paste(screen.getByLabelText("Word list"), "routers，latency");
-    await pressControl("Preview");
-    await pressControl(/latency/, "checkbox");
-    await pressControl("Add to plan");
-    await pressControl(/My words/);
+    await pressButton("Preview");
+    await pressButton(/latency/, "checkbox");
+    await pressButton("Add to plan");
+    await pressButton(/My words/);
     expect(listCardEntryIds()).toEqual(["networks:router"]);
   });
 
@@ -268,8 +265,8 @@ describe("importing", () => {
 
   test("keeps typed text when the user leaves and returns", async () => {
     await userEvent.paste(screen.getByLabelText("Word list"), "router");
-    await pressControl("Back");
-    await pressControl("Import a word list");
+    await pressButton("Back");
+    await pressButton("Import a word list");
     expect(await screen.findByDisplayValue("router")).toBeOnTheScreen();
   });
 });

@@ -2,8 +2,8 @@ import { useMemo } from "react";
 import { z } from "zod";
 
 import { saveWithRetryToast } from "@/src/lib/components/toast";
+import { useStoredValue } from "@/src/lib/platform/use-stored-value";
 import type { StoredValue } from "@/src/lib/storage/stored-value";
-import { useStoredValue } from "@/src/lib/storage/use-stored-value";
 import type { Favourite } from "@/src/lib/user-data/records";
 import { useRecords, useUserData } from "@/src/lib/user-data/use-user-data";
 

@@ -8,7 +8,7 @@ import { Banner } from "@/src/lib/components/banner";
 import { Button } from "@/src/lib/components/button";
 import { ListCard } from "@/src/lib/components/card";
 import { EmptyState } from "@/src/lib/components/empty-state";
-import { goBack } from "@/src/lib/components/top-bar";
+import { navigateBack } from "@/src/lib/components/navigate-back";
 import { useServices } from "@/src/lib/platform/services";
 
 import { type Draft, EMPTY_DRAFT, findDraftErrors } from "./draft";
@@ -48,7 +48,7 @@ export function FeedbackForm({ initialDraft, onSaveDraft }: FeedbackFormProps): 
   if (sending.isSuccess) {
     return (
       <EmptyState mood="happy" title={t("feedback.sentTitle")} message={t("feedback.sentMessage")}>
-        <Button label={t("common.done")} onPress={goBack} />
+        <Button label={t("common.done")} onPress={navigateBack} />
       </EmptyState>
     );
   }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { TopBar } from "@/src/lib/components/top-bar";
 import { runInBackground } from "@/src/lib/log/log";
-import { useStoredValue } from "@/src/lib/storage/use-stored-value";
+import { useStoredValue } from "@/src/lib/platform/use-stored-value";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
 import { defineStoredDraft, EMPTY_DRAFT } from "./draft";

@@ -1,4 +1,5 @@
-import type { ApiClient, ApiConnection } from "@/src/lib/api/api-client";
+import type { ApiClient } from "@/src/lib/api/api-client";
+import type { ApiConnection } from "@/src/lib/platform/api-connection";
 
 import { type Draft, getReportedHeadword } from "./draft";
 

@@ -18,13 +18,13 @@ export function useLanguage(): Language {
 
 /** Returns a function that picks the current language's version of a bilingual value. */
 export function useLocalize(): (zh: string, en: string) => string {
-  return useLanguage() === "zh" ? pickChinese : pickEnglish;
+  return useLanguage() === "zh" ? selectChineseText : selectEnglishText;
 }
 
-function pickChinese(zh: string): string {
+function selectChineseText(zh: string): string {
   return zh;
 }
 
-function pickEnglish(_zh: string, en: string): string {
+function selectEnglishText(_zh: string, en: string): string {
   return en;
 }

@@ -2,7 +2,6 @@ import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { uniqueBy } from "@/src/lib/dictionary/collections";
-import { parseEntryId } from "@/src/lib/dictionary/entry-id";
 import type { Entry } from "@/src/lib/dictionary/entry-types";
 import { findEntries } from "@/src/lib/dictionary/find-entries";
 import { useInstalledPacks } from "@/src/lib/packs/use-packs";
@@ -12,21 +11,16 @@ import { classifyForm } from "./remote-entries";
 import { type LoadState, useRemoteEntries } from "./use-remote-entries";
 
 /** `isLoading` and `error` explain a null `entry`. If neither is set, no dictionary has it. */
-export interface EntryState<Value> extends LoadState {
-  entry: Value | null;
+export interface EntryState extends LoadState {
+  entry: MergedEntry | null;
 }
 
 /** Reads `headword` from the installed packs at once. Online, the other dictionaries follow. */
-export function useMergedEntry(headword: string): EntryState<MergedEntry> {
-  const { matches, ...loadState } = useMatchingEntries(headword);
+export function useMergedEntry(headword: string): EntryState {
+  const { matches, isLoading, error, refresh } = useMatchingEntries(headword);
   const entry = useMemo(() => mergeEntries(headword, matches), [headword, matches]);
-  return buildEntryState(entry, loadState);
-}
-
-/** Reads one dictionary's entry from its pack, or from the server if the pack is missing. */
-export function useEntryById(entryId: string): EntryState<Entry> {
-  const { matches, ...loadState } = useMatchingEntries(parseEntryId(entryId)?.headword ?? "");
-  return buildEntryState(matches.find(({ id }) => id === entryId) ?? null, loadState);
+  if (entry !== null) return { entry, isLoading: false, error: null, refresh };
+  return { entry, isLoading, error: isLoading ? null : error, refresh };
 }
 
 function useMatchingEntries(headword: string): LoadState & { matches: Entry[] } {
@@ -49,12 +43,4 @@ function useMatchingEntries(headword: string): LoadState & { matches: Entry[] } 
   }, [headword, localEntries, remoteEntries]);
 
   return { matches, isLoading: isLoading || !localEntries, error, refresh };
-}
-
-function buildEntryState<Value>(
-  entry: Value | null,
-  { isLoading, error, refresh }: LoadState,
-): EntryState<Value> {
-  if (entry !== null) return { entry, isLoading: false, error: null, refresh };
-  return { entry, isLoading, error: isLoading ? null : error, refresh };
 }

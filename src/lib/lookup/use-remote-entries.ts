@@ -2,9 +2,9 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { useApi } from "@/src/lib/api/use-api";
-import { sortByFieldOrder } from "@/src/lib/catalogue/field-order";
 import { useCatalogue } from "@/src/lib/catalogue/use-catalogue";
 import type { Entry } from "@/src/lib/dictionary/entry-types";
+import { sortByFieldOrder } from "@/src/lib/dictionary/field-order";
 import { useIsOnline } from "@/src/lib/hooks/use-is-online";
 import { usePackState } from "@/src/lib/packs/use-packs";
 import { useFieldOrder } from "@/src/lib/user-data/use-preferences";

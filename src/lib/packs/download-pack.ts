@@ -6,7 +6,7 @@ import type { PackStorage } from "@/src/lib/platform/pack-storage";
 import { deletePackFiles, getPartialFileName } from "./pack-files";
 
 /** Each chunk has the request timeout to itself, which 20 KB/s is enough to meet. */
-export const CHUNK_SIZE_BYTES = 256 * 1024;
+const CHUNK_SIZE_BYTES = 256 * 1024;
 
 const STATUS_WHOLE_FILE = 200;
 const STATUS_PARTIAL_CONTENT = 206;

@@ -57,7 +57,7 @@ function corruptFirstByte(response) {
 }
 
 async function readTortGloss(manager) {
-  const [entry] = await findEntries([manager.store.getInstalled("law").pack], "tort");
+  const [entry] = await findEntries([manager.store.getInstalledPack("law").pack], "tort");
   return entry.senses[0].glossZh;
 }
 

@@ -66,7 +66,7 @@ export class PackManager {
     }
     try {
       const pack = await this.openPackFile(file.name);
-      this.store.setInstalled(dictionaryId, { pack, checksum, sizeBytes });
+      this.store.setInstalledPack(dictionaryId, { pack, checksum, sizeBytes });
     } catch (error) {
       logError(`open pack ${dictionaryId}`, error);
       this.store.setStatus(dictionaryId, "failed", "corrupt");
@@ -102,12 +102,12 @@ export class PackManager {
     if (signal.aborted) return;
     const { id, checksum, packSizeBytes } = dictionary;
     const fileName = getCompleteFileName(dictionary);
-    if (this.store.getInstalled(id)) await this.verifyUpdate(dictionary);
+    if (this.store.getInstalledPack(id)) await this.verifyUpdate(dictionary);
     await this.closePack(id);
     await deletePackFiles(this.storage, id, (file) => file.isComplete);
     await this.storage.renameFile(getPartialFileName(dictionary), fileName);
     const pack = await this.openPackFile(fileName);
-    this.store.setInstalled(id, { pack, checksum, sizeBytes: packSizeBytes });
+    this.store.setInstalledPack(id, { pack, checksum, sizeBytes: packSizeBytes });
     this.store.setDownload(id, null);
     this.abortControllers.delete(id);
   }
@@ -153,9 +153,9 @@ export class PackManager {
   }
 
   private async closePack(dictionaryId: string): Promise<void> {
-    const installed = this.store.getInstalled(dictionaryId);
+    const installed = this.store.getInstalledPack(dictionaryId);
     if (!installed) return;
-    this.store.setInstalled(dictionaryId, null);
+    this.store.setInstalledPack(dictionaryId, null);
     await installed.pack.database.close();
   }
 }

@@ -34,7 +34,7 @@ export class PackStore {
     downloads: new Map(),
   }));
 
-  getInstalled(dictionaryId: string): InstalledPack | undefined {
+  getInstalledPack(dictionaryId: string): InstalledPack | undefined {
     return this.state.getState().installed.get(dictionaryId);
   }
 
@@ -42,7 +42,7 @@ export class PackStore {
     return this.state.getState().downloads.get(dictionaryId);
   }
 
-  setInstalled(dictionaryId: string, value: InstalledPack | null): void {
+  setInstalledPack(dictionaryId: string, value: InstalledPack | null): void {
     this.state.setState(({ installed, installedRevision }) => ({
       installed: replaceEntry(installed, dictionaryId, value),
       installedRevision: installedRevision + 1,

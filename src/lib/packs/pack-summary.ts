@@ -4,9 +4,16 @@ import type { DownloadFailure } from "./download-pack";
 import type { PackState } from "./pack-store";
 
 /** A group of packs has the first of these statuses that any of its packs has. */
-const STATUSES = ["downloading", "failed", "paused", "outdated", "missing", "installed"] as const;
+const STATUSES_BY_PRIORITY = [
+  "downloading",
+  "failed",
+  "paused",
+  "outdated",
+  "missing",
+  "installed",
+] as const;
 
-export type PackStatus = (typeof STATUSES)[number];
+type PackStatus = (typeof STATUSES_BY_PRIORITY)[number];
 
 /** The state of one dictionary's pack, or of all packs of a field. */
 export interface PackSummary {
@@ -40,11 +47,12 @@ export function summarizePacks(dictionaries: readonly Dictionary[], state: PackS
     downloadingCount: filterByStatus(dictionaries, state, "downloading").length,
     nextDownloadBytes: sumPackSizes(selectNextDownloads(dictionaries, state)),
     savedBytes: downloads.reduce((sum, { receivedBytes }) => sum + receivedBytes, finishedBytes),
-    requestedBytes: finishedBytes + sumPackSizes(filterStarted(dictionaries, state)),
+    requestedBytes: finishedBytes + sumPackSizes(filterStartedPacks(dictionaries, state)),
   };
 }
 
 export function getSavedFraction({ savedBytes, requestedBytes }: PackSummary): number {
+  if (requestedBytes === 0) return 0;
   // The partial file of an earlier version can be larger than the published pack.
   return Math.min(savedBytes / requestedBytes, 1);
 }
@@ -57,7 +65,7 @@ export function selectNextDownloads(
   const status = getGroupStatus(dictionaries, state);
   return status === "outdated" || status === "missing"
     ? filterByStatus(dictionaries, state, status)
-    : filterStarted(dictionaries, state);
+    : filterStartedPacks(dictionaries, state);
 }
 
 export function listWithdrawnPacks(
@@ -80,7 +88,7 @@ export function sumPackSizes(dictionaries: readonly Dictionary[]): number {
 
 function getGroupStatus(dictionaries: readonly Dictionary[], state: PackState): PackStatus {
   const statuses = dictionaries.map((dictionary) => getPackStatus(dictionary, state));
-  return STATUSES.find((status) => statuses.includes(status)) ?? "missing";
+  return STATUSES_BY_PRIORITY.find((status) => statuses.includes(status)) ?? "missing";
 }
 
 function getPackStatus({ id, checksum }: Dictionary, state: PackState): PackStatus {
@@ -99,6 +107,6 @@ function filterByStatus(
   return dictionaries.filter((dictionary) => getPackStatus(dictionary, state) === status);
 }
 
-function filterStarted(dictionaries: readonly Dictionary[], state: PackState): Dictionary[] {
+function filterStartedPacks(dictionaries: readonly Dictionary[], state: PackState): Dictionary[] {
   return dictionaries.filter(({ id }) => state.downloads.has(id));
 }

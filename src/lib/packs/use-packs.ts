@@ -48,7 +48,7 @@ export function useDownloadDictionaries(): (dictionaryIds: readonly string[]) =>
   return (dictionaryIds) => {
     const missingDictionaries = dictionaries.filter(
       ({ id, checksum }) =>
-        dictionaryIds.includes(id) && packManager.store.getInstalled(id)?.checksum !== checksum,
+        dictionaryIds.includes(id) && packManager.store.getInstalledPack(id)?.checksum !== checksum,
     );
     void packManager.downloadPacks(missingDictionaries);
   };

@@ -1,5 +1,4 @@
-import type { LocalFile } from "@/src/lib/api/append-file";
-
+import type { LocalFile } from "./append-file";
 import type { PermissionSource } from "./permission";
 
 export interface Recording {

@@ -21,14 +21,17 @@ jest.mock("expo-notifications", () => ({
 const DATE = new Date("2027-03-02T21:00");
 const notifications = createExpoNotifications();
 
-function replaceScheduled(body: string): Promise<void> {
-  return notifications.replaceScheduled([{ date: DATE, title: "Review", body }], "Reminders");
+function replaceScheduledNotifications(body: string): Promise<void> {
+  return notifications.replaceScheduledNotifications(
+    [{ date: DATE, title: "Review", body }],
+    "Reminders",
+  );
 }
 
 beforeEach(() => jest.clearAllMocks());
 
 test("a notification gets a date trigger on the named channel", async () => {
-  await replaceScheduled("5 words");
+  await replaceScheduledNotifications("5 words");
 
   const [[channelId, channel]] = jest.mocked(ExpoNotifications.setNotificationChannelAsync).mock
     .calls;
@@ -37,7 +40,10 @@ test("a notification gets a date trigger on the named channel", async () => {
 });
 
 test("overlapping replacements leave only the later notifications", async () => {
-  await Promise.all([replaceScheduled("earlier"), replaceScheduled("later")]);
+  await Promise.all([
+    replaceScheduledNotifications("earlier"),
+    replaceScheduledNotifications("later"),
+  ]);
   expect(mockRequests).toMatchObject([{ content: { body: "later" } }]);
 });
 

@@ -29,13 +29,13 @@ export function createExpoNotifications(): Notifications {
       return ExpoNotifications.requestPermissionsAsync();
     },
     openSystemSettings: () => Linking.openSettings(),
-    replaceScheduled: (notifications, channelName) =>
+    replaceScheduledNotifications: (notifications, channelName) =>
       scheduleQueue.run(async () => {
         await saveChannel(channelName);
         await ExpoNotifications.cancelAllScheduledNotificationsAsync();
         await Promise.all(notifications.map(scheduleNotification));
       }),
-    dismissDelivered: ExpoNotifications.dismissAllNotificationsAsync,
+    dismissDeliveredNotifications: ExpoNotifications.dismissAllNotificationsAsync,
     subscribeToTaps,
   };
 }

@@ -2,9 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { Appearance, BackHandler } from "react-native";
 
-import { appendFile } from "@/src/lib/api/append-file";
-
 import { getApiBaseUrl } from "./api-base-url";
+import { appendFile } from "./append-file";
 import { createExpoAudioOutput } from "./expo-audio-output";
 import { createExpoAudioRecorder } from "./expo-audio-recorder";
 import { createExpoDateTimePicker } from "./expo-date-time-picker";
@@ -24,19 +23,19 @@ export function createNativeServices(): PlatformServices {
       openSocket: (url) => new WebSocket(url),
       appendFile,
     },
-    backHandler: BackHandler,
-    packStorage: createExpoPackStorage(),
     audioOutput: createExpoAudioOutput(),
-    secureStore: createExpoSecureStore(),
-    notifications: createExpoNotifications(),
-    dateTimePicker: createExpoDateTimePicker(),
-    fileTransfer: createExpoFileTransfer(),
     audioRecorder: createExpoAudioRecorder(),
+    backHandler: BackHandler,
     cameraPermission: {
       getPermission: getCameraPermissionsAsync,
       requestPermission: requestCameraPermissionsAsync,
     },
+    dateTimePicker: createExpoDateTimePicker(),
     deleteTemporaryFile: deleteExpoTemporaryFile,
+    fileTransfer: createExpoFileTransfer(),
+    notifications: createExpoNotifications(),
+    packStorage: createExpoPackStorage(),
+    secureStore: createExpoSecureStore(),
     setColorScheme: Appearance.setColorScheme,
     sharedText: createExpoSharedText(),
     storage: AsyncStorage,

@@ -17,11 +17,11 @@ export interface Notifications {
   requestPermission(channelName: string): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
   /** Cancels all pending notifications and schedules `notifications`. */
-  replaceScheduled(
+  replaceScheduledNotifications(
     notifications: readonly ScheduledNotification[],
     channelName: string,
   ): Promise<void>;
-  dismissDelivered(): Promise<void>;
+  dismissDeliveredNotifications(): Promise<void>;
   /** Reports each tap once, including the tap that launched the app. Returns the unsubscriber. */
   subscribeToTaps(listener: () => void): () => void;
 }

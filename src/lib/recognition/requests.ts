@@ -1,5 +1,6 @@
-import type { ApiClient, ApiConnection, ApiSchemas } from "@/src/lib/api/api-client";
-import type { LocalFile } from "@/src/lib/api/append-file";
+import type { ApiClient, ApiSchemas } from "@/src/lib/api/api-client";
+import type { ApiConnection } from "@/src/lib/platform/api-connection";
+import type { LocalFile } from "@/src/lib/platform/append-file";
 
 export type RecognizedImage = ApiSchemas["RecognizedImage"];
 export type RecognizedWord = ApiSchemas["RecognizedWord"];

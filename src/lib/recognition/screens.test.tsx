@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { FIXED_TARGET_ZH } from "@/dev/fixtures/translations";
+import { advanceTime } from "@/dev/testing/advance-time";
 import { mockAppState } from "@/dev/testing/app-state";
 import { pressButton } from "@/dev/testing/press-button";
 import { loadTestApp, renderApp, renderComponent } from "@/dev/testing/render-app";
@@ -15,10 +16,6 @@ jest.mock("./camera/photo", () => ({
   loadPhoto: async (uri) => ({ uri, width: 280, height: 20 }),
   cropPhoto: async (photo) => ({ ...photo, uri: "file:///crop.jpg" }),
 }));
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function openScreen(path: string) {
   const app = await loadTestApp();

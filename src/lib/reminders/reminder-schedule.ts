@@ -4,7 +4,7 @@ import { countDueCards, type PlanDeck } from "@/src/lib/study/rules/plan-progres
 import { INTERVAL_DAYS } from "@/src/lib/study/rules/schedule";
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 const PROJECTED_DAY_COUNT = Math.max(...INTERVAL_DAYS) + MAX_REMINDER_COUNT;
 
 export interface Reminder {

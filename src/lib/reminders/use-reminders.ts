@@ -50,8 +50,9 @@ function useReminderRebuilds(plans: readonly PlanDeck[]): void {
         title: t("reminders.title"),
         body: t("reminders.body", { count: dueCount }),
       }));
-      await notifications.replaceScheduled(scheduled, t("reminders.channelName"));
-      if (countDueCards(plans, getToday()) === 0) await notifications.dismissDelivered();
+      await notifications.replaceScheduledNotifications(scheduled, t("reminders.channelName"));
+      if (countDueCards(plans, getToday()) === 0)
+        await notifications.dismissDeliveredNotifications();
     }
 
     let isUpToDate = false;

@@ -10,7 +10,8 @@ import { ListRow } from "@/src/lib/components/list-row";
 import { ProgressBar } from "@/src/lib/components/progress-bar";
 import { useIsOnline } from "@/src/lib/hooks/use-is-online";
 import { MissingPacksBanner } from "@/src/lib/lookup/missing-packs-banner";
-import { usePackManager, usePackState } from "@/src/lib/packs/use-packs";
+import { getSavedFraction } from "@/src/lib/packs/pack-summary";
+import { usePackManager, usePackState, usePackSummary } from "@/src/lib/packs/use-packs";
 
 export function openOfflinePacks(): void {
   router.push("/packs");
@@ -42,16 +43,12 @@ export function DownloadNotice(): ReactElement | null {
 
 function DownloadProgress({ dictionaryIds }: { dictionaryIds: string[] }): ReactElement {
   const { t } = useTranslation();
-  const { installed, downloads } = usePackState((state) => state);
+  const installed = usePackState((state) => state.installed);
   const dictionaries = useCatalogue().value?.dictionaries ?? [];
 
   // Installed packs count as received, so that the bar does not restart after each one.
   const counted = dictionaries.filter(({ id }) => dictionaryIds.includes(id) || installed.has(id));
-  const totalBytes = counted.reduce((sum, { packSizeBytes }) => sum + packSizeBytes, 0);
-  const receivedBytes = counted.reduce(
-    (sum, { id, packSizeBytes }) => sum + (downloads.get(id)?.receivedBytes ?? packSizeBytes),
-    0,
-  );
+  const summary = usePackSummary(counted);
   const title = t("search.packs.downloading");
   return (
     <Card style={styles.progress}>
@@ -60,7 +57,7 @@ function DownloadProgress({ dictionaryIds }: { dictionaryIds: string[] }): React
         subtitle={t("search.packs.remaining", { count: dictionaryIds.length })}
         onPress={openOfflinePacks}
       />
-      <ProgressBar fraction={totalBytes > 0 ? receivedBytes / totalBytes : 0} label={title} />
+      <ProgressBar fraction={getSavedFraction(summary)} label={title} />
     </Card>
   );
 }

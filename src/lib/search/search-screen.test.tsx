@@ -3,6 +3,8 @@ import { router } from "expo-router";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { buildEntry } from "@/dev/fixtures/build-entry";
+import { FIXED_TARGET_ZH } from "@/dev/fixtures/translations";
+import { advanceTime } from "@/dev/testing/advance-time";
 import {
   loadTestApp,
   loadTestAppWithPacks,
@@ -14,18 +16,14 @@ import { sendTextTo } from "@/src/lib/lookup/text-handoff";
 
 import { SEARCH_DEBOUNCE_MS } from "./use-search-input";
 
-async function renderHome(givenApp?: TestApp) {
-  const app = givenApp ?? (await loadTestAppWithPacks());
+async function renderHome(loadedApp?: TestApp) {
+  const app = loadedApp ?? (await loadTestAppWithPacks());
   renderApp(app);
   await screen.findByRole("checkbox", { name: "IT" });
   return app;
 }
 
-function advanceTime(milliseconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
-function goOffline() {
+function disableNetwork() {
   return act(async () => onlineManager.setOnline(false));
 }
 
@@ -55,7 +53,10 @@ function buildServerRow(headword: string) {
 }
 
 function spyOnPackReads(app: TestApp, dictionaryId: string) {
-  return jest.spyOn(app.packManager.store.getInstalled(dictionaryId).pack.database, "selectRows");
+  return jest.spyOn(
+    app.packManager.store.getInstalledPack(dictionaryId).pack.database,
+    "selectRows",
+  );
 }
 
 describe("the search box", () => {
@@ -145,7 +146,7 @@ describe("local results", () => {
     ["%_['😀", "No match"],
   ])("%s shows %s and no suggestion", async (query, expected) => {
     await renderHome();
-    await goOffline();
+    await disableNetwork();
 
     submitSearch(query);
 
@@ -193,8 +194,8 @@ describe("local results", () => {
     submitSearch(query);
 
     await pressText("Translate it");
-    await advanceTime(SEARCH_DEBOUNCE_MS);
 
+    expect(await screen.findByText(FIXED_TARGET_ZH)).toBeOnTheScreen();
     expect(screen).toHavePathname("/translate");
   });
 
@@ -212,7 +213,7 @@ describe("local results", () => {
 
   test("without a pack, downloads are offered", async () => {
     await renderHome(await loadTestApp());
-    await goOffline();
+    await disableNetwork();
 
     submitSearch("latency");
 

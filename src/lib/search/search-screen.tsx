@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { TabTopBar } from "@/src/lib/components/top-bar";
 import { DailyCards } from "@/src/lib/daily/daily-cards";
-import { useBackButton } from "@/src/lib/hooks/use-back-button";
 import { useReceivedText } from "@/src/lib/lookup/text-handoff";
+import { useBackButton } from "@/src/lib/platform/use-back-button";
 import { ReviewButton } from "@/src/lib/study/review-button";
 
 import { CorruptPackNotice, DownloadNotice } from "./pack-notices";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { type StoredValueState, useStoredValue } from "@/src/lib/storage/use-stored-value";
+import { type StoredValueState, useStoredValue } from "@/src/lib/platform/use-stored-value";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
 const MAX_RECENT_SEARCHES = 12;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
+import { useStoredValue } from "@/src/lib/platform/use-stored-value";
 import type { StoredValue } from "@/src/lib/storage/stored-value";
-import { useStoredValue } from "@/src/lib/storage/use-stored-value";
 
 export const THEME_SETTINGS = ["system", "light", "dark"] as const;
 export const LANGUAGE_SETTINGS = ["system", "zh", "en"] as const;

@@ -7,9 +7,9 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { describeError } from "@/src/lib/api/describe-error";
 import { Button } from "@/src/lib/components/button";
 import { EmptyState } from "@/src/lib/components/empty-state";
+import { LogPanel } from "@/src/lib/components/log-panel";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { logError } from "@/src/lib/log/log";
-import { LogPanel } from "@/src/lib/log/log-panel";
 import { ColorSchemeContext } from "@/src/lib/theme/theme";
 
 interface ErrorScreenProps {

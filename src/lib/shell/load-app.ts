@@ -9,8 +9,8 @@ import { i18n } from "@/src/lib/i18n/i18n";
 import { resolveLanguage } from "@/src/lib/i18n/language";
 import { PackManager } from "@/src/lib/packs/pack-manager";
 import type { PlatformServices } from "@/src/lib/platform/services";
+import { buildStoredValueQuery } from "@/src/lib/platform/use-stored-value";
 import { storedDeviceSettings } from "@/src/lib/settings/device-settings";
-import { buildStoredValueQuery } from "@/src/lib/storage/use-stored-value";
 
 /** The objects that live as long as the app runs. */
 export interface App {

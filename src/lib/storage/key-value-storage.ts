@@ -9,7 +9,7 @@ export interface KeyValueStorage {
 }
 
 /** Every stored value carries this number. Raising it requires a tested migration. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /**
  * The longest stored value in UTF-16 code units. At three UTF-8 bytes a unit it stays under 500 KB,

@@ -8,7 +8,9 @@ import {
   PLAN_ID,
   TODAY,
 } from "@/dev/fixtures/study-records";
+import { advanceTime } from "@/dev/testing/advance-time";
 import { mockAppState } from "@/dev/testing/app-state";
+import { pressButton } from "@/dev/testing/press-button";
 import {
   loadTestApp,
   loadTestAppWithPacks,
@@ -38,14 +40,11 @@ async function storePlan(plan: Plan, cards: CardState[] = []): Promise<void> {
   await app.session.userData.cards.edit(() => cards);
 }
 
-async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole("button", { name });
+/** Presses a button that ignores taps for `DOUBLE_TAP_INTERVAL_MS` after it appears. */
+async function pressGuardedButton(name: string | RegExp): Promise<void> {
+  await screen.findByRole("button", { name });
   await advanceTime(DOUBLE_TAP_INTERVAL_MS);
-  await userEvent.press(button);
+  await pressButton(name);
 }
 
 /** Lets the pending requests finish, and then launches the app at `url` without a network. */
@@ -118,7 +117,7 @@ describe("a session", () => {
   test("stores no grade for a double tap on reveal", async () => {
     await storePlan(buildPlan());
     renderApp(app, "/session");
-    await pressButton("Show answer");
+    await pressGuardedButton("Show answer");
     await advanceTime(80);
     await userEvent.press(screen.getByRole("button", { name: /Vague/ }));
 
@@ -129,7 +128,7 @@ describe("a session", () => {
   test("shows when each grade returns the card", async () => {
     await storePlan(MY_WORDS_PLAN, [buildCard("router", { stage: 2 })]);
     renderApp(app, "/session");
-    await pressButton("Show answer");
+    await pressGuardedButton("Show answer");
 
     expect(screen.getByRole("button", { name: "Forgot" })).toHaveTextContent(/Again shortly/);
     expect(screen.getByRole("button", { name: "Vague" })).toHaveTextContent(/Tomorrow/);
@@ -139,9 +138,9 @@ describe("a session", () => {
   test("offers to retry a grade that could not be saved", async () => {
     await storePlan(MY_WORDS_PLAN, [buildCard("router", { stage: 2 })]);
     renderApp(app, "/session");
-    await pressButton("Show answer");
+    await pressGuardedButton("Show answer");
     app.services.storage.writeError = new Error("disk full");
-    await pressButton(/Know/);
+    await pressGuardedButton(/Know/);
     app.services.storage.writeError = null;
     await pressButton("Retry");
 
@@ -164,7 +163,7 @@ describe("a session", () => {
     app.services.server.mode = "offline";
     await storePlan(MY_WORDS_PLAN, [buildCard("router"), buildCard("packet")]);
     renderApp(app, "/session");
-    await pressButton("Show answer");
+    await pressGuardedButton("Show answer");
     expect(await screen.findByText("This word’s meaning isn’t on your phone")).toBeOnTheScreen();
 
     await pressButton("Skip for now");
@@ -219,7 +218,7 @@ describe("cards that become due at midnight", () => {
     beforeEach(async () => {
       await storePlan(MY_WORDS_PLAN, [buildCard("router")]);
       renderApp(app, "/session");
-      await pressButton("Show answer");
+      await pressGuardedButton("Show answer");
     });
 
     test("do not interrupt it", async () => {
@@ -284,7 +283,7 @@ test.each([
 ])("%s on the Study tab offers the plan's words at once", async (label, plan) => {
   await storePlan(plan);
   renderApp(app, "/study");
-  await pressButton(label);
+  await pressGuardedButton(label);
   expect(await screen.findByText("Today: 5 new · 0 to review")).toBeOnTheScreen();
 });
 

@@ -22,7 +22,9 @@ export class CollectionSync<Name extends CollectionName> {
   }
 
   hasUnsentRecords(): boolean {
-    return this.collection.listPending().some((record) => !this.rejectedVersions.has(record));
+    return this.collection
+      .listPendingRecords()
+      .some((record) => !this.rejectedVersions.has(record));
   }
 
   /**
@@ -65,6 +67,8 @@ export class CollectionSync<Name extends CollectionName> {
   }
 
   private listUnsentRecords(): StoredRecord<RecordTypes[Name]>[] {
-    return this.collection.listPending().filter((record) => !this.rejectedVersions.has(record));
+    return this.collection
+      .listPendingRecords()
+      .filter((record) => !this.rejectedVersions.has(record));
   }
 }

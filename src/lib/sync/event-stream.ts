@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { ApiConnection, EventSocket } from "@/src/lib/api/api-client";
+import type { ApiConnection, EventSocket } from "@/src/lib/platform/api-connection";
 
 import { computeBackoffMs } from "./backoff";
 

@@ -84,15 +84,15 @@ function LastSyncRow({ lastSyncedAt }: Pick<SyncStatus, "lastSyncedAt">): ReactE
   const language = useLanguage();
   const today = useToday();
 
-  function formatMoment(moment: Date): string {
-    const date = toDateString(moment);
-    const time = moment.toLocaleTimeString(language, { hour: "numeric", minute: "2-digit" });
+  function formatTimestamp(timestamp: Date): string {
+    const date = toDateString(timestamp);
+    const time = timestamp.toLocaleTimeString(language, { hour: "numeric", minute: "2-digit" });
     return date === today
       ? t("sync.todayAt", { time })
       : `${formatDate(date, today, language)} ${time}`;
   }
 
-  const value = lastSyncedAt === null ? t("sync.never") : formatMoment(new Date(lastSyncedAt));
+  const value = lastSyncedAt === null ? t("sync.never") : formatTimestamp(new Date(lastSyncedAt));
   return <ListRow title={t("sync.lastSync")} value={value} />;
 }
 

@@ -1,9 +1,9 @@
 /** Tells whether at most `maxEditCount` single-character edits or transpositions separate two texts. */
 export function isWithinEditCount(first: string, second: string, maxEditCount: number): boolean {
-  return areSuffixesClose(first, 0, second, 0, maxEditCount);
+  return areSuffixesSimilar(first, 0, second, 0, maxEditCount);
 }
 
-function areSuffixesClose(
+function areSuffixesSimilar(
   first: string,
   firstStart: number,
   second: string,
@@ -24,11 +24,11 @@ function areSuffixesClose(
   }
   return (
     editBudget > 0 &&
-    (areSuffixesClose(first, i + 1, second, j + 1, editBudget - 1) ||
-      areSuffixesClose(first, i + 1, second, j, editBudget - 1) ||
-      areSuffixesClose(first, i, second, j + 1, editBudget - 1) ||
+    (areSuffixesSimilar(first, i + 1, second, j + 1, editBudget - 1) ||
+      areSuffixesSimilar(first, i + 1, second, j, editBudget - 1) ||
+      areSuffixesSimilar(first, i, second, j + 1, editBudget - 1) ||
       (first[i] === second[j + 1] &&
         first[i + 1] === second[j] &&
-        areSuffixesClose(first, i + 2, second, j + 2, editBudget - 1)))
+        areSuffixesSimilar(first, i + 2, second, j + 2, editBudget - 1)))
   );
 }

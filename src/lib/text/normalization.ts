@@ -1,4 +1,4 @@
-// The twin of the server's gewu.text.normalization; shared test vectors keep the two equal.
+// Equivalent to the server's gewu.text.normalization; shared test vectors keep the two equal.
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const STROKED_LETTERS: Record<string, string> = { ø: "o", ł: "l", đ: "d" };

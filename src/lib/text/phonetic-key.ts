@@ -1,7 +1,7 @@
-// The twin of the server's gewu.text.phonetic_key; shared test vectors keep the two equal.
+// Equivalent to the server's gewu.text.phonetic_key; shared test vectors keep the two equal.
 
 // Applied in order. Upper case marks a finished sound: X is "sh", 0 is "th", A a leading vowel.
-const RULES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
+const PHONETIC_RULES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
   [/[^a-z]/g, ""],
   [/^[gkmp](?=n)|^p(?=[st])|^w(?=r)/g, ""],
   [/mb$|mn$/g, "M"],
@@ -26,7 +26,7 @@ const REPEATED_SOUND = /(.)(?=\1)/g;
 /** Returns a Metaphone-style key that similar-sounding words share. */
 export function buildPhoneticKey(searchKey: string): string {
   let sounds = searchKey;
-  for (const [pattern, replacement] of RULES) {
+  for (const [pattern, replacement] of PHONETIC_RULES) {
     sounds = sounds.replace(pattern, replacement);
   }
   return sounds.toUpperCase().replace(REPEATED_SOUND, "");

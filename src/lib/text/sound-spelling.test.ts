@@ -1,9 +1,9 @@
-import { respellBySound } from "./sound-spelling";
+import { respellPhonetically } from "./sound-spelling";
 
 test.each([
   ["physics", "fisiks"],
   ["psychology", "sikology"],
   ["rhythm", "rithm"],
 ])("%s and %s have one sound spelling", (word, typed) => {
-  expect(respellBySound(typed)).toBe(respellBySound(word));
+  expect(respellPhonetically(typed)).toBe(respellPhonetically(word));
 });

@@ -1,5 +1,5 @@
 // Applied in order. Unlike the phonetic key, these keep the vowels and voiced consonants apart.
-const RULES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
+const RESPELLING_RULES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
   [/^[gkmp](?=n)|^p(?=[st])|^w(?=r)|(?<=[rw])h/g, ""],
   [/ph/g, "f"],
   [/z|c(?=[eiy])/g, "s"],
@@ -11,6 +11,9 @@ const RULES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
 ];
 
 /** Returns `word` as someone would write it from its sound: "fisiks" for "physics". */
-export function respellBySound(word: string): string {
-  return RULES.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), word);
+export function respellPhonetically(word: string): string {
+  return RESPELLING_RULES.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    word,
+  );
 }

@@ -59,12 +59,12 @@ const POSSESSIVE_RULES: readonly RewriteRule[] = [
   [/^([a-z]{2,}s) /, "$1' "],
 ];
 
-const RULES = [...GREEK_RULES, ...BRITISH_RULES, ...POSSESSIVE_RULES];
+const VARIANT_RULES = [...GREEK_RULES, ...BRITISH_RULES, ...POSSESSIVE_RULES];
 
 /** Returns the other spellings under which a dictionary may list `text`. */
 export function listSpellingVariants(text: string): string[] {
   const spellings = [buildSpelling(text)];
-  for (const [pattern, replacement] of RULES) {
+  for (const [pattern, replacement] of VARIANT_RULES) {
     const variants = spellings.map((spelling) => spelling.replace(pattern, replacement));
     spellings.push(...variants.filter((variant) => !spellings.includes(variant)));
     if (spellings.length > MAX_VARIANT_COUNT) {

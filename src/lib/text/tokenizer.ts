@@ -14,11 +14,14 @@ const INITIALISM = String.raw`(?:${LETTER}\.){2,}(?!${ALPHANUMERIC})`;
 // .NET
 const LEADING_DOT = String.raw`(?:(?<=^|[\s(（"“，、])\.)?`;
 // router’s, Node.js, R&D
-const BODY = String.raw`${ALPHANUMERIC}+(?:['’.&]${ALPHANUMERIC}+)*`;
+const WORD_BODY = String.raw`${ALPHANUMERIC}+(?:['’.&]${ALPHANUMERIC}+)*`;
 // C++, C#
 const TRAILING_SYMBOL = String.raw`(?:\+\+|#)?`;
 
-const WORD_CANDIDATES = new RegExp(`${INITIALISM}|${LEADING_DOT}${BODY}${TRAILING_SYMBOL}`, "gu");
+const WORD_CANDIDATES = new RegExp(
+  `${INITIALISM}|${LEADING_DOT}${WORD_BODY}${TRAILING_SYMBOL}`,
+  "gu",
+);
 const HAS_LETTER = new RegExp(LETTER, "u");
 const OUTER_PUNCTUATION = /^[\p{P}\s]+|[\p{P}\s]+$/gu;
 

@@ -1,6 +1,6 @@
 // The cost of a typing error grows as its probability falls. An omission or a transposition has
 // one possible outcome at each position, whereas a wrong or extra letter has about 25.
-const COSTS = {
+const EDIT_COSTS = {
   omittedDouble: 1.2,
   omittedVowel: 1.8,
   omission: 2,
@@ -61,10 +61,10 @@ export function computeTypoCost(typed: string, intended: string, maxEditCount: n
       getSubstitutionCost(typed.charAt(i), intended.charAt(j)) +
         computeSuffixCost(i + 1, j + 1, remainingBudget),
       isTransposed
-        ? COSTS.transposition + computeSuffixCost(i + 2, j + 2, remainingBudget)
+        ? EDIT_COSTS.transposition + computeSuffixCost(i + 2, j + 2, remainingBudget)
         : Infinity,
     );
-    return i === 0 && j === 0 ? cost + COSTS.firstLetterSurcharge : cost;
+    return i === 0 && j === 0 ? cost + EDIT_COSTS.firstLetterSurcharge : cost;
   }
 
   return computeSuffixCost(0, 0, maxEditCount);
@@ -73,31 +73,31 @@ export function computeTypoCost(typed: string, intended: string, maxEditCount: n
 function getOmissionCost(intended: string, index: number): number {
   const letter = intended.charAt(index);
   if (letter === intended.charAt(index - 1)) {
-    return COSTS.omittedDouble;
+    return EDIT_COSTS.omittedDouble;
   }
-  return VOWELS.includes(letter) ? COSTS.omittedVowel : COSTS.omission;
+  return VOWELS.includes(letter) ? EDIT_COSTS.omittedVowel : EDIT_COSTS.omission;
 }
 
 function getInsertionCost(typed: string, index: number): number {
   const letter = typed.charAt(index);
   const previousLetter = typed.charAt(index - 1);
   if (letter === previousLetter) {
-    return COSTS.doubling;
+    return EDIT_COSTS.doubling;
   }
   const isLikely =
     VOWELS.includes(letter) ||
     areKeysAdjacent(letter, previousLetter) ||
     areKeysAdjacent(letter, typed.charAt(index + 1));
-  return isLikely ? COSTS.likelyInsertion : COSTS.insertion;
+  return isLikely ? EDIT_COSTS.likelyInsertion : EDIT_COSTS.insertion;
 }
 
 function getSubstitutionCost(typedLetter: string, intendedLetter: string): number {
   if (SIMILAR_SOUND_PAIRS.has(typedLetter + intendedLetter)) {
-    return COSTS.likelySubstitution;
+    return EDIT_COSTS.likelySubstitution;
   }
   return areKeysAdjacent(typedLetter, intendedLetter)
-    ? COSTS.adjacentKeySubstitution
-    : COSTS.substitution;
+    ? EDIT_COSTS.adjacentKeySubstitution
+    : EDIT_COSTS.substitution;
 }
 
 function areKeysAdjacent(first: string, second: string): boolean {

@@ -9,7 +9,7 @@ import { Text } from "@/src/lib/components/text";
 import { Touchable } from "@/src/lib/components/touchable";
 import { useFieldAppearance } from "@/src/lib/theme/field-appearance";
 
-const SAMPLES = [
+const SAMPLE_SENTENCES = [
   { fieldId: "it", text: "The router forwards packets to the next hop." },
   { fieldId: "aerospace", text: "The wing stalls at a high angle of attack." },
   { fieldId: "biochemistry", text: "Enzymes lower the activation energy of a reaction." },
@@ -25,7 +25,7 @@ export function SampleSentences({ onSelect }: SampleSentencesProps): ReactElemen
     <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
       <SectionHeading title={t("translation.editor.samplesHeading")} />
       <ListCard>
-        {SAMPLES.map((sample) => (
+        {SAMPLE_SENTENCES.map((sample) => (
           <SampleRow key={sample.fieldId} {...sample} onSelect={onSelect} />
         ))}
       </ListCard>

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { FIXED_TARGET_ZH } from "@/dev/fixtures/translations";
+import { advanceTime } from "@/dev/testing/advance-time";
 import { pressButton } from "@/dev/testing/press-button";
 import { loadTestApp, loadTestAppWithPacks, renderApp } from "@/dev/testing/render-app";
 import { signInAndSync } from "@/dev/testing/sync-device";
@@ -24,7 +25,7 @@ function listRequestBodies({ services }) {
 }
 
 async function restartApp({ services }, url: string) {
-  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  await advanceTime(1_000);
   screen.unmount();
   renderApp(await loadTestApp(services), url);
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { OfflineBanner } from "@/src/lib/components/retryable-request";
+import { OfflineBanner } from "@/src/lib/components/offline-banner";
 import { RoundButton } from "@/src/lib/components/round-button";
 import { RoundButtonRow } from "@/src/lib/components/round-button-row";
 import { useKeyboardHeight } from "@/src/lib/hooks/use-keyboard-height";

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { z } from "zod";
 
 import { runInBackground } from "@/src/lib/log/log";
-import { useStoredValue } from "@/src/lib/storage/use-stored-value";
+import { useStoredValue } from "@/src/lib/platform/use-stored-value";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
 const SAVE_DELAY_MS = 500;

@@ -5,8 +5,11 @@ import { Keyboard } from "react-native";
 
 import { useApi } from "@/src/lib/api/use-api";
 import { useSelectedFieldIds } from "@/src/lib/catalogue/use-selected-fields";
-import { type RetryableRequest, useRetryableRequest } from "@/src/lib/components/retryable-request";
 import { showErrorToast, showToast } from "@/src/lib/components/toast";
+import {
+  type RetryableRequest,
+  useRetryableRequest,
+} from "@/src/lib/components/use-retryable-request";
 import { useReceivedText } from "@/src/lib/lookup/text-handoff";
 
 import { useHistory } from "./history/use-history";

@@ -44,8 +44,8 @@ test.each([0, 1, 2, 3, 4, 5])(
     const restarted = await loadUsers(storage);
     await moveSignedOutData(storage, restarted.account);
 
-    expect(restarted.account.plans.listPending()).toHaveLength(1);
-    expect(restarted.account.cards.listPending()).toHaveLength(300);
+    expect(restarted.account.plans.listPendingRecords()).toHaveLength(1);
+    expect(restarted.account.cards.listPendingRecords()).toHaveLength(300);
     expect(await listKeys(storage, SIGNED_OUT_NAMESPACE)).toEqual([]);
   },
 );

@@ -45,7 +45,7 @@ export class RecordCollection<Data> {
   list = (): readonly StoredRecord<Data>[] => (this.snapshot ??= this.records.list());
 
   /** Returns the records that the server has yet to acknowledge, without scanning the others. */
-  listPending(): StoredRecord<Data>[] {
+  listPendingRecords(): StoredRecord<Data>[] {
     return [...this.getPendingRecords().values()];
   }
 

@@ -2,7 +2,7 @@ import type { DateString } from "@/src/lib/dates/calendar";
 
 export type Accent = "uk" | "us";
 export type Grade = "know" | "vague" | "forgot";
-export type DailyKind = "word" | "translation";
+type DailyKind = "word" | "translation";
 
 /** The longest sentence, in code points, that a favourite keeps. */
 export const MAX_SENTENCE_LENGTH = 500;

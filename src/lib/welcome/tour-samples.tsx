@@ -18,12 +18,12 @@ const CELL_SENSES = [
   { fieldId: "biochemistry", gloss: "细胞" },
   { fieldId: "law", gloss: "牢房" },
 ] as const;
-const SEARCHES = [
+const SAMPLE_SEARCHES = [
   { kind: "wildcard", query: "netw?rk", result: "network" },
   { kind: "spelling", query: "protocal", result: "protocol" },
   { kind: "reverse", query: "带宽", result: "bandwidth" },
 ] as const;
-const TOKENS = [
+const SAMPLE_TOKENS = [
   { word: "router", gloss: "n. 路由器" },
   { word: "forwards", gloss: "v. 转发" },
   { word: "packets", gloss: "n. 数据包" },
@@ -59,7 +59,7 @@ export function SearchSample(): ReactElement {
   const backgroundColor = useColors().inset;
   return (
     <>
-      {SEARCHES.map(({ kind, query, result }) => (
+      {SAMPLE_SEARCHES.map(({ kind, query, result }) => (
         <View key={kind} style={styles.search}>
           <Text variant="caption" color="secondaryText">
             {t(`welcome.tour.search.${kind}`)}
@@ -112,7 +112,7 @@ export function TranslateSample(): ReactElement {
       <Text variant="title">路由器转发数据包。</Text>
       <Divider />
       <View style={styles.wrappingRow}>
-        {TOKENS.map(({ word, gloss }) => (
+        {SAMPLE_TOKENS.map(({ word, gloss }) => (
           <View key={word} style={styles.token}>
             <Text color="accent">{word}</Text>
             <Tag label={gloss} />

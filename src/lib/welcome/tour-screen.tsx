@@ -6,9 +6,10 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { Button } from "@/src/lib/components/button";
 import { Card } from "@/src/lib/components/card";
+import { navigateBack } from "@/src/lib/components/navigate-back";
 import { Screen } from "@/src/lib/components/screen";
 import { Text } from "@/src/lib/components/text";
-import { goBack, TopBar } from "@/src/lib/components/top-bar";
+import { TopBar } from "@/src/lib/components/top-bar";
 import { useDeviceSettings } from "@/src/lib/settings/device-settings";
 import { useColors } from "@/src/lib/theme/theme";
 
@@ -43,7 +44,7 @@ export function TourScreen(): ReactElement {
   }
 
   function finishTour(): void {
-    if (hasCompletedFirstRun) goBack();
+    if (hasCompletedFirstRun) navigateBack();
     else router.replace("/choose-fields");
   }
 

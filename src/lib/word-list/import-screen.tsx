@@ -23,7 +23,7 @@ import { useDraft } from "./use-draft";
 
 type ListSource = "text" | "file";
 
-const LIMITS = { megabytes: MAX_MEGABYTES, rowCount: MAX_ROW_COUNT };
+const IMPORT_LIMITS = { megabytes: MAX_MEGABYTES, rowCount: MAX_ROW_COUNT };
 
 /** Takes a pasted list or a file, and then shows its preview. */
 export function ImportScreen(): ReactElement {
@@ -73,7 +73,7 @@ export function ImportScreen(): ReactElement {
             style={styles.input}
           />
           <Text variant="caption" color="secondaryText">
-            {t("favourites.import.hint", LIMITS)}
+            {t("favourites.import.hint", IMPORT_LIMITS)}
           </Text>
         </Card>
       </ScreenScrollView>
@@ -102,7 +102,7 @@ function ErrorBanner({ error }: { error: Error }): ReactElement {
   const texts =
     error instanceof WordListError
       ? {
-          message: t(`favourites.import.errors.${error.reason}.message`, LIMITS),
+          message: t(`favourites.import.errors.${error.reason}.message`, IMPORT_LIMITS),
           detail: t(`favourites.import.errors.${error.reason}.detail`),
         }
       : { message: t("favourites.import.errors.unreadable"), detail: describeError(error) };

@@ -8,7 +8,7 @@ import { countFilledCells, DELIMITERS, findHeader, parseTable, type Table } from
 const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
 // Anki's "#separator:tab", Excel's "sep=;" and Markdown's headings and code fences
 const DIRECTIVE_LINES = /^(?:#[a-z ]+:|sep=|#+ |```).*$/gm;
-const TITLE =
+const TITLE_PATTERN =
   /^(?:(?:head)?words?|english|vocabulary)$|\b(?:word|vocabulary) ?list|[词汇语][表本]/i;
 // The space before "port" in "router 路由器 port 端口"
 const SPACE_AFTER_GLOSS = /(?<=\p{Script=Han}) (?=[a-z])/giu;
@@ -49,7 +49,7 @@ function listTerms({ delimiter, rows }: Table): string[] {
 }
 
 function isTitle(row: readonly string[]): boolean {
-  return countFilledCells(row) === 1 && TITLE.test(row.join("").trim());
+  return countFilledCells(row) === 1 && TITLE_PATTERN.test(row.join("").trim());
 }
 
 function checkRowCount(rows: readonly unknown[]): void {

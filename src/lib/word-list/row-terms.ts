@@ -5,7 +5,7 @@ import { extractTerm } from "./extract-term";
 // The two sides of a comma inside a chemical name: 1,3-butadiene, N,N-dimethylformamide.
 const TRAILING_LOCANT = /(?:^|[\s,(-])(?:\d{1,2}|[NOS])['′]?$/;
 const LEADING_LOCANT = /^(?:\d{1,2}|[NOS])['′]?(?:-|$)/;
-const SENTENCE = /\s\S+\s.*[.!?]$/;
+const SENTENCE_PATTERN = /\s\S+\s.*[.!?]$/;
 
 interface Cell {
   term: string;
@@ -29,7 +29,7 @@ export function listRowTerms(row: readonly string[]): string[] {
   const isRecord = hasGlossColumn && !first.hasChinese;
   const laterTerms = (isRecord ? laterCells.filter(isBetweenGlosses) : laterCells)
     .map(({ term }) => term)
-    .filter((term) => term !== "" && !SENTENCE.test(term));
+    .filter((term) => term !== "" && !SENTENCE_PATTERN.test(term));
   return [first.term, ...laterTerms];
 }
 

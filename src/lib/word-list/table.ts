@@ -24,7 +24,7 @@ export function parseTable(text: string): Table {
     (delimiter) => parseRows(sample, delimiter).filter((row) => row.length > 1).length,
   );
   const delimiter = DELIMITERS[splitRowCounts.indexOf(Math.max(...splitRowCounts))] ?? ",";
-  const rows = dropTitleBlock(parseRows(text, delimiter));
+  const rows = removeTitleRows(parseRows(text, delimiter));
   return { delimiter, rows: rows.filter((row) => countFilledCells(row) > 0) };
 }
 
@@ -38,12 +38,12 @@ function parseRows(text: string, delimiter: string): string[][] {
 }
 
 /** Drops the few single cells that a blank row sets apart from a table of several columns. */
-function dropTitleBlock(rows: string[][]): string[][] {
+function removeTitleRows(rows: string[][]): string[][] {
   const widths = rows.map(countFilledCells);
   const start = widths.findIndex((width) => width > 1);
-  const isSetApart = start <= MAX_TITLE_ROW_COUNT + 1 && widths[start - 1] === 0;
+  const isAfterBlankRow = start <= MAX_TITLE_ROW_COUNT + 1 && widths[start - 1] === 0;
   const isTable = (widths[start + 1] ?? 0) > 1 && !widths.includes(1, start);
-  return isSetApart && isTable ? rows.slice(start) : rows;
+  return isAfterBlankRow && isTable ? rows.slice(start) : rows;
 }
 
 export function countFilledCells(row: readonly string[]): number {

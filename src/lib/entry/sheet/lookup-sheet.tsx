@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { BackButtonListener } from "@/src/lib/components/back-button-listener";
+import { navigateBack } from "@/src/lib/components/navigate-back";
 import { Sheet, type SheetMethods } from "@/src/lib/components/sheet";
-import { goBack } from "@/src/lib/components/top-bar";
 import {
   buildLookupRequest,
   type LookupHint,
@@ -38,7 +38,7 @@ export function LookupSheet({ firstRequest }: { firstRequest: LookupRequest }): 
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Sheet ref={sheetRef} label={t("entry.sheet.label")} onClose={goBack}>
+    <Sheet ref={sheetRef} label={t("entry.sheet.label")} onClose={navigateBack}>
       {hasHistory && <BackButtonListener onPress={showPreviousStep} />}
       <WordTapContext value={lookUpWord}>
         <LookupStep

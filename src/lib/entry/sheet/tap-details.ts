@@ -11,14 +11,14 @@ export interface TapDetails {
 
 /** Returns the parts of `tap` that add something to the displayed `headword`. */
 export function describeTap(tap: TapResolution | null, headword: string): TapDetails {
-  function keepIfDifferent(form: string | null | undefined): string | null {
+  function getDistinctForm(form: string | null | undefined): string | null {
     return form && buildSearchKey(form) !== buildSearchKey(headword) ? form : null;
   }
   // The tapped word's form and lemma say nothing about a multi-word term around it.
   const wordTap = listWords(headword).length > 1 ? null : tap;
   return {
-    tappedForm: keepIfDifferent(wordTap?.token.text),
-    lemma: keepIfDifferent(wordTap?.lemma),
-    phrase: keepIfDifferent(tap?.phrase),
+    tappedForm: getDistinctForm(wordTap?.token.text),
+    lemma: getDistinctForm(wordTap?.lemma),
+    phrase: getDistinctForm(tap?.phrase),
   };
 }

@@ -5,13 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { useApi } from "@/src/lib/api/use-api";
 import { BackButtonListener } from "@/src/lib/components/back-button-listener";
 import { Banner } from "@/src/lib/components/banner";
-import { OfflineBanner, useRetryableRequest } from "@/src/lib/components/retryable-request";
+import { OfflineBanner } from "@/src/lib/components/offline-banner";
 import { RoundButton } from "@/src/lib/components/round-button";
-import { RoundButtonRow } from "@/src/lib/components/round-button-row";
 import { Text } from "@/src/lib/components/text";
+import { useRetryableRequest } from "@/src/lib/components/use-retryable-request";
 import { useServices } from "@/src/lib/platform/services";
 import { spacing } from "@/src/lib/theme/metrics";
 
+import { RecognizeButtonRow } from "../recognize-button-row";
 import { recognizeImage } from "../requests";
 import { useTemporaryFiles } from "../use-temporary-files";
 import { type Crop, EDGE_HIT_SLOP, FULL_CROP } from "./crop";
@@ -74,14 +75,7 @@ export function PhotoRecognizer({ photo, onDiscard }: PhotoRecognizerProps): Rea
           {request.isPending ? t("recognition.recognizing") : t("recognition.camera.cropHint")}
         </Text>
       </View>
-      <RoundButtonRow
-        isPending={request.isPending}
-        submitButton={{
-          icon: "check",
-          label: t("recognition.recognize"),
-          onPress: () => request.send(crop),
-        }}
-      >
+      <RecognizeButtonRow isPending={request.isPending} onRecognize={() => request.send(crop)}>
         <RoundButton
           icon="camera-retake-outline"
           label={t("recognition.camera.changePhoto")}
@@ -93,7 +87,7 @@ export function PhotoRecognizer({ photo, onDiscard }: PhotoRecognizerProps): Rea
           disabled={crop === FULL_CROP}
           onPress={() => changeCrop(FULL_CROP)}
         />
-      </RoundButtonRow>
+      </RecognizeButtonRow>
     </>
   );
 }

@@ -5,20 +5,20 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useApi } from "@/src/lib/api/use-api";
 import { Chip } from "@/src/lib/components/chip";
-import {
-  OfflineBanner,
-  type RetryableRequest,
-  useRetryableRequest,
-} from "@/src/lib/components/retryable-request";
+import { OfflineBanner } from "@/src/lib/components/offline-banner";
 import { RoundButton } from "@/src/lib/components/round-button";
-import { RoundButtonRow } from "@/src/lib/components/round-button-row";
 import { Screen } from "@/src/lib/components/screen";
 import { Text } from "@/src/lib/components/text";
 import { TopBar } from "@/src/lib/components/top-bar";
+import {
+  type RetryableRequest,
+  useRetryableRequest,
+} from "@/src/lib/components/use-retryable-request";
 import { sendTextTo } from "@/src/lib/lookup/text-handoff";
 import { spacing } from "@/src/lib/theme/metrics";
 
 import { DRAG_SCREEN_OPTIONS } from "../drag-area";
+import { RecognizeButtonRow } from "../recognize-button-row";
 import { recognizeHandwriting } from "../requests";
 import { Canvas } from "./canvas";
 import type { Stroke } from "./strokes";
@@ -43,14 +43,7 @@ export function HandwritingScreen(): ReactElement {
       <View aria-live="polite" style={styles.result}>
         <HandwritingResult request={request} isCanvasEmpty={isEmpty} />
       </View>
-      <RoundButtonRow
-        isPending={request.isPending}
-        submitButton={{
-          icon: "check",
-          label: t("recognition.recognize"),
-          onPress: () => request.send(strokes),
-        }}
-      >
+      <RecognizeButtonRow isPending={request.isPending} onRecognize={() => request.send(strokes)}>
         <RoundButton
           icon="undo"
           label={t("common.undo")}
@@ -63,7 +56,7 @@ export function HandwritingScreen(): ReactElement {
           disabled={isEmpty}
           onPress={() => changeStrokes([])}
         />
-      </RoundButtonRow>
+      </RecognizeButtonRow>
     </Screen>
   );
 }

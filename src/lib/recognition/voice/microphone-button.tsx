@@ -6,7 +6,7 @@ import { IconButton } from "@/src/lib/components/icon-button";
 import { Text } from "@/src/lib/components/text";
 import { useColors } from "@/src/lib/theme/theme";
 
-const DIAMETER = 96;
+const BUTTON_DIAMETER = 96;
 /** How far the finger may move off the button before that counts as a release. */
 const PRESS_RETENTION_OFFSET = 160;
 
@@ -35,7 +35,7 @@ export function MicrophoneButton({
       <View style={[styles.ring, isRecording && { borderColor: colors.accentFill }]}>
         <IconButton
           icon={disabled ? "microphone-off" : "microphone"}
-          iconSize={DIAMETER / 2}
+          iconSize={BUTTON_DIAMETER / 2}
           color="onAccentFill"
           label={isRecording ? t("recognition.voice.stop") : t("recognition.voice.record")}
           disabled={disabled}
@@ -56,6 +56,6 @@ export function MicrophoneButton({
 
 const styles = StyleSheet.create({
   dock: { alignItems: "center", gap: 6, paddingTop: 8, paddingBottom: 20 },
-  ring: { padding: 5, borderWidth: 4, borderColor: "transparent", borderRadius: DIAMETER },
-  button: { width: DIAMETER, height: DIAMETER, borderRadius: DIAMETER / 2 },
+  ring: { padding: 5, borderWidth: 4, borderColor: "transparent", borderRadius: BUTTON_DIAMETER },
+  button: { width: BUTTON_DIAMETER, height: BUTTON_DIAMETER, borderRadius: BUTTON_DIAMETER / 2 },
 });

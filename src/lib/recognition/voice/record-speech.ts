@@ -1,4 +1,4 @@
-import type { LocalFile } from "@/src/lib/api/append-file";
+import type { LocalFile } from "@/src/lib/platform/append-file";
 import type { AudioRecorder } from "@/src/lib/platform/audio-recorder";
 
 import { clamp } from "../geometry";

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
-import type { LocalFile } from "@/src/lib/api/append-file";
+import type { LocalFile } from "@/src/lib/platform/append-file";
 import { useServices } from "@/src/lib/platform/services";
 
 import { useTemporaryFiles } from "../use-temporary-files";

@@ -2,14 +2,14 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { LocalFile } from "@/src/lib/api/append-file";
 import { useApi } from "@/src/lib/api/use-api";
-import { useRetryableRequest } from "@/src/lib/components/retryable-request";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { showToast } from "@/src/lib/components/toast";
 import { TopBar } from "@/src/lib/components/top-bar";
+import { useRetryableRequest } from "@/src/lib/components/use-retryable-request";
 import { runInBackground } from "@/src/lib/log/log";
 import { sendTextTo } from "@/src/lib/lookup/text-handoff";
+import type { LocalFile } from "@/src/lib/platform/append-file";
 import { useServices } from "@/src/lib/platform/services";
 
 import { type RecognizedSpeech, recognizeSpeech } from "../requests";

@@ -2,15 +2,15 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import type { LocalFile } from "@/src/lib/api/append-file";
 import { Button } from "@/src/lib/components/button";
 import { ListCard } from "@/src/lib/components/card";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { ListRow } from "@/src/lib/components/list-row";
-import type { RetryableRequest } from "@/src/lib/components/retryable-request";
 import { SectionHeading } from "@/src/lib/components/section-heading";
 import { Text } from "@/src/lib/components/text";
+import type { RetryableRequest } from "@/src/lib/components/use-retryable-request";
 import { sendTextTo } from "@/src/lib/lookup/text-handoff";
+import type { LocalFile } from "@/src/lib/platform/append-file";
 import { useColors } from "@/src/lib/theme/theme";
 
 import type { RecognizedSpeech } from "../requests";

@@ -2,13 +2,13 @@ import { GENERAL_FIELD_ID } from "@/src/lib/catalogue/catalogue";
 import { groupBy, uniqueBy } from "@/src/lib/dictionary/collections";
 import type { EntrySummary } from "@/src/lib/dictionary/entry-types";
 import { listGlossTerms } from "@/src/lib/dictionary/gloss";
-import { isDirectMatch, MAX_OBSCURE_FREQUENCY } from "@/src/lib/dictionary/result-rows";
+import { isDirectMatch, MAX_RARE_WORD_FREQUENCY } from "@/src/lib/dictionary/result-rows";
 import type { ResultRow } from "@/src/lib/dictionary/search-types";
 
 const MAX_BEST_MATCHES = 3;
 const MAX_TECHNICAL_MEANINGS = 5;
 /** From this frequency on, a word is an everyday word before it is any field's term. */
-const MIN_EVERYDAY_FREQUENCY = 50;
+const MIN_GENERAL_WORD_FREQUENCY = 50;
 /** From this frequency on, a word is known outside its field. */
 const MIN_COMMON_FREQUENCY = 35;
 /** Ten times as frequent, on the logarithmic scale of `Entry.frequency`. */
@@ -22,7 +22,7 @@ export interface FieldMeaning {
 /** Returns the distinct headwords that `query` most probably means, across all dictionaries. */
 export function selectBestMatches(query: string, rows: readonly ResultRow[]): ResultRow[] {
   const candidates = Array.from(groupBy(rows, (row) => row.headword).values())
-    .map(selectUsualMeaning)
+    .map(selectPrimaryMeaning)
     .sort((left, right) => right.frequency - left.frequency);
   const directMatches = candidates.filter(isDirectMatch);
   const likelyMatches = selectLikelyMatches(query, directMatches);
@@ -49,8 +49,13 @@ export function listFieldMeanings(headword: string, rows: readonly ResultRow[]):
   const generalRows = headwordRows.filter(
     (row) => row.fieldId === GENERAL_FIELD_ID && row.frequency >= MIN_COMMON_FREQUENCY,
   );
-  const everydayRows = generalRows.filter((row) => row.frequency >= MIN_EVERYDAY_FREQUENCY);
-  const distinctRows = uniqueBy([...everydayRows, ...termRows, ...generalRows], getLeadingTerm);
+  const frequentGeneralRows = generalRows.filter(
+    (row) => row.frequency >= MIN_GENERAL_WORD_FREQUENCY,
+  );
+  const distinctRows = uniqueBy(
+    [...frequentGeneralRows, ...termRows, ...generalRows],
+    getLeadingTerm,
+  );
   return Array.from(
     groupBy(distinctRows, (row) => row.fieldId),
     ([fieldId, fieldRows]) => ({
@@ -74,7 +79,7 @@ function selectDistinctTerms(rows: readonly ResultRow[]): ResultRow[] {
 /** Orders the matches that are not obscure: as typed, common words, other cases, the rest. */
 function selectLikelyMatches(query: string, directMatches: readonly ResultRow[]): ResultRow[] {
   const knownMatches = directMatches.filter(
-    (row) => row.matchKind !== "keyOnly" && row.frequency > MAX_OBSCURE_FREQUENCY,
+    (row) => row.matchKind !== "keyOnly" && row.frequency > MAX_RARE_WORD_FREQUENCY,
   );
   return [
     ...directMatches.filter((row) => row.headword === query),
@@ -85,8 +90,8 @@ function selectLikelyMatches(query: string, directMatches: readonly ResultRow[])
 }
 
 /** Chooses among the dictionaries that have one headword. */
-function selectUsualMeaning(rows: [ResultRow, ...ResultRow[]]): ResultRow {
+function selectPrimaryMeaning(rows: [ResultRow, ...ResultRow[]]): ResultRow {
   const generalRow = rows.find((row) => row.fieldId === GENERAL_FIELD_ID);
-  if (generalRow && generalRow.frequency >= MIN_EVERYDAY_FREQUENCY) return generalRow;
+  if (generalRow && generalRow.frequency >= MIN_GENERAL_WORD_FREQUENCY) return generalRow;
   return rows.find((row) => row.hasExample) ?? generalRow ?? rows[0];
 }

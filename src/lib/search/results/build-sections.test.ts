@@ -26,7 +26,7 @@ async function searchSections(
 }
 
 /** Returns each section as its key followed by its headwords. */
-function outlineSections(sections: ResultSection[]) {
+function summarizeSections(sections: ResultSection[]) {
   return sections.map((section) => [
     getSectionKey(section),
     ...section.rows.map((row) => row.headword),
@@ -56,7 +56,7 @@ test("the best match lists a word's meanings by field", async () => {
 });
 
 test("best matches that would repeat the first rows are left out", async () => {
-  expect(outlineSections(await searchSections("encoded"))).toEqual([
+  expect(summarizeSections(await searchSections("encoded"))).toEqual([
     ["dictionary:general", "encoded", "encode"],
     ["dictionary:computing", "encode"],
   ]);
@@ -83,7 +83,7 @@ test("an obscure abbreviation on the server does not hide the suggestions", asyn
     remoteMatches: [buildResultRow(buildEntry({ headword: "TEH" }), "keyOnly")],
   });
 
-  expect(outlineSections(sections)[0]).toEqual(["suggestions", "the"]);
+  expect(summarizeSections(sections)[0]).toEqual(["suggestions", "the"]);
 });
 
 test("the server's suggestions go last, without duplicates", async () => {
@@ -92,7 +92,7 @@ test("the server's suggestions go last, without duplicates", async () => {
     remoteSuggestions: buildSuggestions(["protocell", "protocol"]),
   });
 
-  expect(outlineSections(sections)).toEqual([
+  expect(summarizeSections(sections)).toEqual([
     ["suggestions", "protocol"],
     ["suspectedMisspellings", "protocal"],
     ["moreSuggestions", "protocell"],
@@ -130,13 +130,13 @@ test("a word of a dictionary that is not installed gets no suggestions", async (
     remoteMatches: [buildResultRow(buildEntry({ headword: "tort", fieldId: "law" }), "exact")],
   });
 
-  expect(outlineSections(sections)).toEqual([["dictionary:law", "tort"]]);
+  expect(summarizeSections(sections)).toEqual([["dictionary:law", "tort"]]);
 });
 
 test("a local candidate that the server omits stays listed", async () => {
   const sections = await searchSections("时延", { rankedCandidates: buildCandidates(["delay"]) });
 
-  expect(outlineSections(sections)).toEqual([["candidates", "delay", "latency"]]);
+  expect(summarizeSections(sections)).toEqual([["candidates", "delay", "latency"]]);
 });
 
 test("a dictionary that arrives after a touch is appended with its heading", async () => {
@@ -146,7 +146,7 @@ test("a dictionary that arrives after a touch is appended with its heading", asy
     remoteMatches: [buildResultRow(entry, "exact")],
   });
 
-  expect(outlineSections(appendLateResults(shown, latest))).toEqual([
+  expect(summarizeSections(appendLateResults(shown, latest))).toEqual([
     ["dictionary:networks", "latency"],
     ["dictionary:medicine", "latency"],
   ]);

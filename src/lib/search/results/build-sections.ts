@@ -72,11 +72,11 @@ function buildMatchSections(
   const rows = buildBestRows(query, [...groups.flatMap((group) => group.rows), ...remoteMatches]);
   const firstRows = sections[0]?.rows ?? [];
   const isRedundant =
-    sections.length <= 1 || rows.every((row, index) => repeatsRow(row, firstRows[index]));
+    sections.length <= 1 || rows.every((row, index) => isDuplicateRow(row, firstRows[index]));
   return isRedundant ? sections : [{ kind: "bestMatches", rows }, ...sections];
 }
 
-function repeatsRow(bestRow: SectionRow, listedRow: SectionRow | undefined): boolean {
+function isDuplicateRow(bestRow: SectionRow, listedRow: SectionRow | undefined): boolean {
   return (
     !bestRow.meanings &&
     bestRow.headword === listedRow?.headword &&

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/src/lib/components/banner";
+import { LogPanel } from "@/src/lib/components/log-panel";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { TopBar } from "@/src/lib/components/top-bar";
 import { useLogLines } from "@/src/lib/log/log";
-import { LogPanel } from "@/src/lib/log/log-panel";
 
 export function ErrorLogScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,11 @@
 import type { Word } from "@/src/lib/books/book";
 import type { DateString } from "@/src/lib/dates/calendar";
 import { uniqueBy } from "@/src/lib/dictionary/collections";
+import { OLDEST_UPDATED_AT } from "@/src/lib/user-data/record-collection";
 import { getCardKey, type Plan } from "@/src/lib/user-data/records";
 import type { UserData } from "@/src/lib/user-data/user-data";
 
 import { createCard, isReverted } from "../rules/schedule";
-
-/** Older than any edit, so that an added card loses every merge against a graded one. */
-const ADDED_CARD_UPDATED_AT = 0;
 
 export function findBookPlan(plans: readonly Plan[], bookId: string): Plan | undefined {
   return plans.find((plan) => plan.bookId === bookId && !plan.deleted);
@@ -53,7 +51,7 @@ export async function addWordsToPlan(
     addedCount = missingWords.length;
     return missingWords.map((word) => {
       const revertedCard = getCard(word);
-      const updatedAt = revertedCard ? revertedCard.updatedAt + 1 : ADDED_CARD_UPDATED_AT;
+      const updatedAt = revertedCard ? revertedCard.updatedAt + 1 : OLDEST_UPDATED_AT;
       return { ...createCard(planId, word, today), addedAt, updatedAt, isPending: true };
     });
   });

@@ -19,7 +19,7 @@ export interface PlanContents extends PlanDeck {
   studyDays: readonly StudyDay[];
 }
 
-export type PlanStatus = Plan["status"] | "upcoming";
+type PlanStatus = Plan["status"] | "upcoming";
 
 export interface PlanProgress {
   status: PlanStatus;

@@ -11,7 +11,6 @@ import { Text } from "@/src/lib/components/text";
 import { parseEntryId } from "@/src/lib/dictionary/entry-id";
 import type { Entry, Sense } from "@/src/lib/dictionary/entry-types";
 import { ExampleBox } from "@/src/lib/lookup/example-box";
-import type { MergedEntry } from "@/src/lib/lookup/merged-entry";
 import { SenseLine } from "@/src/lib/lookup/sense-line";
 import { TappableText } from "@/src/lib/lookup/tappable-text";
 import type { EntryState } from "@/src/lib/lookup/use-entries";
@@ -21,7 +20,7 @@ import { type CardSenses, selectCardSenses } from "./card-senses";
 
 interface CardAnswerProps {
   entryId: string;
-  entryState: EntryState<MergedEntry>;
+  entryState: EntryState;
   onSkip: () => void;
 }
 

@@ -5,7 +5,7 @@ export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
  * Ignores touches for a moment after it mounts. The session's buttons replace each other in the
- * same spot, where the second tap of a double tap would press one that the user has not seen.
+ * same position, where the second tap of a double tap would press one that the user has not seen.
  */
 export function DoubleTapGuard({ style, ...props }: ViewProps): ReactElement {
   const [isEnabled, setIsEnabled] = useState(false);

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/src/lib/components/icon-button";
+import { navigateBack } from "@/src/lib/components/navigate-back";
 import { ProgressBar } from "@/src/lib/components/progress-bar";
 import { Text } from "@/src/lib/components/text";
-import { goBack } from "@/src/lib/components/top-bar";
 
 interface SessionBarProps {
   finishedCount: number;
@@ -24,7 +24,7 @@ export function SessionBar({
   const position = Math.min(finishedCount + 1, totalCount);
   return (
     <View style={styles.bar}>
-      <IconButton icon="close" label={t("study.session.leave")} onPress={goBack} />
+      <IconButton icon="close" label={t("study.session.leave")} onPress={navigateBack} />
       <View style={styles.progress}>
         <ProgressBar fraction={finishedCount / totalCount} label={t("study.session.progress")} />
       </View>

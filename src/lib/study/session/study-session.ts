@@ -55,7 +55,7 @@ export class StudySession {
 
   /** Rejects when a write fails. The card then stays on screen, and the call can be repeated. */
   answerCard(answer: Answer): Promise<void> {
-    return this.runUnlessSaving(async () => {
+    return this.runExclusiveSave(async () => {
       const { queue, queueIndex, isRevealed, steps } = this.store.getState();
       const queuedCard = queue[queueIndex];
       if (!queuedCard || (!isRevealed && answer !== "mastered")) return;
@@ -76,7 +76,7 @@ export class StudySession {
 
   /** Restores the last answered card as a new edit, and shows it again. */
   undoAnswer(): Promise<void> {
-    return this.runUnlessSaving(async () => {
+    return this.runExclusiveSave(async () => {
       const { queue, steps } = this.store.getState();
       const step = steps.at(-1);
       if (!step) return;
@@ -97,7 +97,7 @@ export class StudySession {
     });
   }
 
-  private async runUnlessSaving(save: () => Promise<void>): Promise<void> {
+  private async runExclusiveSave(save: () => Promise<void>): Promise<void> {
     if (this.isSaving) return;
     this.isSaving = true;
     try {

@@ -11,7 +11,7 @@ import { useColors } from "@/src/lib/theme/theme";
 
 import { MAX_NEW_PER_DAY, MIN_NEW_PER_DAY, parseNewPerDay } from "../rules/plan-settings";
 
-const PRESETS = [10, 20, 30, 50, 100];
+const PRESET_WORD_COUNTS = [10, 20, 30, 50, 100];
 
 interface NewPerDayCardProps {
   text: string;
@@ -35,7 +35,7 @@ export function NewPerDayCard({ text, onChangeText }: NewPerDayCardProps): React
         onChangeText={onChangeText}
       />
       <View role="radiogroup" style={styles.presets}>
-        {PRESETS.map((preset) => {
+        {PRESET_WORD_COUNTS.map((preset) => {
           const isSelected = preset === newPerDay;
           return (
             <Touchable

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { BookTile } from "@/src/lib/books/book-tile";
 import { ListRow } from "@/src/lib/components/list-row";
-import { goBack } from "@/src/lib/components/top-bar";
+import { navigateBack } from "@/src/lib/components/navigate-back";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
 import { PlanForm } from "./plan-form";
@@ -28,7 +28,7 @@ export function PlanEditScreen({ planId }: { planId: string }): ReactElement {
       wordCount={wordCount}
       dictionaryIds={overview.dictionaryIds}
       onSave={(settings) => updatePlan(userData, planId, settings)}
-      onSaved={goBack}
+      onSaved={navigateBack}
     >
       <ListRow
         leading={<BookTile book={book?.value} />}

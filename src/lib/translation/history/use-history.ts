@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { saveWithRetryToast, showToast } from "@/src/lib/components/toast";
 import { useServices } from "@/src/lib/platform/services";
-import { buildStoredValueQuery, useStoredValue } from "@/src/lib/storage/use-stored-value";
+import { buildStoredValueQuery, useStoredValue } from "@/src/lib/platform/use-stored-value";
 import { useUserData } from "@/src/lib/user-data/use-user-data";
 
 import type { Translation } from "../translation";

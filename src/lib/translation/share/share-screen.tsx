@@ -2,8 +2,9 @@ import { useFocusEffect } from "expo-router";
 import { type ReactElement, useCallback } from "react";
 
 import { LoadingState } from "@/src/lib/components/loading-state";
+import { navigateBack } from "@/src/lib/components/navigate-back";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
-import { goBack, TopBar } from "@/src/lib/components/top-bar";
+import { TopBar } from "@/src/lib/components/top-bar";
 import { sendTextTo } from "@/src/lib/lookup/text-handoff";
 import { useServices } from "@/src/lib/platform/services";
 import { useDeviceSettings } from "@/src/lib/settings/device-settings";
@@ -19,7 +20,7 @@ export function ShareScreen(): ReactElement {
     useCallback(() => {
       const { target, text } = routeSharedText(sharedText.consumeText());
       if (text !== "") sendTextTo(target, text);
-      if (text === "" || !hasCompletedFirstRun) goBack();
+      if (text === "" || !hasCompletedFirstRun) navigateBack();
     }, [sharedText, hasCompletedFirstRun]),
   );
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 
-import { useServices } from "@/src/lib/platform/services";
+import { useServices } from "./services";
 
 /** While the component is mounted, Android's back button calls `callback` and does not navigate. */
 export function useBackButton(callback: () => void): void {

@@ -4,11 +4,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 
-import { Button } from "@/src/lib/components/button";
-import { Card } from "@/src/lib/components/card";
-import { Text } from "@/src/lib/components/text";
+import { runInBackground, useLogLines } from "@/src/lib/log/log";
 
-import { runInBackground, useLogLines } from "./log";
+import { Button } from "./button";
+import { Card } from "./card";
+import { Text } from "./text";
 
 /** The app version and the error log, with a button that copies both. */
 export function LogPanel(): ReactElement {

@@ -1,10 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
-import { type ReactElement, useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
+import { useEffect, useEffectEvent } from "react";
 
 import { isApiError } from "@/src/lib/api/api-error";
 
-import { Banner } from "./banner";
 import { hideToast, showErrorToast } from "./toast";
 
 export interface RequestStatus {
@@ -63,25 +61,4 @@ export function useRetryableRequest<Input, Result>(
 
   const isOffline = isApiError(error, "offline");
   return { result: data, isPending, isError, isOffline, send, retry, reset };
-}
-
-interface OfflineBannerProps {
-  request: RequestStatus;
-  /** Tells the user which input is kept. */
-  detail: string;
-}
-
-/** Renders nothing unless `request` failed for lack of a connection. */
-export function OfflineBanner({ request, detail }: OfflineBannerProps): ReactElement | null {
-  const { t } = useTranslation();
-  if (!request.isOffline) return null;
-  return (
-    <Banner
-      icon="wifi-off"
-      tone="warning"
-      message={t("common.errors.offline")}
-      detail={detail}
-      action={{ label: t("common.retry"), onPress: request.retry }}
-    />
-  );
 }

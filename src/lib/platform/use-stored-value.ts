@@ -6,10 +6,14 @@ import {
   type UseQueryOptions,
 } from "@tanstack/react-query";
 
-import { useServices } from "@/src/lib/platform/services";
+import type { KeyValueStorage } from "@/src/lib/storage/key-value-storage";
+import {
+  readStoredValue,
+  type StoredValue,
+  writeStoredValue,
+} from "@/src/lib/storage/stored-value";
 
-import type { KeyValueStorage } from "./key-value-storage";
-import { readStoredValue, type StoredValue, writeStoredValue } from "./stored-value";
+import { useServices } from "./services";
 
 export interface StoredValueState<Value> {
   /** Undefined while the first read runs, and when it has failed. */

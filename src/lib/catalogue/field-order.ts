@@ -1,1 +1,0 @@
-export { sortByFieldOrder } from "@/src/lib/dictionary/field-order";
