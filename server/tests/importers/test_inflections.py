@@ -15,7 +15,13 @@ INFLECTOR = Inflector(
         "numb": WordFacts(9000, exchange="r:number"),
         "grind": WordFacts(4000, exchange="p:ground"),
         "ground": WordFacts(450, exchange="p:grounded/i:grinding/3:grinds"),
-    }
+        "helix": WordFacts(17000, exchange="s:helixes"),
+        "helice": WordFacts(30000, exchange="s:helices"),
+        "over": WordFacts(100),
+        "fit": WordFacts(900, exchange="p:fitted/d:fitted/i:fitting/3:fits"),
+        "set": WordFacts(300, exchange="p:set/d:set/i:setting/3:sets"),
+    },
+    forms_by_lemma={"helix": ["helices"]},
 )
 
 
@@ -30,6 +36,9 @@ INFLECTOR = Inflector(
         ("BGP", "abbr.", []),
         ("log in", "v.", ["logs in", "logged in", "logged in", "logging in"]),
         ("fine-tune", "v.", ["fine-tunes", "fine-tuned", "fine-tuned", "fine-tuning"]),
+        ("overfit", "v.", ["overfits", "overfitted", "overfitted", "overfitting"]),
+        ("preset", "v.", ["presets", "preset", "preset", "presetting"]),
+        ("greenwashing", "v.", []),
     ],
 )
 def test_the_head_word_of_a_term_is_inflected(headword, pos, expected):
@@ -61,3 +70,7 @@ def test_a_rare_word_does_not_claim_the_spelling_of_a_common_one(headword, pos):
 
 def test_two_common_words_share_a_form():
     assert [item.form for item in INFLECTOR.look_up_forms("leaf", {"n."})] == ["leaves"]
+
+
+def test_an_obscure_noun_does_not_claim_the_irregular_plural_of_a_common_one():
+    assert INFLECTOR.look_up_forms("helice", {"n."}) == ()

@@ -131,6 +131,12 @@ def test_a_wording_correction_applies_only_to_its_headwords(paths):
     assert list(read_senses(paths).values()) == [["n. 方程式"], ["n. 子程序"]]
 
 
+def test_chi_squared_is_not_split_at_its_superscript(paths):
+    write_ecdict(paths, make_ecdict_row("chi-square test", "n. χ, 2检验; 卡方检验"))
+
+    assert list(read_senses(paths).values()) == [["n. χ²检验；卡方检验"]]
+
+
 def test_a_word_loses_the_senses_of_an_acronym_with_its_spelling(paths):
     write_ecdict(paths, make_ecdict_row("it", r"pron. 它\n[计] 信息论", bnc=9))
 

@@ -9,7 +9,13 @@ from tests.importers.factories import CONTENT_DIRECTORY
 
 @pytest.fixture
 def transcriber():
-    phonetics = {"block": "blɒk", "chain": "tʃein", "filter": "'filtә", "five": "faiv"}
+    phonetics = {
+        "block": "blɒk",
+        "chain": "tʃein",
+        "filter": "'filtә",
+        "five": "faiv",
+        "two": "tu:",
+    }
     rules = PronunciationRules.read_file(CONTENT_DIRECTORY / "rules/pronunciation.toml")
     return HeadwordTranscriber(WordTranscriber(phonetics, {"ram": "R AE1 M"}, rules), rules)
 
@@ -88,3 +94,7 @@ def test_a_phrase_with_an_unknown_word_has_no_transcription(transcriber):
 
 def test_a_correction_may_give_each_accent_its_own_transcription(transcriber):
     assert transcriber.look_up_headword("router") == ("ˈruːtə", "ˈraʊtər")
+
+
+def test_an_element_symbol_in_a_formula_is_read_letter_by_letter(transcriber):
+    assert transcriber.compose_headword("Na2S").uk == "ˌen ˈeɪ tuː es"

@@ -156,3 +156,47 @@ def test_optional_sources_are_not_credited_unless_imported(paths):
     source_ids = [source.id for source in read_content(paths).sources]
 
     assert source_ids == ["glossary", "editor", "ecdict", "cedict", "wordnet", "cmudict"]
+
+
+def test_a_model_edited_row_is_credited_to_the_glossary(paths):
+    write_ecdict(
+        paths,
+        make_ecdict_row("the", "art. 那", bnc=1),
+        make_ecdict_row("hull", "n. 外壳", bnc=7000),
+    )
+
+    entries = read_content(paths).entries
+
+    source_ids = {entry.headword: entry.senses[0].source_id for entry in entries}
+    assert source_ids == {"the": "glossary", "hull": "ecdict"}
+
+
+def test_a_name_with_a_misplaced_apostrophe_is_flagged(paths):
+    write_ecdict(paths, make_ecdict_row("Reynold's number", "[医] 雷诺氏数"))
+    write_glossary(paths, "aerodynamics", make_full_row("Reynolds number", "雷诺数"))
+
+    entries = read_content(paths).entries
+
+    flagged_headwords = [entry.headword for entry in entries if entry.is_suspected_misspelling]
+    assert flagged_headwords == ["Reynold's number"]
+
+
+def test_an_archaic_form_is_not_an_alias(paths):
+    write_ecdict(
+        paths,
+        make_ecdict_row("gin", "n. 杜松子酒", bnc=8000),
+        make_ecdict_row("gan", "v. [古语]开始；着手（gin的过去式）"),
+    )
+
+    assert [entry.aliases for entry in read_content(paths).entries] == [()]
+
+
+def test_a_derivative_with_its_own_entry_is_not_an_alias_of_its_stem(paths):
+    write_ecdict(
+        paths,
+        make_ecdict_row("normalise", "v. 使正常化", bnc=24000),
+        make_ecdict_row("normalisation", "n. normalise的变形", bnc=27000),
+        make_ecdict_row("normalization", "n. 正常化", bnc=15000),
+    )
+
+    assert [entry.aliases for entry in read_content(paths).entries] == [(), ()]

@@ -34,7 +34,8 @@ class SenseAnnotator:
             return SenseRecord(sense.pos, gloss, sense.source_id, sense.definition, sense.examples)
         pos = sense.pos or infer_pos(sense, all_senses, self.wordnet)
         definition = self._find_definition(sense, pos, all_senses)
-        return SenseRecord(pos, gloss, sense.source_id, definition, self._find_examples(sense))
+        examples = self._find_examples(sense)
+        return SenseRecord(pos, gloss, sense.credited_source_id, definition, examples)
 
     def _find_definition(self, sense: Sense, pos: str, all_senses: Sequence[Sense]) -> str | None:
         synsets = self.wordnet.get_synsets(sense.headword)

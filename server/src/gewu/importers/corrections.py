@@ -22,10 +22,13 @@ class Corrections:
         self._wrong_wording = re.compile("|".join(map(re.escape, longest_first)))
         self._rows = {headword.lower(): (headword, text) for headword, text in translations.items()}
 
+    def replaces_row(self, headword: str) -> bool:
+        return headword.lower() in self._rows
+
     def correct_row(self, headword: str, translation: str) -> tuple[str, str]:
         """Return the corrected headword and translation."""
         lowercase_headword = headword.lower()
-        if lowercase_headword in self._rows:
+        if self.replaces_row(headword):
             return self._rows[lowercase_headword]
 
         def replace_wording(match: re.Match[str]) -> str:

@@ -1,5 +1,6 @@
 """Builds the entries of a headword from its merged senses and the evidence about the word."""
 
+import re
 from collections.abc import Iterator, Mapping, Sequence
 
 from gewu.catalogue.records import EntryRecord, InflectionRecord, SenseRecord
@@ -20,6 +21,7 @@ from gewu.importers.words import split_words
 
 # The typos of rarer words include well-known abbreviations: ASME for same, LSAT for last.
 _MAX_BASIC_WORD_RANK = 75
+_DERIVATIVE_ENDING = re.compile(r"(ion|ity|ment|ness|ism|ive|able|al|ic|ly)$")
 
 
 class EntryBuilder:
@@ -38,19 +40,20 @@ class EntryBuilder:
         self._respeller = respeller
         self._field_ids = field_ids
         self._surnames = surnames
-        self._inflector = Inflector(lexicon.facts_by_headword)
+        self._inflector = Inflector(lexicon.facts_by_headword, lexicon.forms_by_lemma)
         self._detector = self._build_detector()
 
     def build_entries(self, headword: str) -> Iterator[EntryRecord]:
         """Yield one entry for each dictionary that has a sense of `headword`."""
         senses = self._lexicon.senses_by_headword[headword]
         facts = self._lexicon.facts_by_headword.get(headword, NO_FACTS)
-        is_glossary_term = senses[0].source_id == GLOSSARY_SOURCE_ID
+        is_glossary_term = self._is_glossary_term(headword)
         pronunciation = self._transcribe_headword(senses[0], facts)
         find_forms = (
             self._inflector.compose_forms if is_glossary_term else self._inflector.look_up_forms
         )
-        is_suspected = self._detector.is_suspected(headword, senses[0].terms)
+        has_suspected_word = self._detector.is_suspected(headword, senses[0].terms)
+        is_suspected = has_suspected_word or self._has_misplaced_apostrophe(headword)
         frequency = estimate_frequency(
             senses,
             rank=facts.rank,
@@ -97,12 +100,30 @@ class EntryBuilder:
             for form in self._lexicon.forms_by_lemma.get(headword, ())
             if not self._inflector.belongs_to_commoner_word(form, headword)
             and not self._detector.is_misspelled_form(form, headword)
+            and not self._is_defined_derivative(form)
         ]
         if headword in self._surnames:
             aliases.append(self._surnames[headword])
         elif best_sense.source_id == GLOSSARY_SOURCE_ID:
             aliases += self._respeller.list_variants(headword)
         return [alias for alias in aliases if alias != headword]
+
+    def _is_defined_derivative(self, form: str) -> bool:
+        """ECDICT lists "normalisation" as a form of normalise, but normalization has an entry."""
+        spellings = (form, form.replace("isation", "ization"))
+        has_entry = any(spelling in self._lexicon.senses_by_headword for spelling in spellings)
+        return has_entry and _DERIVATIVE_ENDING.search(form) is not None
+
+    def _is_glossary_term(self, headword: str) -> bool:
+        senses = self._lexicon.senses_by_headword.get(headword)
+        return senses is not None and senses[0].source_id == GLOSSARY_SOURCE_ID
+
+    def _has_misplaced_apostrophe(self, headword: str) -> bool:
+        """Detect "Reynold's number" and "Stoke's law" by the glossary's spelling of the name."""
+        if "'s " not in headword or self._is_glossary_term(headword):
+            return False
+        spellings = (headword.replace("'s ", ending) for ending in ("s ", "s' "))
+        return headword[0].isupper() and any(map(self._is_glossary_term, spellings))
 
     def _find_lemma(self, headword: str, dictionary_id: str) -> str | None:
         lemma = self._inflector.find_lemma(headword)
@@ -132,7 +153,11 @@ class EntryBuilder:
                     basic_words.append(headword)
         attested_words.update(frequent_glosses)
         return MisspellingDetector(
-            attested_words, frequent_glosses, self._lexicon.usage_counts, basic_words
+            attested_words,
+            frequent_glosses,
+            self._lexicon.usage_counts,
+            basic_words,
+            glossary_terms=filter(self._is_glossary_term, self._lexicon.senses_by_headword),
         )
 
 

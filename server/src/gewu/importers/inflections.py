@@ -1,7 +1,7 @@
 """Inflected forms of headwords, and the lemma of a headword that is itself such a form."""
 
 import re
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
 
 from gewu.catalogue.records import InflectionKind, InflectionRecord
 from gewu.importers.sources.ecdict import NO_FACTS, WordFacts
@@ -31,6 +31,9 @@ _KINDS_BY_POS: dict[str, tuple[InflectionKind, ...]] = {
 _NOUN_HEAD = re.compile(r"\b[a-z]{2,}(?= (?:of|in|on|for|to|per|by|at|with|as|over) |$)")
 # The first word, without a hyphenated prefix (fine-tuned, backs up).
 _VERB_HEAD = re.compile(r"\b[a-z]{2,}(?= |$)")
+_PARTICIPLE_ENDING = re.compile(r"[a-z]{3}(ing|[^e]ed)$")
+_VERB_PREFIXES = frozenset({"co", "de", "mis", "pre", "re", "sub", "un", "up"})
+_MIN_COMPOUND_PART_LENGTH = 3
 _UNCOUNTABLE_ENDING = re.compile(r"(ing|ness|ware|ism|ity|ology|ed|[^su]s)$")
 # A word that is much commoner than its supposed lemma is a word of its own: number, ground.
 _MAX_LEMMA_RANK_RATIO = 5
@@ -41,8 +44,19 @@ _UNRANKED = 50_000
 
 
 class Inflector:
-    def __init__(self, facts_by_headword: Mapping[str, WordFacts]) -> None:
+    def __init__(
+        self,
+        facts_by_headword: Mapping[str, WordFacts],
+        forms_by_lemma: Mapping[str, Sequence[str]],
+    ) -> None:
+        """`forms_by_lemma` holds the forms that ECDICT's glosses assign to each lemma."""
         self._facts_by_headword = facts_by_headword
+        self._common_lemmas_by_noted_form = {
+            form: lemma
+            for lemma, forms in forms_by_lemma.items()
+            if self._is_common(lemma)
+            for form in forms
+        }
         self._lemmas_by_form: dict[str, str] = {}
         ranked_words = sorted(
             (facts.rank, word) for word, facts in facts_by_headword.items() if facts.rank
@@ -82,6 +96,10 @@ class Inflector:
             for kind in kinds
             if kind in listed_forms
         }
+        # ECDICT generates a regular plural for every obscure noun: "helices" for helice.
+        plural_lemma = self._common_lemmas_by_noted_form.get(forms.get("plural", ""), headword)
+        if plural_lemma != headword and not self._is_common(headword):
+            del forms["plural"]
         return self._build_records(headword, forms)
 
     def compose_forms(
@@ -93,11 +111,8 @@ class Inflector:
         if noun and (plural := self._find_plural(noun[0])):
             forms["plural"] = _replace_match(noun, plural)
         if "v." in parts_of_speech and (verb := _VERB_HEAD.search(headword)):
-            listed_forms = self._get_listed_forms(verb[0])
-            for kind, suffix in _VERB_SUFFIXES.items():
-                forms[kind] = _replace_match(
-                    verb, listed_forms.get(kind) or add_suffix(verb[0], suffix)
-                )
+            for kind, form in self._conjugate_verb(verb[0]).items():
+                forms[kind] = _replace_match(verb, form)
         degrees = self.look_up_forms(headword, {"adj."} & set(parts_of_speech))
         return self._build_records(headword, forms) + degrees
 
@@ -110,6 +125,29 @@ class Inflector:
             if not self.belongs_to_commoner_word(form, headword)
         )
 
+    def _conjugate_verb(self, verb: str) -> dict[InflectionKind, str]:
+        forms = self._get_listed_forms(verb)
+        if "past" not in forms:
+            if _PARTICIPLE_ENDING.search(verb):
+                return {}
+            forms = self._derive_compound_forms(verb) | forms
+        return {
+            kind: forms.get(kind) or add_suffix(verb, suffix)
+            for kind, suffix in _VERB_SUFFIXES.items()
+        }
+
+    def _derive_compound_forms(self, verb: str) -> dict[InflectionKind, str]:
+        """Inflect a compound like its last part: overfitted, troubleshot."""
+        for index in range(len(verb) - _MIN_COMPOUND_PART_LENGTH + 1):
+            prefix, base_forms = verb[:index], self._get_listed_forms(verb[index:])
+            is_word = index >= _MIN_COMPOUND_PART_LENGTH and self._is_common(prefix)
+            if "past" in base_forms and (is_word or prefix in _VERB_PREFIXES):
+                return {kind: prefix + form for kind, form in base_forms.items()}
+        return {}
+
+    def _is_common(self, word: str) -> bool:
+        return self._facts_by_headword.get(word, NO_FACTS).is_common
+
     def _is_much_commoner(self, word: str, other_word: str) -> bool:
         rank = self._facts_by_headword.get(word, NO_FACTS).rank
         other_rank = self._facts_by_headword.get(other_word, NO_FACTS).rank or _UNRANKED
@@ -121,7 +159,7 @@ class Inflector:
         if noun.endswith("sis"):
             return f"{noun.removesuffix('is')}es"
         # ECDICT lists the plural of every common noun that has one.
-        is_common = self._facts_by_headword.get(noun, NO_FACTS).is_common
+        is_common = self._is_common(noun)
         if is_common or noun in self._lemmas_by_form or _UNCOUNTABLE_ENDING.search(noun):
             return None
         return add_suffix(noun, "s")

@@ -94,16 +94,15 @@ def _classify_senses(
     senses: Iterable[LabeledSense], classifier: Classifier, selector: GeneralSelector
 ) -> Iterator[Sense]:
     for sense in filterfalse(selector.is_mere_inflection, senses):
-        headword, label, pos, terms, source_id = sense
         target = classifier.classify_sense(sense)
         if target == GENERAL:
             if selector.is_notable(sense):
-                yield Sense(headword, choose_general_dictionary(headword), pos, terms, source_id)
+                yield sense.assign_dictionary(choose_general_dictionary(sense.headword))
         elif target is not None:
-            yield Sense(headword, target, pos, terms, source_id)
+            yield sense.assign_dictionary(target)
             # A rule copies an everyday sense (airport) to its field instead of moving it.
-            if not label and selector.is_everyday(sense):
-                yield Sense(headword, choose_general_dictionary(headword), pos, terms, source_id)
+            if not sense.label and selector.is_everyday(sense):
+                yield sense.assign_dictionary(choose_general_dictionary(sense.headword))
 
 
 def _adopt_spellings(

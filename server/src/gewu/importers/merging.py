@@ -51,7 +51,7 @@ def _have_same_word_class(first: Sense, second: Sense) -> bool:
 
 def _is_same_sense(kept: Sense, sense: Sense) -> bool:
     """Senses of different sources stay apart, so that each term is credited to its own source."""
-    if kept.source_id != sense.source_id:
+    if (kept.source_id, kept.is_model_edited) != (sense.source_id, sense.is_model_edited):
         return False
     if sense.source_id == GLOSSARY_SOURCE_ID:
         # Only the standard term counts: token is 词元 in AI, although 令牌 is a variant of it.

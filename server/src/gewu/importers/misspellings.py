@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Mapping
+from string import ascii_lowercase
 
 from rapidfuzz.distance import OSA
 
@@ -17,11 +18,15 @@ _MIN_LONG_WORD_LENGTH = 8
 _MIN_TRANSPOSITION_LENGTH = 3
 _MIN_OMISSION_LENGTH = 5
 _MIN_SHARED_CHARACTERS = 2
+_ONSET_LENGTH = 4
+_VOWELS = frozenset("aeiouy")
 # A spelling is an accepted variant if this many headwords use it, and the other is not far ahead.
 _MIN_VARIANT_USAGE_COUNT = 4
 _MAX_VARIANT_USAGE_RATIO = 10
 _SUFFIXES = ("s", "ed", "ing", "er", "or", "ee", "al", "ic", "ly", "y", "able", "ive", "ism", "ist")
 _DOUBLED_LETTER = re.compile(r"(.)\1")
+# British spelling doubles an l: metallate.
+_DOUBLED_CONSONANT_EXCEPT_L = re.compile(r"([^aeioul])\1")
 _INNER_VOWEL = re.compile(r"(?<=.)[aeiouy](?=.)")
 # Endings that tell chemical compounds apart: butane, butene; sulfate, sulfite.
 _NOMENCLATURE_ENDING = re.compile(r"([aeiyo]ne|[ai]te|ide|[ao]se|yl|ol)$")
@@ -53,17 +58,24 @@ class MisspellingDetector:
         frequent_glosses: Mapping[str, str],
         usage_counts: Mapping[str, int],
         basic_words: Iterable[str],
+        glossary_terms: Iterable[str],
     ) -> None:
         """`frequent_glosses` holds the Chinese terms of each frequent word and its inflections.
 
         `usage_counts` holds the number of headwords that contain each word. `basic_words` are so
         frequent that a typo of one is likelier than an unattested word with that spelling.
+        `glossary_terms` have real neighbors (quinoline, quinolone), so only doubling errors count.
         """
         self._attested_words = attested_words
         self._usage_counts = usage_counts
         self._frequent_glosses = frequent_glosses
         self._basic_typos = {
             typo for word in basic_words for typo in _list_typos(word) if typo not in attested_words
+        }
+        self._undoubled_terms = set(map(_remove_doubling, glossary_terms))
+        # Contractions such as "cntr" have no vowel, and attest no onset.
+        self._attested_onsets = {
+            word[:_ONSET_LENGTH] for word in attested_words if not _VOWELS.isdisjoint(word)
         }
         self._intended_word_cache: dict[str, set[str]] = {}
         self._words_by_deletion: dict[str, list[str]] = defaultdict(list)
@@ -77,10 +89,13 @@ class MisspellingDetector:
         for word in _CHECKED_WORD.findall(headword):
             if word in self._attested_words:
                 continue
+            if self._has_doubling_error(word) or self._has_wrong_initial(word, terms):
+                return True
             if word not in self._intended_word_cache:
                 self._intended_word_cache[word] = self._find_intended_words(word)
             for neighbor in self._intended_word_cache[word]:
-                if _is_typical_error(word, neighbor) or self._has_same_meaning(neighbor, terms):
+                is_typical = _is_typical_error(word, neighbor, self._frequent_glosses[neighbor])
+                if is_typical or self._has_same_meaning(neighbor, terms):
                     return True
         return False
 
@@ -92,6 +107,17 @@ class MisspellingDetector:
         # American spelling does not double a final l: modeled.
         lacks_doubling = doubled_form in self._frequent_glosses and not lemma.endswith("l")
         return lacks_doubling or form in self._basic_typos
+
+    def _has_doubling_error(self, word: str) -> bool:
+        is_long = len(word) >= _MIN_LONG_WORD_LENGTH
+        return is_long and _remove_doubling(word) in self._undoubled_terms
+
+    def _has_wrong_initial(self, word: str, terms: Iterable[str]) -> bool:
+        """Detect "cntropy": no attested word starts like it, and it has a term of entropy."""
+        if word[:_ONSET_LENGTH] in self._attested_onsets:
+            return False
+        glosses = (self._frequent_glosses.get(letter + word[1:], "") for letter in ascii_lowercase)
+        return any(term in gloss for gloss in glosses for term in terms)
 
     def _find_intended_words(self, word: str) -> set[str]:
         neighbors = {
@@ -149,15 +175,21 @@ def _list_typos(word: str) -> list[str]:
     return typos if len(word) >= _MIN_TRANSPOSITION_LENGTH else []
 
 
+def _remove_doubling(word: str) -> str:
+    return _DOUBLED_CONSONANT_EXCEPT_L.sub(r"\1", word)
+
+
 def _differs_in_doubling(word: str, other_word: str) -> bool:
     return _DOUBLED_LETTER.sub(r"\1", word) == _DOUBLED_LETTER.sub(r"\1", other_word)
 
 
-def _is_typical_error(word: str, intended_word: str) -> bool:
+def _is_typical_error(word: str, intended_word: str, intended_gloss: str) -> bool:
     """Accept a transposition or doubling, and in a long word an omission or a wrong vowel."""
     if sorted(word) == sorted(intended_word) or _differs_in_doubling(word, intended_word):
         return True
-    if len(word) < _MIN_LONG_WORD_LENGTH or _NOMENCLATURE_ENDING.search(word):
+    # An adjective, whose gloss has 的, names no compound: "definate" is no salt beside definite.
+    may_be_compound = _NOMENCLATURE_ENDING.search(word) and "的" not in intended_gloss
+    if len(word) < _MIN_LONG_WORD_LENGTH or may_be_compound:
         return False
     has_wrong_vowel = _INNER_VOWEL.sub("", word) == _INNER_VOWEL.sub("", intended_word)
     return has_wrong_vowel or len(word) < len(intended_word)

@@ -20,6 +20,18 @@ class LabeledSense(NamedTuple):
     pos: str
     terms: tuple[str, ...]
     source_id: str
+    # The text is from rules/translations.tsv: it is imported as `source_id`'s but credited as ours.
+    is_model_edited: bool = False
+
+    def assign_dictionary(self, dictionary_id: str) -> "Sense":
+        return Sense(
+            self.headword,
+            dictionary_id,
+            self.pos,
+            self.terms,
+            self.source_id,
+            is_model_edited=self.is_model_edited,
+        )
 
 
 class Sense(NamedTuple):
@@ -32,3 +44,8 @@ class Sense(NamedTuple):
     source_id: str
     definition: str | None = None
     examples: tuple[ExampleRecord, ...] = ()
+    is_model_edited: bool = False
+
+    @property
+    def credited_source_id(self) -> str:
+        return GLOSSARY_SOURCE_ID if self.is_model_edited else self.source_id

@@ -16,6 +16,8 @@ _TOKEN = re.compile(r"[^\W\d_]+(?:'[^\W\d_]+)?|\d+|[+&#*]|(?<=\d)\.(?=\d)")
 _LEADING_DOT = re.compile(r"^\.")
 # "WebSocket" and "OpenGL" are read part by part; "IoT" and "mRNA" letter by letter.
 _CAMEL_CASE_WORD = re.compile(r"([A-Z]?[a-z]{3,}|(?:Net|Web)(?![a-z]))")
+# The element symbols of a formula are read letter by letter: Fe2O3, Na+.
+_ELEMENT_SYMBOL = re.compile(r"(?<![A-Za-z])[A-Z][a-z](?=[\d+])")
 _SYMBOL_NAMES = {"+": "plus", "&": "and", "#": "sharp", "*": "star", ".": "point"}
 _NUMBER_NAMES = [
     "zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven",
@@ -44,7 +46,8 @@ class HeadwordTranscriber:
 
     def compose_headword(self, headword: str) -> Pronunciation | None:
         """Transcribe any headword, or return None if one of its words cannot be transcribed."""
-        tokens = _TOKEN.findall(_LEADING_DOT.sub("dot ", headword))
+        text = _ELEMENT_SYMBOL.sub(lambda symbol: symbol[0].upper(), headword)
+        tokens = _TOKEN.findall(_LEADING_DOT.sub("dot ", text))
         for token in tokens:
             if token not in self._token_cache:
                 self._token_cache[token] = self._transcribe_token(token)

@@ -102,7 +102,8 @@ def read_ecdict(
             terms = parse_raw_gloss(translation.split("\\n")[0])
             lines = [TranslationLine("", "", terms)] if terms else []
         if lines:
-            _add_row(ecdict, word, lines, facts, case_restorer)
+            is_replaced = corrections.replaces_row(word)
+            _add_row(ecdict, word, lines, facts, case_restorer, is_model_edited=is_replaced)
         elif lemma := find_noted_lemma(translation):
             ecdict.forms_by_lemma.setdefault(lemma, []).append(word.lower())
     return ecdict
@@ -114,6 +115,8 @@ def _add_row(
     lines: list[TranslationLine],
     facts: WordFacts,
     case_restorer: CaseRestorer,
+    *,
+    is_model_edited: bool,
 ) -> None:
     headword = case_restorer.restore_word(word, lines)
     if facts != NO_FACTS:
@@ -123,7 +126,9 @@ def _add_row(
     for label, pos, terms in lines:
         is_abbreviation = pos == "abbr." and not (facts.tags and len(lines) == 1)
         spelling = case_restorer.restore_abbreviation(word, terms) if is_abbreviation else headword
-        ecdict.senses.append(LabeledSense(spelling, label, pos, terms, ECDICT_SOURCE_ID))
+        ecdict.senses.append(
+            LabeledSense(spelling, label, pos, terms, ECDICT_SOURCE_ID, is_model_edited)
+        )
 
 
 def _read_rows(path: Path) -> Iterator[tuple[str, str, str, WordFacts]]:

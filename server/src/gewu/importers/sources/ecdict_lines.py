@@ -26,6 +26,7 @@ _FORM_NAME = (
 _ANY_FORM_NAME = re.compile(_FORM_NAME)
 _INFLECTION_NOTE = re.compile(rf"[A-Za-z]”?\s*{_FORM_NAME}")
 _NOTED_LEMMA = re.compile(rf"\b([a-z][a-z -]*?)\s*{_FORM_NAME}")
+_ARCHAIC_LABEL = re.compile(r"[\[<(（〈]古语?[\]>)）〉]")
 # A row that starts with such a note only repeats the senses of its lemma.
 _COPIED_ROW = re.compile(rf"\s*\([^()]+{_FORM_NAME}")
 # Such a note beside real terms: "细菌（bacterium的复数）", "存在；be的现在分词".
@@ -69,9 +70,11 @@ def parse_translation(
 
 
 def find_noted_lemma(translation: str) -> str | None:
-    """Return "model" for a translation with the note "model的过去式"."""
+    """Return "model" for a translation with the note "model的过去式", unless it is archaic."""
     match = _NOTED_LEMMA.search(translation)
-    return match[1] if match else None
+    if match is None or _ARCHAIC_LABEL.search(translation[: match.start()]):
+        return None
+    return match[1]
 
 
 def _remove_inflection_notes(texts: list[str], *, is_common_word: bool) -> list[str]:
