@@ -107,6 +107,14 @@ def test_keeps_the_line_end_hyphen_of_a_compound(client, session):
     assert result["text"] == "The robot needs real-time control."
 
 
+def test_keeps_the_line_end_hyphen_of_an_unknown_word(client, session):
+    create_entry(session, "robot")
+
+    result = recognize_image(client, render_text("The robot needs real-\ntime control."))
+
+    assert result["text"] == "The robot needs real-time control."
+
+
 def test_returns_the_finished_lines_at_the_deadline(session, settings, monkeypatch):
     monkeypatch.setattr(tasks, "time", iter([9, 11]).__next__)
     request = OcrRequest(image=encode_image(render_text("First line\nsecond line")), deadline=10)

@@ -1,7 +1,7 @@
 from time import time
 
 from PIL import Image
-from sqlalchemy import exists, or_, select
+from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session
 
 from gewu.catalogue.models import Dictionary, Entry
@@ -74,13 +74,14 @@ def _repair_text(session: Session, text: str) -> str:
 
 def _is_known_word(session: Session, word: str) -> bool:
     # Search keys have no hyphens or spaces, so "realtime" would also match "real-time".
-    is_match = exists().where(
+    # With EXISTS, the prepared statement's generic plan scans the table for an unknown word.
+    match_count = select(func.count()).where(
         or_(Entry.search_key == word, Entry.variant_keys.contains([word])),
         ~Entry.headword.regexp_match("[- ]"),
         Entry.dictionary_id == Dictionary.id,
         Dictionary.is_published,
     )
-    return bool(session.scalar(select(is_match)))
+    return bool(session.scalar(match_count))
 
 
 register_engine(OCR, OcrEngine)
