@@ -56,6 +56,16 @@ test("a lost connection is opened again", () => {
   expect(sockets).toHaveLength(2);
 });
 
+test("content is requested again after a reconnection", () => {
+  const { sockets, handlers } = openStream();
+  sockets[0].emitClose(NETWORK_FAILURE_CLOSE_CODE);
+  jest.runAllTimers();
+
+  sockets[1].emitMessage({ type: "ready" });
+
+  expect(handlers.onContentChanged).toHaveBeenCalledTimes(1);
+});
+
 test("a closed stream does not reconnect", () => {
   const { sockets, closeStream } = openStream();
 

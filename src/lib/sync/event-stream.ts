@@ -34,10 +34,12 @@ export function openEventStream(
 
   function handleMessage(text: string): void {
     const { type } = messageSchema.parse(JSON.parse(text));
+    const hasReconnected = failureCount > 0;
     failureCount = 0;
     // Records may have changed before the stream was ready.
     if (type === "ready" || type === "sync") onSyncNeeded();
-    if (type === "content") onContentChanged();
+    // The server does not repeat the notifications that were missed while disconnected.
+    if (type === "content" || hasReconnected) onContentChanged();
   }
 
   function handleClose(code: number): void {
