@@ -99,3 +99,12 @@ def test_a_unit_is_not_read_as_an_abbreviation():
 )
 def test_neighboring_words_decide_the_meaning(text, word, expected):
     assert read_tokens(text)[word].meaning == expected
+
+
+def test_a_lowercase_word_does_not_take_the_sense_of_a_name():
+    senses = [
+        build_sense("Flume", "日志采集系统", usage="A service that collects logs."),
+        build_sense("flume", "水槽"),
+    ]
+
+    assert read_tokens("The logs float in the flume.", senses, "ships")["flume"].meaning == "水槽"

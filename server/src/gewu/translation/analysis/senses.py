@@ -104,8 +104,9 @@ class SenseSelector:
         return replace(reading, entry_id=best.entry_id) if best else reading
 
     def _list_word_senses(self, lemma: str) -> list[CatalogueSense]:
-        """Leave out abbreviations, so that "led" is not LED."""
-        return [s for s in self._senses_by_lemma.get(lemma, []) if not s.is_abbreviation]
+        """Leave out abbreviations ("led" is not LED), and names that are also common words."""
+        senses = [s for s in self._senses_by_lemma.get(lemma, []) if not s.is_abbreviation]
+        return [sense for sense in senses if sense.headword.islower()] or senses
 
     def _apply_best_sense(self, reading: Reading, senses: Sequence[CatalogueSense]) -> Reading:
         best = max(senses, key=lambda sense: self._rank_sense(sense, senses))
