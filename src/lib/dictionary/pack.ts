@@ -2,7 +2,7 @@ import type { PackDatabase } from "@/src/lib/platform/pack-storage";
 
 import { sortByFieldOrder } from "./field-order";
 
-export const PACK_FORMAT_VERSION = 2;
+export const PACK_FORMAT_VERSION = 1;
 
 export interface Source {
   id: string;

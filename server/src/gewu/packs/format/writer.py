@@ -15,7 +15,7 @@ from gewu.catalogue.records import DictionaryRecord, EntryRecord, SourceRecord
 from gewu.packs.format import gloss_index, headword_index
 from gewu.packs.format.entry_rows import build_entry_rows
 
-PACK_FORMAT_VERSION = 2
+PACK_FORMAT_VERSION = 1
 
 Rows = Iterable[tuple[object, ...]]
 
