@@ -98,7 +98,7 @@ class EntryBuilder:
         aliases = [
             form
             for form in self._lexicon.forms_by_lemma.get(headword, ())
-            if not self._inflector.belongs_to_commoner_word(form, headword)
+            if not self._inflector.is_form_of_frequent_word(form, headword)
             and not self._detector.is_misspelled_form(form, headword)
             and not self._is_defined_derivative(form)
         ]

@@ -24,10 +24,10 @@ class GeneralSelector:
         self._phrase_words = set(" ".join(phrases).split())
         self._wordnet = wordnet
 
-    def is_everyday(self, sense: LabeledSense) -> bool:
+    def is_attested_ecdict_sense(self, sense: LabeledSense) -> bool:
         return sense.source_id == ECDICT_SOURCE_ID and self._get_facts(sense.headword).is_attested
 
-    def is_mere_inflection(self, sense: LabeledSense) -> bool:
+    def is_inflection_only(self, sense: LabeledSense) -> bool:
         """Return whether `sense` would only hide a common word, as "approaches 处理" does."""
         if sense.source_id != ECDICT_SOURCE_ID or not sense.headword.endswith(("s", "ed")):
             return False
@@ -39,7 +39,7 @@ class GeneralSelector:
         return self._get_facts(facts.lemma).is_common
 
     def is_notable(self, sense: LabeledSense) -> bool:
-        if self.is_everyday(sense):
+        if self.is_attested_ecdict_sense(sense):
             return True
         headword = sense.headword
         if headword.strip("-") != headword:

@@ -70,9 +70,9 @@ class Inflector:
         lemma = self._lemmas_by_form.get(headword)
         if lemma is None or lemma == headword:
             return None
-        return None if self._is_much_commoner(headword, lemma) else lemma
+        return None if self._is_far_more_frequent(headword, lemma) else lemma
 
-    def belongs_to_commoner_word(self, form: str, headword: str) -> bool:
+    def is_form_of_frequent_word(self, form: str, headword: str) -> bool:
         """Return whether `form` of a rare `headword` nearly always means another word.
 
         A lookup of "routing", "does" or "number" is not to find rout, doe or numb.
@@ -80,7 +80,7 @@ class Inflector:
         if 0 < self._facts_by_headword.get(headword, NO_FACTS).rank < _MIN_RARE_RANK:
             return False
         lemma = self.find_lemma(form) or form
-        return self._is_much_commoner(lemma, headword)
+        return self._is_far_more_frequent(lemma, headword)
 
     def look_up_forms(
         self, headword: str, parts_of_speech: Collection[str]
@@ -122,7 +122,7 @@ class Inflector:
         return tuple(
             InflectionRecord(kind, form)
             for kind, form in forms.items()
-            if not self.belongs_to_commoner_word(form, headword)
+            if not self.is_form_of_frequent_word(form, headword)
         )
 
     def _conjugate_verb(self, verb: str) -> dict[InflectionKind, str]:
@@ -148,7 +148,7 @@ class Inflector:
     def _is_common(self, word: str) -> bool:
         return self._facts_by_headword.get(word, NO_FACTS).is_common
 
-    def _is_much_commoner(self, word: str, other_word: str) -> bool:
+    def _is_far_more_frequent(self, word: str, other_word: str) -> bool:
         rank = self._facts_by_headword.get(word, NO_FACTS).rank
         other_rank = self._facts_by_headword.get(other_word, NO_FACTS).rank or _UNRANKED
         return 0 < rank * _MAX_LEMMA_RANK_RATIO < other_rank

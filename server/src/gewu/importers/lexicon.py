@@ -93,7 +93,7 @@ def read_open_sources(
 def _classify_senses(
     senses: Iterable[LabeledSense], classifier: Classifier, selector: GeneralSelector
 ) -> Iterator[Sense]:
-    for sense in filterfalse(selector.is_mere_inflection, senses):
+    for sense in filterfalse(selector.is_inflection_only, senses):
         target = classifier.classify_sense(sense)
         if target == GENERAL:
             if selector.is_notable(sense):
@@ -101,7 +101,7 @@ def _classify_senses(
         elif target is not None:
             yield sense.assign_dictionary(target)
             # A rule copies an everyday sense (airport) to its field instead of moving it.
-            if not sense.label and selector.is_everyday(sense):
+            if not sense.label and selector.is_attested_ecdict_sense(sense):
                 yield sense.assign_dictionary(choose_general_dictionary(sense.headword))
 
 

@@ -69,7 +69,7 @@ def _remove_superseded_senses(senses: Sequence[Sense], field_ids: Mapping[str, s
     is_phrase = " " in glossary_senses[0].headword
     is_abbreviation = all(sense.pos == "abbr." for sense in glossary_senses)
 
-    def is_competing(sense: Sense) -> bool:
+    def conflicts_with_glossary(sense: Sense) -> bool:
         field_id = field_ids[sense.dictionary_id]
         if field_id == GENERAL_FIELD_ID:
             # The glossary gives only a word's academic sense: novel is still 小说.
@@ -81,7 +81,7 @@ def _remove_superseded_senses(senses: Sequence[Sense], field_ids: Mapping[str, s
     return [
         sense
         for sense in senses
-        if sense.source_id not in _UNEDITED_SOURCE_IDS or not is_competing(sense)
+        if sense.source_id not in _UNEDITED_SOURCE_IDS or not conflicts_with_glossary(sense)
     ]
 
 
