@@ -82,6 +82,8 @@ export default defineConfig({
     {
       ...commonServerOptions,
       command: `expo start --port ${METRO_PORT}`,
+      // Otherwise Metro downloads React Native DevTools.
+      env: { EXPO_UNSTABLE_HEADLESS: "1" },
       url: `${METRO_URL}/status`,
     },
     {
