@@ -1,12 +1,11 @@
-import { useIsFocused } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BackButtonListener } from "@/src/lib/components/back-button-listener";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { TabTopBar } from "@/src/lib/components/top-bar";
 import { DailyCards } from "@/src/lib/daily/daily-cards";
 import { useReceivedText } from "@/src/lib/lookup/text-handoff";
-import { useBackButton } from "@/src/lib/platform/use-back-button";
 import { ReviewButton } from "@/src/lib/study/review-button";
 
 import { CorruptPackNotice, DownloadNotice } from "./pack-notices";
@@ -17,7 +16,6 @@ import { useSearchInput } from "./use-search-input";
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const input = useSearchInput();
   useReceivedText("search", input.submitText);
 
@@ -31,7 +29,7 @@ export function SearchScreen(): ReactElement {
         <HomeContent onSearch={input.submitText} />
       )}
       <SearchDock input={input} />
-      {hasQuery && isFocused && <BackButtonListener onPress={() => input.submitText("")} />}
+      {hasQuery && <BackButtonListener onPress={() => input.submitText("")} />}
     </Screen>
   );
 }
@@ -47,8 +45,3 @@ const HomeContent = memo(function HomeContent({ onSearch }: { onSearch: (text: s
     </ScreenScrollView>
   );
 });
-
-function BackButtonListener({ onPress }: { onPress: () => void }): null {
-  useBackButton(onPress);
-  return null;
-}
