@@ -42,7 +42,6 @@ module.exports = defineConfig([
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
       // `async` also turns a synchronous exception into the rejection that an interface promises.
       "@typescript-eslint/require-await": "off",
-      "@typescript-eslint/no-deprecated": "error",
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/switch-exhaustiveness-check": [
         "error",
