@@ -1,4 +1,5 @@
 const { transform, transformIgnorePatterns } = require("jest-expo/ios/jest-preset");
+const { availableParallelism } = require("node:os");
 
 // Packages that ship only ES modules or untranspiled JSX, beyond those that the preset lists.
 const UNTRANSPILED_PACKAGES = ["@rn-primitives", "uuid"];
@@ -25,6 +26,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first route test in a worker transpiles the whole app.
   testTimeout: 60_000,
+  // The default leaves a core idle, which halves the speed of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       ...common,
