@@ -50,6 +50,13 @@ def test_the_term_that_more_dictionaries_give_is_first_and_listed_once(client, s
     assert fetch_headwords(client, "分组") == ["packet", "grouping"]
 
 
+def test_a_tie_goes_to_the_word_with_fewer_other_meanings(client, session):
+    create_entry(session, "fee", gloss_zh="学费；酬金")
+    create_entry(session, "tuition", gloss_zh="学费")
+
+    assert fetch_headwords(client, "学费") == ["tuition", "fee"]
+
+
 def test_a_copied_gloss_finds_the_word_with_all_its_terms_first(client, session):
     create_entry(session, "grouping", gloss_zh="分组", frequency=40)
     create_entry(session, "packet", gloss_zh="分组；数据包")

@@ -112,7 +112,10 @@ def _compute_match_weight(match: GlossMatch) -> float:
     return weight / (1 + match.term_index)
 
 
-def _get_sort_key(group: Sequence[GlossMatch]) -> tuple[tuple[int, int], float]:
+def _get_sort_key(group: Sequence[GlossMatch]) -> tuple[tuple[int, int], float, int]:
     best_match = group[0]
     evidence = sum(_compute_match_weight(match) for match in group if match.kind == best_match.kind)
-    return _get_tier(best_match), -evidence - FREQUENCY_WEIGHT * best_match.sense.frequency
+    score = evidence + FREQUENCY_WEIGHT * best_match.sense.frequency
+    # At equal scores, the word with fewer other meanings is the more exact translation.
+    term_count = len(list_term_keys(best_match.sense.gloss_zh))
+    return _get_tier(best_match), -score, term_count
