@@ -207,3 +207,9 @@ def test_a_known_abbreviation_stays_in_the_translation():
     senses = [build_sense("TCP", "传输控制协议", pos="abbr.")]
 
     assert translate_text("We use TCP.", senses) == "我们使用 TCP。"
+
+
+def test_a_compound_noun_does_not_repeat_its_head():
+    senses = [build_sense("container", "封装格式")]
+
+    assert translate_text("container format", senses, "ships") == "封装格式"

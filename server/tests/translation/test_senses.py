@@ -36,6 +36,15 @@ def test_a_plain_word_never_has_a_specialist_sense():
     assert readings["result"].meaning == "结果"
 
 
+@pytest.mark.parametrize(("subject_id", "expected"), [("law", "主观标准"), ("ships", "主观测试")])
+def test_an_everyday_phrase_has_a_specialist_sense_only_in_its_subject(subject_id, expected):
+    senses = [build_sense("subjective test", "主观标准", subject_id="law")]
+
+    readings = read_tokens("We use a subjective test.", senses, subject_id)
+
+    assert readings["subjective test"].meaning == expected
+
+
 def test_the_lexicon_can_give_a_word_a_meaning_in_one_subject():
     assert read_tokens("The buyer may sue.", subject_id="law")["may"].meaning == "可以"
 

@@ -82,3 +82,17 @@ def test_a_phrase_from_an_open_dictionary_is_no_term():
     senses = [build_sense("bolt hole", "换气孔", is_curated=False)]
 
     assert "bolt hole" not in read_tokens("The bolt hole is small.", senses)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("We use high throughput methods.", True),
+        ("It achieves high throughput and low latency.", False),
+        ("The goal is high throughput.", False),
+    ],
+)
+def test_an_adjective_and_a_noun_form_a_compound_adjective_only_before_a_noun(text, expected):
+    senses = [build_sense("high-throughput", "高通量的", pos="adj.")]
+
+    assert ("high throughput" in read_tokens(text, senses)) is expected

@@ -10,6 +10,7 @@ from gewu.translation.analysis.inflections import read_inflections
 from gewu.translation.analysis.priors import add_prior_costs
 from gewu.translation.analysis.segmentation import Word
 from gewu.translation.analysis.senses import SenseSelector
+from gewu.translation.lexicon import Lexicon
 from gewu.translation.tokens import NOUN_TAGS, Reading, Tag
 
 MAX_TERM_WORD_COUNT = 6
@@ -59,13 +60,29 @@ def list_candidates(words: Sequence[Word], selector: SenseSelector) -> list[Cand
             is_name = all(word.text.istitle() for word in words[start:end]) and not is_title
             # "Running-in" and "built-in" are written with a hyphen.
             is_phrasal = selector.lexicon.find_reading(words[end - 1].spelling, Tag.PREPOSITION)
+            is_noun_phrase = _is_complete_noun_phrase(words, start, end, selector.lexicon)
             candidates += [
                 Candidate(start, end, reading, cost - bonus)
                 for reading, cost in read_inflections(spelling, selector).items()
                 if is_name or _is_curated(reading, selector)
                 if not (is_phrasal and reading.tag in (*NOUN_TAGS, Tag.ADJECTIVE))
+                if not (is_noun_phrase and reading.tag is Tag.ADJECTIVE and reading.glossary_terms)
             ]
     return candidates
+
+
+def _is_complete_noun_phrase(words: Sequence[Word], start: int, end: int, lexicon: Lexicon) -> bool:
+    """Tell "has high throughput" from "high throughput screening", where it is an adjective."""
+    last_spelling = words[end - 1].spelling
+    if (
+        not lexicon.find_reading(words[start].spelling, Tag.ADJECTIVE)
+        or not lexicon.find_reading(last_spelling, Tag.NOUN)
+        or lexicon.find_reading(last_spelling, Tag.ADJECTIVE)
+    ):
+        return False
+    if end == len(words) or words[end].tag:
+        return True
+    return any(lexicon.find_reading(words[end].spelling, tag) for tag in (Tag.AND, Tag.PREPOSITION))
 
 
 def _is_curated(reading: Reading, selector: SenseSelector) -> bool:

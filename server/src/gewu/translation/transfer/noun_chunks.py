@@ -56,7 +56,7 @@ def _is_count(word: Phrase, words: Phrases) -> bool:
 def _join_modifiers(words: Phrases) -> str:
     """Put the leading adjectives that need 的 first, and let them share one: 基于图的新方法."""
     adjectives = list(takewhile(lambda word: word.category is Tag.ADJECTIVE, words))
-    noun = join_phrases(words[len(adjectives) :])
+    noun = _join_nouns(words[len(adjectives) :])
     detached = [word for word in adjectives if _needs_particle(word, noun)]
     attached = [word for word in adjectives if word not in detached]
     return join_texts(
@@ -65,6 +65,14 @@ def _join_modifiers(words: Phrases) -> str:
         *(word.text.removesuffix("的") for word in attached),
         noun,
     )
+
+
+def _join_nouns(nouns: Phrases) -> str:
+    """Omit a head noun that the noun before it already ends with: 封装格式, not 封装格式格式."""
+    modifier = join_phrases(nouns[:-1])
+    head = join_phrases(nouns[-1:])
+    is_repeated = len(head) > 1 and not head.isascii() and modifier.endswith(head)
+    return modifier if is_repeated and modifier != head else join_texts(modifier, head)
 
 
 def _needs_particle(adjective: Phrase, noun: str) -> bool:
