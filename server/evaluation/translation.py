@@ -1,7 +1,7 @@
 """Measures /translate.
 
 translation-sentences.tsv holds model-written sentences, the meanings that their terms must have,
-and the dictionary engine's first translation of each with a model's verdict on it.
+and the dictionary engine's translation of each with a model's verdict on it.
 """
 
 from dataclasses import dataclass
