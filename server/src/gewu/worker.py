@@ -5,6 +5,7 @@ import importlib
 import multiprocessing
 import multiprocessing.connection
 import signal
+import time
 from datetime import timedelta
 
 from gewu.allocator import set_mmap_threshold
@@ -36,6 +37,9 @@ PERIODIC_TASKS: dict[str, timedelta] = {
 
 # A maintenance process is replaced after a large pack build, which returns its memory.
 MAX_MAINTENANCE_MEMORY_KIB = 200 * 1024
+
+# Long enough for an inference job to finish. A worker can hang after several signals in a row.
+SHUTDOWN_TIMEOUT_SECONDS = 15
 
 
 def import_task_modules(queue: Queue) -> None:
@@ -75,11 +79,22 @@ def supervise_workers(settings: Settings, queues: list[Queue], concurrency: int)
     except KeyboardInterrupt:
         return
     finally:
-        for process in processes:
-            process.terminate()
-        for process in processes:
-            process.join()
+        # A repeated signal must not interrupt the shutdown and leave workers behind.
+        signal.signal(signal.SIGINT, signal.SIG_IGN)
+        signal.signal(signal.SIGTERM, signal.SIG_IGN)
+        stop_processes(processes, SHUTDOWN_TIMEOUT_SECONDS)
     raise SystemExit("One worker exited, so the others were stopped.")
+
+
+def stop_processes(processes: list[multiprocessing.Process], timeout_seconds: float) -> None:
+    """Send SIGTERM to `processes`, and SIGKILL to those still running after `timeout_seconds`."""
+    deadline = time.monotonic() + timeout_seconds
+    for process in processes:
+        process.terminate()
+    for process in processes:
+        process.join(max(0, deadline - time.monotonic()))
+        process.kill()
+        process.join()
 
 
 def _prepare_fork() -> None:
