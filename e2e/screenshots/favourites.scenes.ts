@@ -10,7 +10,7 @@ import { scene } from "./scene";
 
 const SAVED_WORDS = [
   { headword: "bandwidth", sentence: "When bandwidth drops, the player lowers its bit rate." },
-  { headword: "angle of attack" },
+  { headword: "ballast tank" },
   { headword: "convolutional neural network" },
   { headword: "orthogonal frequency-division multiplexing" },
   { headword: "overfitting", sentence: "Dropout reduces overfitting in large networks." },
